@@ -1,0 +1,21 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+export interface ToastOptions {
+  message: string;
+  tone?: 'success' | 'error' | 'info';
+  action?: { label: string; onPress: () => void };
+}
+
+/** Shows a toast in `ToastHost`, replacing the current one, and announces it to screen readers. */
+export function showToast(options: ToastOptions) {
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}

@@ -1,0 +1,1 @@
+export const directions = {} as const;

@@ -1,0 +1,4 @@
+/** Joins the non-empty `parts` into one line of metadata: "290 m · 3 events". */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
