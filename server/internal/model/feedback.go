@@ -1,0 +1,31 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// FeedbackType is what a feedback message is about.
+type FeedbackType string
+
+// The feedback types.
+const (
+	FeedbackImprovement  FeedbackType = "improvement"
+	FeedbackMissingVenue FeedbackType = "missing_venue"
+)
+
+// Feedback is a message to the editors. UserID is nil for a guest or a deleted account.
+type Feedback struct {
+	ID         uuid.UUID
+	UserID     *uuid.UUID
+	Type       FeedbackType
+	Message    string
+	VenueName  string
+	ReplyEmail string
+	Handled    bool
+	CreatedAt  time.Time
+}
+
+// TableName tells GORM that the table's name is not a plural.
+func (Feedback) TableName() string { return "feedback" }

@@ -1,0 +1,17 @@
+package model
+
+import "github.com/google/uuid"
+
+// Photo attaches a stored image to a venue or an event.
+type Photo struct {
+	ID      uuid.UUID `json:"id"`
+	Credit  string    `json:"credit"`
+	AltText string    `json:"altText"`
+}
+
+func (v *validator) checkPhoto(photo *Photo) {
+	if photo != nil {
+		v.checkText("photo.credit", photo.Credit, 200)
+		v.checkText("photo.altText", photo.AltText, 300)
+	}
+}
