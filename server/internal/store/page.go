@@ -1,0 +1,57 @@
+package store
+
+import (
+	"encoding/base64"
+	"encoding/json"
+
+	"hereabouts/server/internal/model"
+)
+
+const defaultPageLimit = 25
+
+// PageRequest selects one page of a list. Cursor is empty for the first page.
+type PageRequest struct {
+	Cursor string
+	Limit  int
+}
+
+// NewPageRequest returns the request for the optional cursor and limit parameters.
+func NewPageRequest(cursor *string, limit *int) PageRequest {
+	request := PageRequest{Limit: defaultPageLimit}
+	if cursor != nil {
+		request.Cursor = *cursor
+	}
+	if limit != nil {
+		request.Limit = *limit
+	}
+	return request
+}
+
+// Page is one page of a list. NextCursor is empty on the last page.
+type Page[Item any] struct {
+	Items      []Item
+	NextCursor string
+}
+
+// NewPage returns the first limit rows. The caller fetches limit+1 rows, since the extra row shows
+// that another page follows. getKey returns a row's sort key, which DecodeCursor later returns.
+func NewPage[Item, Key any](rows []Item, limit int, getKey func(Item) Key) (Page[Item], error) {
+	if len(rows) <= limit {
+		return Page[Item]{Items: rows}, nil
+	}
+	encodedKey, err := json.Marshal(getKey(rows[limit-1]))
+	return Page[Item]{Items: rows[:limit], NextCursor: base64.RawURLEncoding.EncodeToString(encodedKey)}, err
+}
+
+// DecodeCursor returns the sort key of the previous page's last row, or nil for an empty cursor.
+func DecodeCursor[Key any](cursor string) (*Key, error) {
+	if cursor == "" {
+		return nil, nil
+	}
+	var key Key
+	encodedKey, err := base64.RawURLEncoding.DecodeString(cursor)
+	if err != nil || json.Unmarshal(encodedKey, &key) != nil {
+		return nil, model.NewFieldError("cursor", "must be the nextCursor of a previous page")
+	}
+	return &key, nil
+}

@@ -1,0 +1,109 @@
+// Package testdb gives each test its own database on the PostgreSQL server named by DATABASE_URL.
+package testdb
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"database/sql"
+	"net/url"
+	"os"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"hereabouts/server/internal/store"
+)
+
+// DefaultURL is the database that development uses when DATABASE_URL is not set.
+const DefaultURL = "postgres://postgres:postgres@localhost:5432/hereabouts_dev?sslmode=disable"
+
+// Database is one test's database. It is dropped when the test ends.
+type Database struct {
+	URL   string
+	Store *store.Store
+	SQL   *sql.DB // For set-up and assertions that the store has no method for.
+}
+
+// New returns a migrated database without rows.
+func New(t testing.TB) *Database {
+	t.Helper()
+	templateName, err := getTemplateName()
+	require.NoError(t, err, "create the template database; set DATABASE_URL to a running PostgreSQL server")
+
+	databaseURL := createDatabase(t, templateName)
+	pool, err := sql.Open("pgx", databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, pool.Close()) })
+	return &Database{URL: databaseURL, Store: OpenStore(t, databaseURL), SQL: pool}
+}
+
+// NewUnmigratedURL returns the URL of a database without tables.
+func NewUnmigratedURL(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, "template0")
+}
+
+// OpenStore opens a connection pool that is closed when the test ends.
+func OpenStore(t testing.TB, databaseURL string) *store.Store {
+	t.Helper()
+	opened, err := store.Open(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, opened.Close()) })
+	return opened
+}
+
+// Exec runs a statement whose placeholders are $1, $2 and so on.
+func (d *Database) Exec(t testing.TB, statement string, args ...any) {
+	t.Helper()
+	_, err := d.SQL.ExecContext(t.Context(), statement, args...)
+	require.NoError(t, err)
+}
+
+// CountRows returns the number of rows in from, which is a table name and an optional WHERE clause.
+func (d *Database) CountRows(t testing.TB, from string, args ...any) int {
+	t.Helper()
+	var rowCount int
+	require.NoError(t, d.SQL.QueryRowContext(t.Context(), "SELECT count(*) FROM "+from, args...).Scan(&rowCount))
+	return rowCount
+}
+
+func createDatabase(t testing.TB, templateName string) string {
+	t.Helper()
+	adminPool, err := getAdminPool()
+	require.NoError(t, err)
+
+	name := "hereabouts_test_" + strings.ToLower(rand.Text())
+	_, err = adminPool.ExecContext(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+templateName)
+	require.NoError(t, err, "create a database; set DATABASE_URL to a running PostgreSQL server")
+	t.Cleanup(func() {
+		_, err := adminPool.ExecContext(context.Background(), "DROP DATABASE "+name+" WITH (FORCE)")
+		require.NoError(t, err)
+	})
+
+	databaseURL, err := buildDatabaseURL(name)
+	require.NoError(t, err)
+	return databaseURL
+}
+
+var getAdminPool = sync.OnceValues(func() (*sql.DB, error) {
+	adminURL, err := buildDatabaseURL("postgres")
+	if err != nil {
+		return nil, err
+	}
+	return sql.Open("pgx", adminURL)
+})
+
+func buildDatabaseURL(databaseName string) (string, error) {
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), DefaultURL))
+	if err != nil {
+		return "", err
+	}
+	databaseURL.Path = "/" + databaseName
+	query := databaseURL.Query()
+	query.Set("synchronous_commit", "off")
+	databaseURL.RawQuery = query.Encode()
+	return databaseURL.String(), nil
+}
