@@ -60,8 +60,8 @@ const (
 var AccessFeatures = []AccessFeature{AccessSigned, AccessCaptioned, AccessAudioDescribed, AccessRelaxed}
 
 var (
-	minEventDate = NewDate(1900, time.January, 1)
-	maxEventDate = NewDate(2199, time.December, 31)
+	minStoredDate = NewDate(1900, time.January, 1)
+	maxStoredDate = NewDate(2199, time.December, 31)
 )
 
 // Event is one listing at a venue. An optional text field is empty when it has no value.
@@ -124,8 +124,8 @@ func (event *Event) Validate() error {
 	v.checkText("externalId", event.ExternalID, maxExternalIDLength)
 	v.checkRequiredText("title", event.Title, 150)
 	checkOneOf(&v, "kind", event.Kind, EventKinds)
-	v.checkEventDate("startDate", event.StartDate)
-	v.checkEventDate("endDate", event.EndDate)
+	v.checkDateRange("startDate", event.StartDate)
+	v.checkDateRange("endDate", event.EndDate)
 	v.check(!event.EndDate.Before(event.StartDate), "endDate", "must not be before the start date")
 	checkOneOf(&v, "priceType", event.PriceType, PriceTypes)
 	v.checkText("priceNote", event.PriceNote, 200)
@@ -139,7 +139,7 @@ func (event *Event) Validate() error {
 	return v.toError()
 }
 
-func (v *validator) checkEventDate(field string, date Date) {
-	isInRange := !date.Before(minEventDate) && !date.After(maxEventDate)
-	v.check(isInRange, field, "must be from %s to %s", minEventDate, maxEventDate)
+func (v *validator) checkDateRange(field string, date Date) {
+	isInRange := !date.Before(minStoredDate) && !date.After(maxStoredDate)
+	v.check(isInRange, field, "must be from %s to %s", minStoredDate, maxStoredDate)
 }

@@ -9,6 +9,12 @@ type Photo struct {
 	AltText string    `json:"altText"`
 }
 
+// PhotoSizes holds the JPEG data of a stored image.
+type PhotoSizes struct {
+	Thumbnail []byte
+	Cover     []byte
+}
+
 func (v *validator) checkPhoto(photo *Photo) {
 	if photo != nil {
 		v.checkText("photo.credit", photo.Credit, 200)

@@ -1,0 +1,75 @@
+package editing
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/model"
+)
+
+// MaxOccurrenceCount is the length of the longest series.
+const MaxOccurrenceCount = 366
+
+// Repeat makes an event recur on Weekdays, from its start date to Until inclusive.
+type Repeat struct {
+	Weekdays []model.Weekday
+	Until    model.Date
+}
+
+// ExpandSeries returns one copy of template for each date of repeat, in order. The copies have new
+// IDs, one new SeriesID and the template's length in days.
+func ExpandSeries(template model.Event, repeat Repeat) ([]model.Event, error) {
+	if template.Kind == model.KindSite {
+		return nil, model.NewFieldError("repeat", "does not apply to a site, which is always on")
+	}
+	startDates, err := listStartDates(template.StartDate, repeat)
+	if err != nil {
+		return nil, err
+	}
+
+	seriesID := uuid.New()
+	occurrences := make([]model.Event, len(startDates))
+	for index, startDate := range startDates {
+		if index > 0 && !startDate.After(occurrences[index-1].EndDate) {
+			return nil, model.NewFieldError("endDate", "must be before the next occurrence starts on %s", startDate)
+		}
+		occurrence := template
+		occurrence.ID, occurrence.SeriesID = uuid.New(), &seriesID
+		occurrence.StartDate, occurrence.EndDate = startDate, startDate.AddDays(template.CountDays()-1)
+		occurrences[index] = occurrence
+	}
+	return occurrences, nil
+}
+
+func listStartDates(firstDate model.Date, repeat Repeat) ([]model.Date, error) {
+	var dates []model.Date
+	for date := firstDate; !date.After(repeat.Until); date = date.AddDays(1) {
+		if !slices.Contains(repeat.Weekdays, date.Weekday()) {
+			continue
+		}
+		if len(dates) == MaxOccurrenceCount {
+			return nil, model.NewFieldError("repeat.until",
+				"must be before %s, because a series has at most %d dates", date, MaxOccurrenceCount)
+		}
+		dates = append(dates, date)
+	}
+	if len(dates) == 0 {
+		return nil, model.NewFieldError("repeat.until", "must reach one of the chosen weekdays after the start date")
+	}
+	return dates, nil
+}
+
+// propagateEdit returns a later occurrence after the edit that produced change. Its dates move by
+// as many days as the edited occurrence's. Its status follows only if it is published or had the
+// edited occurrence's status, so publishing reinstates no cancelled date and cancelling exposes no draft.
+func propagateEdit(occurrence model.Event, change model.EventChange, edit func(*model.Event)) model.Event {
+	edited := occurrence
+	edit(&edited)
+	edited.StartDate = occurrence.StartDate.AddDays(change.Before.StartDate.DaysUntil(change.After.StartDate))
+	edited.EndDate = occurrence.EndDate.AddDays(change.Before.EndDate.DaysUntil(change.After.EndDate))
+	if occurrence.Status != model.StatusPublished && occurrence.Status != change.Before.Status {
+		edited.Status = occurrence.Status
+	}
+	return edited
+}
