@@ -37,9 +37,20 @@ export function getDaysBetween(from: string, to: string): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
-/** Returns the ISO weekday: 1 for Monday to 7 for Sunday. */
+/** Returns the weekday as the API numbers it: 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: string): number {
-  return dayjs.utc(date).day() || 7;
+  return dayjs.utc(date).day();
+}
+
+/** The API's weekday numbers in the order of a British week, Monday first. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+
+/** Formats an API weekday number as "Monday" (`long`) or "Mon" (`short`). */
+export function formatWeekday(weekday: number, length: 'long' | 'short' = 'long'): string {
+  return dayjs
+    .utc(0)
+    .day(weekday)
+    .format(length === 'long' ? 'dddd' : 'ddd');
 }
 
 export function clampDate(date: string, min: string, max: string): string {

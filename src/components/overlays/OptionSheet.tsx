@@ -6,7 +6,7 @@ import { Row } from '../rows/Row';
 import { RowGroup } from '../rows/RowGroup';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface Option<Value extends string> {
+export interface Option<Value extends string | number> {
   value: Value;
   label: string;
   description?: string;

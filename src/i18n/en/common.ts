@@ -43,6 +43,7 @@ export const common = {
     chooseDate: 'Choose a date',
     chooseTime: 'Choose a time',
     clear: 'Clear {{label}}',
+    clearSearch: 'Clear search',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you’ve entered here will be lost.',
     discard: 'Discard',

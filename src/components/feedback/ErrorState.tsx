@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage, hasStatus } from '../../api/errors';
+
+import { EmptyState } from './EmptyState';
+
+/** A failed load. It offers Retry unless the server's answer is final. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const message = getErrorMessage(error);
+  if (hasStatus(error, 403)) return <EmptyState icon="lock-closed-outline" message={message} />;
+  if (hasStatus(error, 404)) return <EmptyState icon="trail-sign-outline" message={message} />;
+  return (
+    <EmptyState
+      icon="rainy-outline"
+      title={t('common.loadFailed')}
+      message={message}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+/** Data that was never downloaded and cannot be while offline. It loads by itself on reconnection. */
+export function NotDownloadedState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.offline.notDownloadedTitle')}
+      message={t('common.offline.notDownloadedMessage')}
+    />
+  );
+}

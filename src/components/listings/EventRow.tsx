@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Event } from '../../api/types';
+import { radii, sizes, spacing } from '../../styles/theme';
+import { formatEventSchedule } from '../../utils/eventLabels';
+import { joinDetails } from '../../utils/text';
+import { PressableCard } from '../layout/Card';
+import { TagList, type TagProps } from '../primitives/Tag';
+import { Text } from '../primitives/Text';
+import { useLondonNow } from '../useLondonNow';
+
+import { listEventTags } from './eventTags';
+import { getEventPicture, ListingImage } from './ListingImage';
+
+export interface EventRowProps {
+  event: Event;
+  /** False on the venue's own screen, where the row names the event's kind instead. */
+  showVenue?: boolean;
+  /** Replaces the default tags. */
+  tags?: TagProps[];
+  /** A control at the end of the row. */
+  accessory?: ReactNode;
+  /** Controls below the row. */
+  footer?: ReactNode;
+  /** Called before Event detail opens. */
+  onOpen?: () => void;
+}
+
+/** An event in a list. Pressing it opens Event detail. */
+export const EventRow = memo(function EventRow({
+  event,
+  showVenue = true,
+  tags,
+  accessory,
+  footer,
+  onOpen,
+}: EventRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useLondonNow();
+  const schedule = formatEventSchedule(event, now.date);
+  const details = showVenue
+    ? [schedule, event.venue.name]
+    : [t(`catalog.kinds.${event.kind}`), schedule];
+
+  function openEvent() {
+    onOpen?.();
+    navigation.navigate('Event', { eventId: event.id });
+  }
+
+  return (
+    <PressableCard onPress={openEvent} accessory={accessory} footer={footer}>
+      <ListingImage picture={getEventPicture(event)} size="thumbnail" style={styles.thumbnail} />
+      <View style={styles.text}>
+        <View>
+          <Text variant="rowTitle">{event.title}</Text>
+          <Text variant="meta" color="textSecondary">
+            {joinDetails(details)}
+          </Text>
+        </View>
+        <TagList tags={tags ?? listEventTags(event, now, showVenue)} />
+      </View>
+    </PressableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radii.tile },
+  text: { flex: 1, gap: spacing.xs },
+});
