@@ -6,6 +6,7 @@ const expoConfig = require('eslint-config-expo/flat');
 /** Layers from the entry point downward. A layer imports only from itself and later layers. */
 const LAYERS = [
   ['./src/App.tsx'],
+  ['./src/bootstrap'],
   ['./src/navigation'],
   ['./src/screens'],
   ['./src/components'],

@@ -1,1 +1,4 @@
-export const map = {} as const;
+export const map = {
+  tabs: { Map: 'Map', Listings: 'What’s on', Saved: 'Saved' },
+  label: 'Map of London',
+} as const;

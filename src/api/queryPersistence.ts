@@ -1,0 +1,94 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, Query, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+import type { KeyValueStorage } from '../services/types';
+
+import { isEditorKey, isMemberKey } from './queryClient';
+
+type StoredQuery = DehydratedState['queries'][number];
+
+export const QUERY_CACHE_KEY = 'query-cache';
+/** Android's AsyncStorage cannot read a value over 2 MB. */
+export const MAX_CACHE_BYTES = 1_500_000;
+/** Increment when a query's key or data changes shape; the stored cache is then discarded. */
+const CACHE_VERSION = '1';
+/** Covers the fields of a stored query other than its key and data. */
+const QUERY_OVERHEAD_BYTES = 600;
+
+/** Query data is immutable, so each response is measured once. */
+const dataSizes = new WeakMap<object, number>();
+
+function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function getDataSize(data: unknown): number {
+  if (typeof data !== 'object' || data === null) {
+    return countJsonBytes(data);
+  }
+  const size = dataSizes.get(data) ?? countJsonBytes(data);
+  dataSizes.set(data, size);
+  return size;
+}
+
+function getPriority({ queryKey, meta }: StoredQuery): number {
+  if (isMemberKey(queryKey)) {
+    return 2;
+  }
+  return meta?.persistence === 'priority' ? 1 : 0;
+}
+
+/** Keeps the data of a query whose last refetch failed or is in flight, as a plain success. */
+function toSettledQuery({ state, ...query }: StoredQuery): StoredQuery {
+  return {
+    ...query,
+    state: {
+      ...state,
+      status: 'success',
+      fetchStatus: 'idle',
+      error: null,
+      fetchFailureCount: 0,
+      fetchFailureReason: null,
+    },
+  };
+}
+
+/** Serialises the queries that fit in `MAX_CACHE_BYTES`, by priority and then by recency. */
+function serializeCache(client: PersistedClient): string {
+  const rankedQueries = [...client.clientState.queries].sort(
+    (a, b) => getPriority(b) - getPriority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const queries: StoredQuery[] = [];
+  let freeBytes = MAX_CACHE_BYTES - QUERY_OVERHEAD_BYTES;
+  for (const query of rankedQueries) {
+    const keySize = countJsonBytes([query.queryKey, query.queryHash]);
+    const size = getDataSize(query.state.data) + keySize + QUERY_OVERHEAD_BYTES;
+    if (size <= freeBytes) {
+      queries.push(toSettledQuery(query));
+      freeBytes -= size;
+    }
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function shouldStoreQuery({ queryKey, meta, state }: Query): boolean {
+  return state.data !== undefined && meta?.persistence !== 'none' && !isEditorKey(queryKey);
+}
+
+/** Restores the stored cache and stores each later change. An unreadable cache is discarded. */
+export function persistQueries(queryClient: QueryClient, storage: KeyValueStorage) {
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: QUERY_CACHE_KEY,
+      serialize: serializeCache,
+    }),
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
+  });
+  return { unsubscribe, restored: restoration.catch(() => undefined) };
+}

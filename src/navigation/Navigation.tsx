@@ -1,0 +1,48 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+import { getNavigationTheme } from '../styles/libraryThemes';
+import { useTheme } from '../styles/theme';
+
+import { accountRoutes } from './accountRoutes';
+import { createLinkingOptions } from './deepLinks';
+import { discoveryRoutes } from './discoveryRoutes';
+import { editorRoutes } from './editorRoutes';
+import { importRoutes } from './importRoutes';
+import { listingRoutes } from './listingRoutes';
+import { Stack } from './navigators';
+import { TabNavigator } from './TabNavigator';
+import { useLaunchGate } from './useLaunchGate';
+
+/** The Map mounts under the News panel, so it is loaded by the time the panel closes. */
+const NEWS_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'News' }] };
+
+export function Navigation({ onReady }: { onReady?: () => void }) {
+  const theme = useTheme();
+  const { linking } = useServices();
+  const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
+  const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
+  const destination = useLaunchGate();
+
+  if (destination === 'pending') {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linkingOptions}
+      initialState={destination === 'news' ? NEWS_STATE : undefined}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {discoveryRoutes}
+        {listingRoutes}
+        {accountRoutes}
+        {editorRoutes}
+        {importRoutes}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+export type EditorParamList = {
+  EditorHome: undefined;
+};
+
+export const editorRoutes = <></>;

@@ -1,0 +1,5 @@
+export type ImportParamList = {
+  Import: undefined;
+};
+
+export const importRoutes = <></>;

@@ -1,0 +1,133 @@
+import Constants from 'expo-constants';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import type { LatLng, MapPressEvent, Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getMapPalette } from '../../styles/mapPalette';
+import { useTheme } from '../../styles/theme';
+import type { Coordinates } from '../../utils/distance';
+import type { MapRegion } from '../../utils/mapRegion';
+import type { MapViewProps } from '../mapTypes';
+
+import { MapMarkerView } from './MapMarkerView';
+import { createMapStyle } from './mapStyle';
+
+const CAMERA_ANIMATION_MS = 400;
+/** Android throws on a duration of zero. */
+const REDUCED_CAMERA_ANIMATION_MS = 1;
+const CIRCLE_FILL_ALPHA = '1F';
+
+/** An iOS build without a key lacks the Google Maps SDK, and falls back to Apple Maps. */
+function getProvider() {
+  const hasGoogleMaps = Platform.OS === 'android' || Constants.expoConfig?.extra?.hasIosMapsKey;
+  return hasGoogleMaps ? PROVIDER_GOOGLE : undefined;
+}
+
+function toLatLng({ lat, lon }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function toNativeRegion(region: MapRegion): Region {
+  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lonDelta };
+}
+
+export function MapView({
+  ref,
+  accessibilityLabel,
+  initialRegion,
+  markers = [],
+  circle,
+  polyline,
+  padding,
+  showsUserLocation = false,
+  isInteractive = true,
+  style,
+  onPress,
+  onRegionChange,
+}: MapViewProps) {
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const mapStyle = useMemo(() => createMapStyle(getMapPalette(theme.isDark)), [theme.isDark]);
+  const nativeMapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [targetRegion, setTargetRegion] = useState<MapRegion>();
+
+  // The native map drops a camera command until it is ready, so the command waits in state.
+  useImperativeHandle(ref, () => ({ animateToRegion: (next) => setTargetRegion({ ...next }) }), []);
+  useEffect(() => {
+    if (isReady && targetRegion) {
+      const durationMs = isMotionReduced ? REDUCED_CAMERA_ANIMATION_MS : CAMERA_ANIMATION_MS;
+      nativeMapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
+    }
+  }, [isReady, targetRegion, isMotionReduced]);
+
+  function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent) {
+    // Android also reports a marker press as a map press.
+    if (action !== 'marker-press') {
+      onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+    }
+  }
+
+  return (
+    <NativeMapView
+      ref={nativeMapRef}
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.map, style]}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      provider={getProvider()}
+      customMapStyle={mapStyle}
+      userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
+      initialRegion={toNativeRegion(initialRegion)}
+      // Android throws when padding is set before the map is ready.
+      mapPadding={isReady && padding ? { ...padding, left: 0, right: 0 } : undefined}
+      showsUserLocation={showsUserLocation}
+      showsMyLocationButton={false}
+      showsPointsOfInterests={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      onMapReady={() => setIsReady(true)}
+      onPress={handlePress}
+      // A press on a park's or station's label arrives here and not in `onPress`.
+      onPoiClick={({ nativeEvent: { coordinate } }) =>
+        onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
+      onRegionChangeComplete={({ latitude, longitude, latitudeDelta, longitudeDelta }) =>
+        onRegionChange?.({
+          lat: latitude,
+          lon: longitude,
+          latDelta: latitudeDelta,
+          lonDelta: longitudeDelta,
+        })
+      }
+    >
+      {circle && (
+        <Circle
+          center={toLatLng(circle.center)}
+          radius={circle.radiusMeters}
+          strokeColor={theme.colors.primary}
+          strokeWidth={1.5}
+          fillColor={theme.colors.primary + CIRCLE_FILL_ALPHA}
+        />
+      )}
+      {polyline && (
+        <Polyline
+          coordinates={polyline.map(toLatLng)}
+          strokeColor={theme.colors.primary}
+          strokeWidth={4}
+        />
+      )}
+      {markers.map((marker) => (
+        // The key includes the scheme so that frozen markers are redrawn in its colours.
+        <MapMarkerView key={`${marker.key}:${theme.isDark}`} marker={marker} />
+      ))}
+    </NativeMapView>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import type { Services } from '../types';
+
+import { getApiBaseUrl } from './apiBaseUrl';
+import { calendar } from './calendar';
+import { createCrashReporter } from './crashReporter';
+import { DateTimePicker } from './DateTimePicker';
+import { filePicker } from './filePicker';
+import { haptics } from './haptics';
+import { linking } from './linking';
+import { location } from './location';
+import { MapView } from './MapView';
+import { createNetworkService } from './network';
+import { secureStorage } from './secureStorage';
+import { share } from './share';
+
+export function createDeviceServices(): Services {
+  const appVersion = Constants.expoConfig?.version ?? 'unknown';
+  const release = `hereabouts@${appVersion}`;
+  return {
+    // First, so that a failure in any later initialiser is reported.
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, release),
+    apiBaseUrl: getApiBaseUrl(),
+    appVersion,
+    calendar,
+    clock: { now: () => new Date() },
+    DateTimePicker,
+    fetch: (request, init) => fetch(request, init),
+    filePicker,
+    haptics,
+    linking,
+    location,
+    MapView,
+    network: createNetworkService(),
+    secureStorage,
+    share,
+    storage: AsyncStorage,
+  };
+}

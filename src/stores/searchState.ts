@@ -1,0 +1,104 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import type { SearchKind } from '../api/types';
+import type { Clock } from '../services/types';
+import { addDays, clampDate, getLondonDateTime } from '../utils/dates';
+import type { Coordinates } from '../utils/distance';
+
+export const DEFAULT_RADIUS_KM = 1;
+export const WIDE_RADIUS_KM = 3;
+const MAX_DAYS_AHEAD = 365;
+const MINUTE_MS = 60_000;
+
+export interface SearchFilters {
+  free: boolean;
+  open: boolean;
+  stepFree: boolean;
+}
+
+/** Where the search centre came from. Walking times are shown only for `user`. */
+export type SearchOrigin = 'pin' | 'postcode' | 'user';
+
+const NO_FILTERS: SearchFilters = { free: false, open: false, stepFree: false };
+
+interface SearchState {
+  /** London's date. `trackToday` sets it, and `date`, before the first screen renders. */
+  today: string;
+  date: string;
+  option: SearchKind;
+  filters: SearchFilters;
+  /** Null until a point is chosen. The Map shows the Venue list while it is set. */
+  center: Coordinates | null;
+  origin: SearchOrigin;
+  /** The postcode that was searched, when `origin` is `postcode`. */
+  postcode?: string;
+  radiusKm: number;
+  setToday(today: string): void;
+  /** Clamps `date` to the allowed range. */
+  setDate(date: string): void;
+  setOption(option: SearchKind): void;
+  toggleFilter(name: keyof SearchFilters): void;
+  clearFilters(): void;
+  /** Starts a search at the default radius. */
+  searchAround(center: Coordinates, origin: SearchOrigin, postcode?: string): void;
+  setRadius(radiusKm: number): void;
+  clearCenter(): void;
+}
+
+export function getLastSearchDate(today: string): string {
+  return addDays(today, MAX_DAYS_AHEAD);
+}
+
+export function hasActiveFilter(filters: SearchFilters): boolean {
+  return Object.values(filters).includes(true);
+}
+
+function clampSearchDate(date: string, today: string): string {
+  return clampDate(date, today, getLastSearchDate(today));
+}
+
+export const useSearchStore = create<SearchState>((set) => ({
+  today: '',
+  date: '',
+  option: 'all',
+  filters: NO_FILTERS,
+  center: null,
+  origin: 'pin',
+  radiusKm: DEFAULT_RADIUS_KM,
+  setToday: (today) => set(({ date }) => ({ today, date: clampSearchDate(date, today) })),
+  setDate: (date) => set(({ today }) => ({ date: clampSearchDate(date, today) })),
+  setOption: (option) => set({ option }),
+  toggleFilter: (name) =>
+    set(({ filters }) => ({ filters: { ...filters, [name]: !filters[name] } })),
+  clearFilters: () => set({ filters: NO_FILTERS }),
+  searchAround: ({ lat, lon }, origin, postcode) =>
+    set({ center: { lat, lon }, origin, postcode, radiusKm: DEFAULT_RADIUS_KM }),
+  setRadius: (radiusKm) => set({ radiusKm }),
+  clearCenter: () => set({ center: null, origin: 'pin', postcode: undefined }),
+}));
+
+/**
+ * Sets `today` now, on each return to the foreground, and at each minute boundary, which includes
+ * London's midnight. Returns the function that stops it.
+ */
+export function trackToday(clock: Clock): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateToday() {
+    const now = clock.now();
+    const { date } = getLondonDateTime(now);
+    if (date !== useSearchStore.getState().today) {
+      useSearchStore.getState().setToday(date);
+    }
+    clearTimeout(timer);
+    timer = setTimeout(updateToday, MINUTE_MS - (now.getTime() % MINUTE_MS));
+  }
+
+  updateToday();
+  const subscription = AppState.addEventListener('change', updateToday);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}

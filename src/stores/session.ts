@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+import type { Session, User } from '../api/types';
+import type { Services } from '../services/types';
+
+export const SESSION_KEY = 'session';
+
+interface SessionState {
+  /** `token` and `user` are both null for a guest. */
+  token: string | null;
+  user: User | null;
+  setSession(session: Session): void;
+  setToken(token: string): void;
+  setUser(user: User): void;
+  clearSession(): void;
+}
+
+export const useSessionStore = create<SessionState>((set) => ({
+  token: null,
+  user: null,
+  setSession: ({ token, user }) => set({ token, user }),
+  setToken: (token) => set({ token }),
+  // A profile that arrives after its member signed out is ignored.
+  setUser: (user) => set((state) => (state.user?.id === user.id ? { user } : state)),
+  clearSession: () => set({ token: null, user: null }),
+}));
+
+type SessionServices = Pick<Services, 'secureStorage' | 'crashReporter'>;
+
+/** Loads the stored session. An unreadable one leaves the user a guest. */
+export async function restoreSession({ secureStorage, crashReporter }: SessionServices) {
+  try {
+    const storedSession = await secureStorage.getItem(SESSION_KEY);
+    if (storedSession) {
+      useSessionStore.getState().setSession(JSON.parse(storedSession) as Session);
+    }
+  } catch (error) {
+    crashReporter.reportError(error);
+  }
+}
+
+/** Writes each change of session to secure storage. Returns the unsubscribe function. */
+export function persistSession({ secureStorage, crashReporter }: SessionServices): () => void {
+  let lastWrite = Promise.resolve();
+  return useSessionStore.subscribe(({ token, user }) => {
+    // Writes are chained so that a slow one cannot overtake a sign-out.
+    lastWrite = lastWrite
+      .then(() =>
+        token
+          ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ token, user }))
+          : secureStorage.removeItem(SESSION_KEY),
+      )
+      .catch((error: unknown) => crashReporter.reportError(error));
+  });
+}
