@@ -1,0 +1,88 @@
+// Package cell parses and formats the values of spreadsheet cells. Its error messages are
+// written for editors: each names the value and the correction.
+package cell
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+
+	"hereabouts/server/internal/model"
+)
+
+const (
+	maxQuotedLength = 60
+	formulaPrefixes = "=+-@\t\r\n＝＋－＠"
+)
+
+var (
+	missingValueMarkers = []string{"na", "n/a", "#n/a", "null", "nan", `\n`, "-", "--", "–", "—"}
+	textReplacer        = strings.NewReplacer(
+		"\r\n", "\n", "\r", "\n", "\u00a0", " ", "\u202f", " ", "\u200b", "", "\ufeff", "")
+)
+
+// Clean normalises line endings, spaces and Unicode composition, and trims text.
+func Clean(text string) string {
+	return norm.NFC.String(strings.TrimSpace(textReplacer.Replace(text)))
+}
+
+// Read returns the cleaned value of a cell, or "" for a missing-value marker such as NA.
+// It is the inverse of Escape.
+func Read(rawText string) string {
+	text := Clean(rawText)
+	if isMissingValue(text) {
+		return ""
+	}
+	if strings.HasPrefix(text, "'") && needsEscape(text) {
+		return Clean(text[1:])
+	}
+	return text
+}
+
+// Escape prefixes an apostrophe to text that a spreadsheet would evaluate as a formula or that
+// Read would take for a missing value.
+func Escape(text string) string {
+	if text = Clean(text); needsEscape(text) {
+		return "'" + text
+	}
+	return text
+}
+
+func needsEscape(text string) bool {
+	text = strings.TrimLeft(text, "'")
+	return isMissingValue(text) || strings.IndexAny(text, formulaPrefixes) == 0
+}
+
+func isMissingValue(text string) bool {
+	return slices.ContainsFunc(missingValueMarkers, func(marker string) bool { return strings.EqualFold(marker, text) })
+}
+
+// Abbreviate returns the start of text as one line without control characters, for a report.
+func Abbreviate(text string, maxLength int) string {
+	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
+	runes := []rune(strings.Join(words, " "))
+	if len(runes) > maxLength {
+		return string(runes[:maxLength-1]) + "…"
+	}
+	return string(runes)
+}
+
+// Quote abbreviates text and encloses it in quotation marks, for a message.
+func Quote(text string) string { return "“" + Abbreviate(text, maxQuotedLength) + "”" }
+
+// ToKeyword returns the lower-case letters and digits of text.
+func ToKeyword(text string) string {
+	return strings.Map(func(r rune) rune {
+		if unicode.IsLetter(r) || unicode.IsDigit(r) {
+			return unicode.ToLower(r)
+		}
+		return -1
+	}, text)
+}
+
+// newValueError returns an error whose message is the quoted text followed by the explanation.
+func newValueError(text, format string, args ...any) error {
+	return model.NewError(model.CodeInvalidRequest, "%s "+format, append([]any{Quote(text)}, args...)...)
+}

@@ -1,0 +1,146 @@
+package cell
+
+import (
+	"math"
+	"regexp"
+	"strconv"
+	"strings"
+
+	"hereabouts/server/internal/model"
+)
+
+const (
+	minutesPerDay     = 24 * 60
+	minutesPerHalfDay = 12 * 60
+
+	// A start from 1:00 to this hour, without am, pm or a leading zero, may mean the afternoon.
+	lastAmbiguousStartHour = 7
+)
+
+// Times is a start time with an optional end time.
+type Times struct {
+	Start model.TimeOfDay
+	End   *model.TimeOfDay
+}
+
+// clockTime is a time as it was written.
+type clockTime struct {
+	minuteCount int
+	hasMeridiem bool
+	mayBePM     bool // The hour is 1 to 11 and has neither am, pm nor a leading zero.
+}
+
+var (
+	clockPattern    = regexp.MustCompile(`^(\d{1,2})(?:[:.,h]?(\d\d)(?::\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?m\.?|h|hrs)?$`)
+	rangePattern    = regexp.MustCompile(`\s*(?:[-–—]|\bto\b|\buntil\b)\s*`)
+	fractionPattern = regexp.MustCompile(`^0[.,](\d|[6-9]\d|\d{3,})$`)
+	namedTimes      = map[string]string{
+		"noon": "12pm", "midday": "12pm", "12noon": "12pm", "midnight": "12am", "12midnight": "12am",
+	}
+)
+
+// IsUntimed reports whether text says that there is no time, as "All day" and "TBC" do.
+func IsUntimed(text string) bool {
+	keyword := ToKeyword(text)
+	return keyword == "allday" || keyword == "tbc" || keyword == "tba"
+}
+
+// ParseTimes parses a start time such as 19:30 or 7.30pm, or a range such as 7-9pm.
+func ParseTimes(text string, dialect Dialect) (Times, error) {
+	start, ok := parseClockTime(text, dialect)
+	var end *clockTime
+	if parts := rangePattern.Split(strings.ToLower(text), 2); !ok && len(parts) == 2 {
+		parsedEnd, isEndValid := parseClockTime(parts[1], Dialect{})
+		start, ok = parseClockTime(parts[0], Dialect{})
+		ok, end = ok && isEndValid, &parsedEnd
+	}
+	if !ok {
+		return Times{}, newTimeError(text)
+	}
+
+	if start.mayBePM && end != nil && end.hasMeridiem {
+		if start.minuteCount+minutesPerHalfDay < end.minuteCount {
+			start.minuteCount += minutesPerHalfDay
+		}
+		start.mayBePM = end.minuteCount < start.minuteCount
+		if start.mayBePM {
+			return Times{}, newMeridiemError(text)
+		}
+	}
+	if start.mayBePM && start.minuteCount/60 <= lastAmbiguousStartHour {
+		return Times{}, newMeridiemError(text)
+	}
+	times := Times{Start: toTimeOfDay(start.minuteCount)}
+	if end != nil {
+		if end.isAmbiguousAfter(times.Start) {
+			return Times{}, newMeridiemError(text)
+		}
+		times.End = new(toTimeOfDay(end.minuteCount))
+	}
+	return times, nil
+}
+
+// ParseEndTime parses the end of a period that begins at start, which may be nil.
+func ParseEndTime(text string, start *model.TimeOfDay, dialect Dialect) (model.TimeOfDay, error) {
+	end, ok := parseClockTime(text, dialect)
+	if !ok {
+		return model.TimeOfDay{}, newTimeError(text)
+	}
+	if start != nil && end.isAmbiguousAfter(*start) {
+		return model.TimeOfDay{}, newMeridiemError(text)
+	}
+	return toTimeOfDay(end.minuteCount), nil
+}
+
+// isAmbiguousAfter reports whether the time could be either later on the day of start or the next morning.
+func (end clockTime) isAmbiguousAfter(start model.TimeOfDay) bool {
+	return end.mayBePM && !start.Before(toTimeOfDay(end.minuteCount)) &&
+		start.Before(toTimeOfDay(end.minuteCount+minutesPerHalfDay))
+}
+
+func parseClockTime(text string, dialect Dialect) (clockTime, bool) {
+	if number, err := ParseNumber(text); err == nil && number >= 0 {
+		isSerialDate := number >= minSerialDate && number <= maxSerialDate && dialect.IsWorkbook
+		if isSerialDate || fractionPattern.MatchString(text) || (dialect.IsWorkbook && number < 1) {
+			return clockTime{minuteCount: int(math.Round(number*minutesPerDay)) % minutesPerDay}, true
+		}
+		if dialect.IsWorkbook && number < 24 {
+			text = strconv.FormatFloat(number, 'f', 2, 64) // A typed 19.30 is stored as 19.3.
+		}
+	}
+	if namedTime, ok := namedTimes[ToKeyword(text)]; ok {
+		text = namedTime
+	}
+	match := clockPattern.FindStringSubmatch(strings.ToLower(text))
+	if match == nil {
+		return clockTime{}, false
+	}
+
+	hour, minute, meridiem := toInteger(match[1]), toInteger(match[2]), match[3]
+	if minute > 59 || hour*60+minute > minutesPerDay || (meridiem == "a" && hour > 12) {
+		return clockTime{}, false
+	}
+	if meridiem != "" {
+		hour %= 12
+	}
+	if meridiem == "p" {
+		hour += 12
+	}
+	return clockTime{
+		minuteCount: (hour*60 + minute) % minutesPerDay,
+		hasMeridiem: meridiem != "",
+		mayBePM:     meridiem == "" && hour < 12 && match[1][0] != '0',
+	}, true
+}
+
+func toTimeOfDay(minuteCount int) model.TimeOfDay {
+	return model.NewTimeOfDay(minuteCount/60%24, minuteCount%60)
+}
+
+func newTimeError(text string) error {
+	return newValueError(text, "is not a time. Write it like 19:30 or 7.30pm.")
+}
+
+func newMeridiemError(text string) error {
+	return newValueError(text, "could be morning or evening. Add am or pm, or use the 24-hour clock, like 07:30 or 19:30.")
+}
