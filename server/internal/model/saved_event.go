@@ -1,6 +1,12 @@
 package model
 
-// ReminderChoice is which reminders a member wants for a saved event.
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// ReminderChoice is which reminders a member has chosen for a saved event.
 type ReminderChoice string
 
 // The reminder choices.
@@ -21,3 +27,15 @@ const (
 	ReminderSkipped ReminderState = "skipped"
 	ReminderFailed  ReminderState = "failed"
 )
+
+// SavedEvent is one member's save of one event.
+type SavedEvent struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	User      *User `gorm:"<-:false"` // Set only by queries that say so.
+	EventID   uuid.UUID
+	Event     *Event `gorm:"<-:false"` // Set, with its Venue, only by queries that say so.
+	Reminder  ReminderChoice
+	Schedule  EmailSchedule `gorm:"serializer:json"`
+	CreatedAt time.Time
+}

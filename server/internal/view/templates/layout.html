@@ -30,9 +30,9 @@
   .text { color: #F3F0EA !important }
   .secondary { color: #A9B4B8 !important }
   .button { background: #7DCBE3 !important; color: #0B2730 !important }
-  .primary { background: #14343E !important; color: #7DCBE3 !important }
-  .warning { background: #3A3219 !important; color: #E5C46B !important }
-  .error { background: #3F2126 !important; color: #F29CA7 !important }
+  .primary { background: #173A45 !important; color: #7DCBE3 !important }
+  .warning { background: #3B3218 !important; color: #E5C46B !important }
+  .error { background: #452127 !important; color: #F29CA7 !important }
 }
 </style>
 </head>

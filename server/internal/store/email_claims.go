@@ -1,0 +1,81 @@
+package store
+
+import (
+	"context"
+	"encoding/json"
+	"time"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/model"
+)
+
+const (
+	overdueThreshold = 10 * time.Minute
+	failureWindow    = 24 * time.Hour
+)
+
+// EmailClaim is one worker's exclusive right to send a saved event's emails, until its lease expires.
+type EmailClaim struct {
+	ID               uuid.UUID
+	SavedEventID     uuid.UUID
+	UnsubscribeToken uuid.UUID
+}
+
+// ClaimDueEmail claims the saved event whose next attempt is earliest and not after now. It is
+// not_found when nothing is due. Call it outside a transaction, so that the claim commits at once.
+func (s *Store) ClaimDueEmail(ctx context.Context, now time.Time, leaseDuration time.Duration) (EmailClaim, error) {
+	claim := EmailClaim{ID: uuid.New()}
+	err := s.db.WithContext(ctx).Raw(`
+		UPDATE saved_events SET claim_id = ?, lease_expires_at = ?
+		WHERE id = (
+			SELECT id FROM saved_events
+			WHERE next_attempt_at <= ? AND (lease_expires_at IS NULL OR lease_expires_at <= ?)
+			ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+		RETURNING id, (SELECT unsubscribe_token FROM users WHERE users.id = user_id)`,
+		claim.ID, now.Add(leaseDuration), now, now,
+	).Row().Scan(&claim.SavedEventID, &claim.UnsubscribeToken)
+	return claim, translateError(err)
+}
+
+// CompleteClaim applies update to the saved event's current schedule and releases the claim. It is
+// not_found, and changes nothing, when the row was deleted or another worker has claimed it since.
+func (s *Store) CompleteClaim(ctx context.Context, claim EmailClaim, update func(*model.EmailSchedule)) error {
+	return s.Transaction(ctx, func(tx *Store) error {
+		var encodedSchedule []byte
+		err := tx.db.WithContext(ctx).
+			Raw("SELECT schedule FROM saved_events WHERE id = ? AND claim_id = ? FOR UPDATE", claim.SavedEventID, claim.ID).
+			Row().Scan(&encodedSchedule)
+		if err != nil {
+			return translateError(err)
+		}
+		var schedule model.EmailSchedule
+		if err := json.Unmarshal(encodedSchedule, &schedule); err != nil {
+			return err
+		}
+		update(&schedule)
+		if encodedSchedule, err = json.Marshal(schedule); err != nil {
+			return err
+		}
+		row := newScheduleRow(claim.SavedEventID, schedule)
+		return translateError(tx.db.WithContext(ctx).Exec(`
+			UPDATE saved_events
+			SET schedule = ?, next_attempt_at = ?, next_due_at = ?, last_failed_at = ?, claim_id = NULL, lease_expires_at = NULL
+			WHERE id = ?`, string(encodedSchedule), row.NextAttemptAt, row.NextDueAt, row.LastFailedAt, row.ID).Error)
+	})
+}
+
+// ReminderProblemCounts counts the saved events whose emails need an operator's attention.
+type ReminderProblemCounts struct {
+	OverdueCount int // An email is still pending more than 10 minutes after it was due.
+	FailedCount  int // An email failed in the last 24 hours.
+}
+
+// CountReminderProblems returns the counts at now.
+func (s *Store) CountReminderProblems(ctx context.Context, now time.Time) (counts ReminderProblemCounts, err error) {
+	err = s.db.WithContext(ctx).Raw(`
+		SELECT (SELECT count(*) FROM saved_events WHERE next_due_at < ?) AS overdue_count,
+		       (SELECT count(*) FROM saved_events WHERE last_failed_at > ?) AS failed_count`,
+		now.Add(-overdueThreshold), now.Add(-failureWindow)).Scan(&counts).Error
+	return counts, translateError(err)
+}
