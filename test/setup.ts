@@ -1,3 +1,21 @@
+import { timeoutManager } from '@tanstack/react-query';
+
+import '../src/i18n';
+
+/** Marks a real timer as one that the process need not wait for. A fake timer may be a number. */
+function unrefTimer(timer: NodeJS.Timeout) {
+  timer.unref?.();
+  return timer;
+}
+
+// A query's garbage collection timer would keep Jest running for days.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => unrefTimer(setTimeout(callback, delay)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => unrefTimer(setInterval(callback, delay)),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
@@ -7,3 +25,26 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The icon font counts as loaded, so that an icon does not render again after its test has ended.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+// Stores are module state, so each is returned to its initial state before every test.
+const mockStoreResets: (() => void)[] = [];
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  function createStore(initializer: unknown) {
+    const store = zustand.create(initializer);
+    mockStoreResets.push(() => store.setState(store.getInitialState(), true));
+    return store;
+  }
+  return {
+    ...zustand,
+    create: (initializer: unknown) => (initializer ? createStore(initializer) : createStore),
+  };
+});
+
+beforeEach(() => mockStoreResets.forEach((resetStore) => resetStore()));

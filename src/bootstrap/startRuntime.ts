@@ -6,7 +6,7 @@ import { monitorConnectivity } from '../api/connectivityMonitor';
 import { removeOtherAccountsQueries } from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
 import type { Services } from '../services/types';
-import { trackToday } from '../stores/searchState';
+import { trackLondonTime } from '../stores/searchState';
 import { persistSession, restoreSession, useSessionStore } from '../stores/session';
 import { withTimeout } from '../utils/withTimeout';
 
@@ -40,7 +40,7 @@ export function startRuntime(services: Services, api: ApiClient, queryClient: Qu
     monitorConnectivity(api, services.network),
     trackAccount(queryClient),
     trackFocus(),
-    trackToday(services.clock),
+    trackLondonTime(services.clock),
   ];
   const sessionRestored = restoreSession(services);
   const cacheRestored = Promise.all([queryCache.restored, sessionRestored]).then(() =>

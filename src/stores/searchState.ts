@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { SearchKind } from '../api/types';
 import type { Clock } from '../services/types';
-import { addDays, clampDate, getLondonDateTime } from '../utils/dates';
+import { addDays, clampDate, getLondonDateTime, type LondonDateTime } from '../utils/dates';
 import type { Coordinates } from '../utils/distance';
 
 export const DEFAULT_RADIUS_KM = 1;
@@ -23,8 +23,9 @@ export type SearchOrigin = 'pin' | 'postcode' | 'user';
 const NO_FILTERS: SearchFilters = { free: false, open: false, stepFree: false };
 
 interface SearchState {
-  /** London's date. `trackToday` sets it, and `date`, before the first screen renders. */
+  /** London's date and time. `trackLondonTime` sets both, and `date`, before any screen renders. */
   today: string;
+  time: string;
   date: string;
   option: SearchKind;
   filters: SearchFilters;
@@ -34,7 +35,8 @@ interface SearchState {
   /** The postcode that was searched, when `origin` is `postcode`. */
   postcode?: string;
   radiusKm: number;
-  setToday(today: string): void;
+  /** Also moves a search date that has become past. */
+  setNow(now: LondonDateTime): void;
   /** Clamps `date` to the allowed range. */
   setDate(date: string): void;
   setOption(option: SearchKind): void;
@@ -60,13 +62,15 @@ function clampSearchDate(date: string, today: string): string {
 
 export const useSearchStore = create<SearchState>((set) => ({
   today: '',
+  time: '',
   date: '',
   option: 'all',
   filters: NO_FILTERS,
   center: null,
   origin: 'pin',
   radiusKm: DEFAULT_RADIUS_KM,
-  setToday: (today) => set(({ date }) => ({ today, date: clampSearchDate(date, today) })),
+  setNow: ({ date: today, time }) =>
+    set(({ date }) => ({ today, time, date: clampSearchDate(date, today) })),
   setDate: (date) => set(({ today }) => ({ date: clampSearchDate(date, today) })),
   setOption: (option) => set({ option }),
   toggleFilter: (name) =>
@@ -79,24 +83,21 @@ export const useSearchStore = create<SearchState>((set) => ({
 }));
 
 /**
- * Sets `today` now, on each return to the foreground, and at each minute boundary, which includes
+ * Sets the time now, on each return to the foreground, and at each minute boundary, which includes
  * London's midnight. Returns the function that stops it.
  */
-export function trackToday(clock: Clock): () => void {
+export function trackLondonTime(clock: Clock): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function updateToday() {
+  function updateTime() {
     const now = clock.now();
-    const { date } = getLondonDateTime(now);
-    if (date !== useSearchStore.getState().today) {
-      useSearchStore.getState().setToday(date);
-    }
+    useSearchStore.getState().setNow(getLondonDateTime(now));
     clearTimeout(timer);
-    timer = setTimeout(updateToday, MINUTE_MS - (now.getTime() % MINUTE_MS));
+    timer = setTimeout(updateTime, MINUTE_MS - (now.getTime() % MINUTE_MS));
   }
 
-  updateToday();
-  const subscription = AppState.addEventListener('change', updateToday);
+  updateTime();
+  const subscription = AppState.addEventListener('change', updateTime);
   return () => {
     clearTimeout(timer);
     subscription.remove();

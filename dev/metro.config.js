@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// This directory is its own project root, and Metro sees only the directories that it watches.
+config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
+  path.join(__dirname, '..', name),
+);
+
+module.exports = config;
