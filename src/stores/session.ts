@@ -9,20 +9,26 @@ interface SessionState {
   /** `token` and `user` are both null for a guest. */
   token: string | null;
   user: User | null;
+  /** True from a 401 until the next sign-in. */
+  isExpired: boolean;
   setSession(session: Session): void;
   setToken(token: string): void;
   setUser(user: User): void;
   clearSession(): void;
+  /** Clears a session that the server no longer accepts. */
+  expireSession(): void;
 }
 
 export const useSessionStore = create<SessionState>((set) => ({
   token: null,
   user: null,
-  setSession: ({ token, user }) => set({ token, user }),
+  isExpired: false,
+  setSession: ({ token, user }) => set({ token, user, isExpired: false }),
   setToken: (token) => set({ token }),
   // A profile that arrives after its member signed out is ignored.
   setUser: (user) => set((state) => (state.user?.id === user.id ? { user } : state)),
   clearSession: () => set({ token: null, user: null }),
+  expireSession: () => set({ token: null, user: null, isExpired: true }),
 }));
 
 type SessionServices = Pick<Services, 'secureStorage' | 'crashReporter'>;
