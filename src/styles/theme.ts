@@ -15,6 +15,8 @@ export const sizes = {
   cover: 216,
   illustration: 104,
   multilineInput: 120,
+  pickerWheel: 112,
+  appIcon: 64,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
@@ -57,6 +59,7 @@ const lightColors = {
   headerStart: '#6CC5DF',
   headerEnd: '#E8DCC8',
   headerButton: 'rgba(255, 255, 255, 0.82)',
+  scrimEnd: 'rgba(255, 255, 255, 0)',
   inverseSurface: '#1B2529',
   onInverseSurface: '#F3F0EA',
   inversePrimary: '#7DCBE3',
@@ -84,6 +87,7 @@ const darkColors: Record<ColorName, string> = {
   headerStart: '#14566A',
   headerEnd: '#4A4232',
   headerButton: 'rgba(18, 25, 28, 0.72)',
+  scrimEnd: 'rgba(18, 25, 28, 0)',
   inverseSurface: '#F3F0EA',
   onInverseSurface: '#1B2529',
   inversePrimary: '#17708A',

@@ -10,6 +10,7 @@ import {
 } from '../../styles/theme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
 import { Touchable } from './Touchable';
 import { usePendingPress } from './usePendingPress';
 

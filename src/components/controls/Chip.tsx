@@ -1,6 +1,7 @@
 import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
 import { Touchable } from './Touchable';
 
 interface ChipProps {

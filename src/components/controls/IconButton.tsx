@@ -1,5 +1,6 @@
 import { createThemedStyles, radii, sizes, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from '../primitives/Icon';
+
 import { Touchable } from './Touchable';
 import { usePendingPress } from './usePendingPress';
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 import { Text } from '../primitives/Text';
+
 import { Touchable } from './Touchable';
 
 interface SegmentedTabsProps<Value extends string> {

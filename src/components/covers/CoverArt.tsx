@@ -2,6 +2,7 @@ import { memo, useId } from 'react';
 import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { VenueCategory } from '../../api/types';
+
 import { getCoverVariant } from './coverVariant';
 
 interface CoverArtProps {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { VenueCategory } from '../../api/types';
 import { daylightPalettes, stagePalettes, type CoverPalette } from '../../styles/coverPalettes';
+
 import { galleryScenes } from './galleryScenes';
 import { museumScenes } from './museumScenes';
 import { musicScenes } from './musicScenes';

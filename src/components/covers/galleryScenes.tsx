@@ -1,6 +1,7 @@
 import { Circle, Path } from 'react-native-svg';
 
 import { coverColors } from '../../styles/coverPalettes';
+
 import { getCirclePath, type SceneProps } from './scene';
 
 const { paper, glow, gold, brass, ink, water } = coverColors;

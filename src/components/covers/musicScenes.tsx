@@ -1,6 +1,7 @@
 import { Circle, G, Path } from 'react-native-svg';
 
 import { coverColors } from '../../styles/coverPalettes';
+
 import { getCirclePath, repeatPath, type SceneProps } from './scene';
 
 const { paper, gold } = coverColors;

@@ -4,6 +4,7 @@ import { spacing } from '../../styles/theme';
 import { Button, type ButtonProps } from '../controls/Button';
 import type { IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
 import { Illustration } from './Illustration';
 
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;

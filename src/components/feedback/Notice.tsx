@@ -4,6 +4,7 @@ import { radii, sizes, spacing, useTheme } from '../../styles/theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
 import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {

@@ -6,6 +6,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
 import type { ToastOptions } from './toast';
 
 const ICONS = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { spacing } from '../../styles/theme';
 import { useAnnouncement } from '../feedback/useAnnouncement';

@@ -10,7 +10,7 @@ import { BrandGradient } from '../primitives/BrandGradient';
 import { Text } from '../primitives/Text';
 
 /** The bar does not scroll, so its title is capped to leave the screen to the content. */
-const MAX_TITLE_SCALE = 1.3;
+export const MAX_TITLE_SCALE = 1.3;
 
 interface AppBarProps {
   title?: string;

@@ -1,6 +1,7 @@
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { PullToRefresh } from '../feedback/PullToRefresh';
+
 import { usePageStyle } from './usePageStyle';
 
 interface ScrollPageProps extends ScrollViewProps {

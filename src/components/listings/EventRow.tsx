@@ -12,8 +12,8 @@ import { TagList, type TagProps } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
 import { useLondonNow } from '../useLondonNow';
 
-import { listEventTags } from './eventTags';
 import { getEventPicture, ListingImage } from './ListingImage';
+import { listEventTags } from './eventTags';
 
 export interface EventRowProps {
   event: Event;

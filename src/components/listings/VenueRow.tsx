@@ -12,8 +12,8 @@ import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
 import { useLondonNow } from '../useLondonNow';
 
-import { CATEGORY_ICONS } from './categoryIcons';
 import { WalkButton } from './WalkButton';
+import { CATEGORY_ICONS } from './categoryIcons';
 
 interface VenueRowProps {
   /** A `Pin`, `NearbyVenue` or `VenueSummary`. The row shows the fields that it has. */

@@ -2,16 +2,20 @@ import type { Event } from '../../api/types';
 import { i18n } from '../../i18n';
 import type { LondonDateTime } from '../../utils/dates';
 import { getEventStatusLabel, getPriceLabel, isOnDate } from '../../utils/eventLabels';
-import { getHoursStatus } from '../../utils/openingHours';
+import { getHoursStatus, type HoursStatus } from '../../utils/openingHours';
 import type { TagProps } from '../primitives/Tag';
 
-/** Returns the venue's hours as a tag when they would cut a visit to `event` short or prevent it. */
-function getHoursWarning(event: Event, now: LondonDateTime): TagProps | undefined {
+/** Returns the status of the venue's hours when they decide whether `event` can be visited. */
+export function getVisitHoursStatus(event: Event, now: LondonDateTime): HoursStatus | undefined {
   const { hours } = event.venue;
   // A timed event may run outside the venue's usual hours.
   const hasOwnHours = event.kind === 'event' && event.startTime !== undefined;
   if (!hours || hasOwnHours || !isOnDate(event, hours.date)) return undefined;
-  const status = getHoursStatus(hours, now);
+  return getHoursStatus(hours, now);
+}
+
+function getHoursWarning(event: Event, now: LondonDateTime): TagProps | undefined {
+  const status = getVisitHoursStatus(event, now);
   return status?.tone === 'error' || status?.tone === 'warning' ? status : undefined;
 }
 

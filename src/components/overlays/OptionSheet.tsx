@@ -4,6 +4,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row } from '../rows/Row';
 import { RowGroup } from '../rows/RowGroup';
+
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface Option<Value extends string | number> {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, useTheme, type ToneName } from '../../styles/theme';
+
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {

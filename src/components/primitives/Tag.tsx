@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme, type ToneName } from '../../styles/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

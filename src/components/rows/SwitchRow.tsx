@@ -1,6 +1,7 @@
 import { Switch } from 'react-native-paper';
 
 import { useTheme } from '../../styles/theme';
+
 import { Row, type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {

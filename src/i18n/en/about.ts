@@ -1,1 +1,41 @@
-export const about = {} as const;
+export const about = {
+  tagline: 'What’s on in London, wherever you’re standing.',
+  version: 'Version {{version}}',
+  newsHint: 'The latest from Hereabouts',
+  privacy: {
+    title: 'What we store about you',
+    hint: 'Very little, and you can delete it',
+    member:
+      'If you sign in, we store your email address, display name, reminder settings, saved events and active sign-ins.',
+    location:
+      'The point you search around is sent to our server to find what’s near it and to work out a walk. We don’t keep it.',
+    feedback:
+      'Messages you send us are kept so that we can act on them, along with your reply address.',
+    crashes:
+      'If the app crashes, a technical report goes to Sentry, without your email address or location.',
+    deletion:
+      'Deleting your account from Profile removes all of this. Your messages stay, no longer linked to you.',
+  },
+  credits: {
+    title: 'Data credits',
+    hint: 'Ordnance Survey, Royal Mail and ONS',
+    os: 'Contains OS data © Crown copyright and database right 2025.',
+    royalMail: 'Contains Royal Mail data © Royal Mail copyright and database right 2025.',
+    ons: 'Source: Office for National Statistics licensed under the Open Government Licence v3.0.',
+    fonts: 'Set in Fraunces and Inter, under the SIL Open Font License.',
+  },
+  feedback: {
+    title: 'Send us a message',
+    intro: 'Got an idea, or know somewhere we’ve missed?',
+    type: 'What’s it about?',
+    types: { improvement: 'Improvement', missing_venue: 'Missing venue' },
+    venueName: 'Venue name',
+    message: 'Message',
+    replyEmail: 'Your email',
+    replyEmailHint: 'Only if you’d like a reply.',
+    memberReply: 'Any reply will go to {{email}}.',
+    send: 'Send',
+    sent: 'Thank you. Your message has been sent.',
+    offline: 'You’re offline. You can send your message once you’re connected again.',
+  },
+} as const;

@@ -1,1 +1,19 @@
-export const directions = {} as const;
+export const directions = {
+  title: 'Walking directions',
+  mapLabel: 'Map of the walk to {{name}}',
+  start: 'Your location',
+  openInMaps: 'Open in maps app',
+  mapsFailed: 'No maps app could be opened on this phone.',
+  locating: 'Finding your location…',
+  estimate: 'An estimate in a straight line. Your maps app has the streets.',
+  farTitle: 'Best used when nearby',
+  farMessage: 'You’re {{distance}} away. The Tube or a bus may be quicker.',
+  closingTitle: 'Closes at {{time}}',
+  closingMessage: 'On foot, you’d arrive after closing time.',
+  approximate: 'Your phone is sharing only a rough location, so this may be some way out.',
+  deniedTitle: 'Location is off',
+  deniedMessage: 'Allow location to see your route here, or open your maps app.',
+  allowLocation: 'Allow location',
+  unavailableTitle: 'We couldn’t find you',
+  unavailableMessage: 'Check that location is switched on, or open your maps app.',
+} as const;

@@ -1,1 +1,21 @@
-export const event = {} as const;
+export const event = {
+  about: 'About',
+  book: 'Book',
+  tickets: 'Tickets',
+  access: 'Access',
+  share: 'Share',
+  shareFailed: 'Sharing isn’t available just now.',
+  calendar: {
+    add: 'Add to calendar',
+    added: 'Added to your calendar',
+    duplicate: 'This is already in your calendar.',
+    denied: 'Calendar access is off; enable it in Settings.',
+    unavailable: 'This phone has no calendar to add to. Set one up and try again.',
+    failed: 'That couldn’t be added to your calendar. Please try again.',
+    chooseTitle: 'When are you going?',
+    day: 'Day of your visit',
+    addDay: 'Add this day',
+    addRun: 'Add the whole run',
+    runHint: 'The whole run goes in as one all-day entry, {{dates}}.',
+  },
+} as const;

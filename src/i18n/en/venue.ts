@@ -1,1 +1,30 @@
-export const venue = {} as const;
+export const venue = {
+  title: 'Venue',
+  allListings: 'From today',
+  onNow: 'On now',
+  comingUp: 'Coming up',
+  onDate: 'On {{date}}',
+  nothingOnDate: 'Nothing is listed here for this date.',
+  nothingNow: 'Nothing is on here today.',
+  nothingUpcoming: 'Nothing new has been announced yet.',
+  seeUpcoming: 'See what’s coming up',
+  showMore: 'Show more',
+  archived: 'This venue is no longer listed on Hereabouts.',
+  openingHours: 'Opening hours',
+  todayHours: 'Today: {{times}}',
+  specialDates: 'Special dates',
+  website: 'Website',
+  access: {
+    title: 'Access',
+    yes: {
+      stepFreeEntry: 'Step-free entry',
+      accessibleToilet: 'Accessible toilet',
+      hearingLoop: 'Hearing loop',
+    },
+    no: {
+      stepFreeEntry: 'No step-free entry',
+      accessibleToilet: 'No accessible toilet',
+      hearingLoop: 'No hearing loop',
+    },
+  },
+} as const;

@@ -1,0 +1,54 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getDistanceMeters, getWalkingMinutes, type Coordinates } from '../utils/distance';
+
+import { useApi } from './ApiContext';
+import { findCachedRecord } from './cachedRecords';
+import { readData } from './client';
+import type { VenueSummary, WalkingRoute } from './types';
+
+/** The fields that every form of a venue has, down to a map pin. */
+export type VenueLocation = Pick<VenueSummary, 'id' | 'name' | 'category' | 'lat' | 'lon'> &
+  Partial<VenueSummary>;
+
+/** Returns a venue with its events, including those on the search `date`. */
+export function useVenue(id: string, date: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['venues', 'detail', id, date],
+    queryFn: ({ signal }) =>
+      readData(api.GET('/venues/{id}', { params: { path: { id }, query: { date } }, signal })),
+  });
+}
+
+/** Returns a venue's name and position from any cached response, without a request. */
+export function useCachedVenue(id: string): VenueLocation | undefined {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => findCachedRecord<VenueLocation>(queryClient, id, 'lat')?.record,
+    [queryClient, id],
+  );
+}
+
+function estimateRoute(origin: Coordinates, { lat, lon }: Coordinates): WalkingRoute {
+  const distanceMeters = getDistanceMeters(origin, { lat, lon });
+  const durationMinutes = getWalkingMinutes(distanceMeters);
+  return { path: [origin, { lat, lon }], distanceMeters, durationMinutes };
+}
+
+/** Returns the server's route from `origin`, and the same estimate made locally until it arrives. */
+export function useWalkingRoute(venue: VenueLocation, origin?: Coordinates) {
+  const api = useApi();
+  const params = origin && { path: { id: venue.id }, query: origin };
+  const { data } = useQuery({
+    queryKey: ['venues', 'route', params],
+    queryFn: params
+      ? ({ signal }) => readData(api.GET('/venues/{id}/route', { params, signal }))
+      : skipToken,
+    gcTime: 0,
+    // The key holds the user's position.
+    meta: { persistence: 'none' },
+  });
+  return origin && (data ?? estimateRoute(origin, venue));
+}

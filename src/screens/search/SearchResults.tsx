@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalogSearch, usePostcode } from '../../api/search';
+import type { Postcode } from '../../api/types';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryFallback } from '../../components/feedback/QueryView';
+import { ListSkeleton } from '../../components/feedback/Skeleton';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SeriesRow } from '../../components/listings/SeriesRow';
+import { VenueRow } from '../../components/listings/VenueRow';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { parsePostcodeOrDistrict } from '../../utils/postcode';
+
+const skeleton = <ListSkeleton leading="tile" />;
+
+interface SearchResultsProps {
+  text: string;
+  onOpenListing: () => void;
+  onOpenPostcode: (postcode: Postcode) => void;
+}
+
+/** Matches `text` as a postcode and as a name, since it can be both: "O2", "EC1". */
+export function SearchResults({ text, onOpenListing, onOpenPostcode }: SearchResultsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const code = parsePostcodeOrDistrict(text);
+  const postcodeQuery = usePostcode(code);
+  const catalogQuery = useCatalogSearch(text);
+  const postcode = postcodeQuery.data;
+  const { venues = [], events = [] } = catalogQuery.data ?? {};
+
+  if (!postcode && venues.length === 0 && events.length === 0) {
+    if (code && postcode === undefined) {
+      return <QueryFallback query={postcodeQuery} skeleton={skeleton} />;
+    }
+    if (!catalogQuery.data || catalogQuery.isPlaceholderData) {
+      return <QueryFallback query={catalogQuery} skeleton={skeleton} />;
+    }
+    return (
+      <EmptyState
+        icon="trail-sign-outline"
+        title={t('search.notFoundTitle')}
+        message={t('search.notFoundMessage', { text })}
+        secondaryAction={{
+          label: t('search.suggestVenue'),
+          onPress: () => navigation.navigate('About', { missingVenueName: text }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {postcode && (
+        <RowGroup>
+          <Row
+            icon="map-outline"
+            title={postcode.postcode}
+            subtitle={t('search.showOnMap')}
+            onPress={() => onOpenPostcode(postcode)}
+          />
+        </RowGroup>
+      )}
+      {venues.length > 0 && <SectionHeader title={t('search.venues')} />}
+      {venues.map((venue) => (
+        <VenueRow key={venue.id} venue={venue} onOpen={onOpenListing} />
+      ))}
+      {events.length > 0 && <SectionHeader title={t('search.events')} />}
+      {events.map((event) => (
+        <SeriesRow key={event.id} event={event} onOpen={onOpenListing} />
+      ))}
+    </>
+  );
+}

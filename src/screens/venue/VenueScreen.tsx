@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCachedVenue, useVenue } from '../../api/venueDetail';
+import { Notice } from '../../components/feedback/Notice';
+import { getVisibleData } from '../../components/feedback/QueryView';
+import { DetailFallback } from '../../components/layout/DetailFallback';
+import { DetailScreen } from '../../components/layout/DetailScreen';
+import { TagList } from '../../components/primitives/Tag';
+import { Text } from '../../components/primitives/Text';
+import { useLondonNow } from '../../components/useLondonNow';
+import type { ScreenProps } from '../../navigation/types';
+import { useSearchStore } from '../../stores/searchState';
+import { getHoursStatus } from '../../utils/openingHours';
+
+import { SearchDateEvents, VenueEventTabs } from './VenueEvents';
+import { VenueFacts } from './VenueFacts';
+
+export function VenueScreen({ route }: ScreenProps<'Venue'>) {
+  const { t } = useTranslation();
+  const { venueId } = route.params;
+  const now = useLondonNow();
+  const searchDate = useSearchStore((state) => state.date);
+  const query = useVenue(venueId, searchDate);
+  const cachedVenue = useCachedVenue(venueId);
+  const venue = getVisibleData(query);
+  if (!venue) return <DetailFallback title={cachedVenue?.name ?? t('venue.title')} query={query} />;
+
+  const tags = [
+    { label: t(`catalog.categories.${venue.category}`), tone: venue.category },
+    venue.archived ? undefined : getHoursStatus(venue.hours, now),
+  ].filter((tag) => tag !== undefined);
+
+  return (
+    <DetailScreen
+      title={venue.name}
+      picture={venue}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+    >
+      <TagList tags={tags} />
+      <Text variant="display">{venue.name}</Text>
+      {venue.description !== '' && (
+        <Text selectable color="textSecondary">
+          {venue.description}
+        </Text>
+      )}
+      {venue.archived && <Notice tone="warning" message={t('venue.archived')} />}
+      <VenueFacts venue={venue} />
+      {!venue.archived && searchDate !== now.date && (
+        <SearchDateEvents venue={venue} date={searchDate} />
+      )}
+      {!venue.archived && <VenueEventTabs venue={venue} />}
+    </DetailScreen>
+  );
+}
