@@ -1,0 +1,91 @@
+// Package catalog answers the public's queries from an in-memory index of the published catalogue.
+package catalog
+
+import (
+	"context"
+	"fmt"
+	"sync/atomic"
+	"time"
+
+	"golang.org/x/sync/singleflight"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/store"
+)
+
+const (
+	versionQueryTimeout = 5 * time.Second
+	loadTimeout         = 2 * time.Minute
+)
+
+// Cache keeps one Snapshot in step with the database. It is safe for concurrent use.
+type Cache struct {
+	store        *store.Store
+	lease        atomic.Pointer[lease]
+	refreshGroup singleflight.Group
+}
+
+// lease is a snapshot that may be served, without a query, to a request that arrives before expiresAt.
+type lease struct {
+	snapshot  *Snapshot
+	expiresAt time.Time
+}
+
+// NewCache returns an empty cache.
+func NewCache(db *store.Store) *Cache {
+	cache := &Cache{store: db}
+	cache.lease.Store(&lease{snapshot: &Snapshot{}})
+	return cache
+}
+
+// Preload loads the catalogue and the postcode table, so that the first request does not wait for them.
+func (cache *Cache) Preload(ctx context.Context, now time.Time) error {
+	geo.PreloadPostcodes()
+	_, err := cache.GetSnapshot(ctx, model.ToLondonDate(now))
+	return err
+}
+
+// GetSnapshot returns a snapshot that includes every edit acknowledged, by any replica, before the call.
+func (cache *Cache) GetSnapshot(ctx context.Context, today model.Date) (*Snapshot, error) {
+	arrivalTime := time.Now() // Leases use the monotonic clock, not the service's calendar clock.
+	for {
+		if current := cache.lease.Load(); arrivalTime.Before(current.expiresAt) && current.snapshot.isUsableOn(today) {
+			return current.snapshot, nil
+		}
+		// Concurrent callers share one refresh, so it must outlive the caller that starts it.
+		results := cache.refreshGroup.DoChan("", func() (any, error) {
+			return nil, cache.refresh(context.WithoutCancel(ctx), today)
+		})
+		select {
+		case result := <-results:
+			if result.Err != nil {
+				return nil, result.Err
+			}
+		case <-ctx.Done():
+			return nil, fmt.Errorf("%w: %w", model.NewError(model.CodeUnavailable, "the catalogue is loading"), ctx.Err())
+		}
+	}
+}
+
+// refresh renews the lease, after loading whatever has changed.
+func (cache *Cache) refresh(ctx context.Context, today model.Date) error {
+	expiresAt := time.Now().Add(store.CatalogVersionLease)
+	versionCtx, cancelVersionQuery := context.WithTimeout(ctx, versionQueryTimeout)
+	defer cancelVersionQuery()
+	version, err := cache.store.GetCatalogVersion(versionCtx)
+	if err != nil {
+		return err
+	}
+
+	snapshot := cache.lease.Load().snapshot
+	if version != snapshot.version || !snapshot.isUsableOn(today) {
+		loadCtx, cancelLoad := context.WithTimeout(ctx, loadTimeout)
+		defer cancelLoad()
+		if snapshot, err = loadSnapshot(loadCtx, cache.store, snapshot, today); err != nil {
+			return err
+		}
+	}
+	cache.lease.Store(&lease{snapshot: snapshot, expiresAt: expiresAt})
+	return nil
+}

@@ -1,0 +1,72 @@
+package catalog
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"hereabouts/server/internal/model"
+)
+
+// VenueQuery selects the venues with something on.
+type VenueQuery struct {
+	Date   model.Date
+	Filter Filter
+	Now    Moment
+}
+
+// VenueMatch is a venue with the events that a VenueQuery counts there.
+type VenueMatch struct {
+	Venue          *Venue
+	DistanceMeters float64
+	EventCount     int
+	FirstStartTime *model.TimeOfDay // The earliest start, when every counted event has one.
+}
+
+// ListPins returns every matching venue, from south to north.
+func (snapshot *Snapshot) ListPins(query VenueQuery) []VenueMatch {
+	return snapshot.matchVenues(query, nil)
+}
+
+// ListNearbyVenues returns the matching venues inside area, by distance and then by name.
+func (snapshot *Snapshot) ListNearbyVenues(query VenueQuery, area Area) []VenueMatch {
+	matches := snapshot.matchVenues(query, &area)
+	slices.SortFunc(matches, func(a, b VenueMatch) int {
+		if order := cmp.Compare(a.DistanceMeters, b.DistanceMeters); order != 0 {
+			return order
+		}
+		return compareByName(a.Venue, b.Venue)
+	})
+	return matches
+}
+
+func (snapshot *Snapshot) matchVenues(query VenueQuery, area *Area) []VenueMatch {
+	var matches []VenueMatch
+	for venue, distance := range snapshot.iterateVenues(area) {
+		match := venue.countEvents(query)
+		if match.EventCount > 0 && query.Filter.acceptsVenue(venue, query.Date, query.Now) {
+			match.DistanceMeters = distance
+			matches = append(matches, match)
+		}
+	}
+	return matches
+}
+
+func (venue *Venue) countEvents(query VenueQuery) VenueMatch {
+	match := VenueMatch{Venue: venue}
+	var earliest *Event // An event without a start time counts as the earliest.
+	for event := range venue.iterateEvents(model.DateRange{First: query.Date, Last: query.Date}) {
+		if !query.Filter.acceptsEvent(event) {
+			continue
+		}
+		match.EventCount++
+		if earliest == nil || event.getStartMinute() < earliest.getStartMinute() {
+			earliest, match.FirstStartTime = event, event.StartTime
+		}
+	}
+	return match
+}
+
+func compareByName(a, b *Venue) int {
+	return cmp.Or(strings.Compare(strings.ToLower(a.Name), strings.ToLower(b.Name)), compareIDs(a.ID, b.ID))
+}

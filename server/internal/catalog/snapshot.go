@@ -1,0 +1,127 @@
+package catalog
+
+import (
+	"iter"
+	"sort"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/model"
+)
+
+// Snapshot is an immutable index of the venues that are not archived and of their published events
+// that have not ended. Successive snapshots share the venues that did not change.
+type Snapshot struct {
+	// Revision differs between any two snapshots of one Cache.
+	Revision int
+
+	version    int64
+	loadDate   model.Date      // The day of the last full load.
+	venues     []positionEntry // Sorted by latitude.
+	vocabulary *vocabulary     // Only loadSnapshot uses it. Readers use words.
+	words      []string        // Indexed by wordID.
+}
+
+// positionEntry repeats a venue's position so that a scan by position reads contiguous memory.
+type positionEntry struct {
+	point geo.Point
+	venue *Venue
+}
+
+// Venue is an indexed venue. Its description, opening notes and website are not loaded.
+type Venue struct {
+	events []Event // Sorted by first date, and then by start time.
+	names  []indexedName
+	model.Venue
+}
+
+// Event is the part of an event that queries filter and sort by.
+type Event struct {
+	ID        uuid.UUID
+	Dates     model.DateRange
+	StartTime *model.TimeOfDay
+
+	endTime    *model.TimeOfDay
+	seriesID   *uuid.UUID
+	kind       model.EventKind
+	titleWords []wordID
+	isFree     bool
+}
+
+// isUsableOn reports whether the snapshot was loaded on today. One loaded a day later also serves a
+// request that arrived just before midnight.
+func (snapshot *Snapshot) isUsableOn(today model.Date) bool {
+	return snapshot.loadDate == today || snapshot.loadDate == today.AddDays(1)
+}
+
+// Area is a circle on the map.
+type Area struct {
+	Center       geo.Point
+	RadiusMeters float64
+}
+
+// iterateVenues yields the venues inside area with their distances from its centre, in metres.
+// For a nil area, it yields every venue with a distance of 0.
+func (snapshot *Snapshot) iterateVenues(area *Area) iter.Seq2[*Venue, float64] {
+	return func(yield func(*Venue, float64) bool) {
+		if area == nil {
+			for _, entry := range snapshot.venues {
+				if !yield(entry.venue, 0) {
+					return
+				}
+			}
+			return
+		}
+
+		box := geo.NewBoxAround(area.Center, area.RadiusMeters)
+		entries := snapshot.venues
+		firstIndex := sort.Search(len(entries), func(index int) bool { return entries[index].point.Lat >= box.South })
+		for _, entry := range entries[firstIndex:] {
+			if entry.point.Lat > box.North {
+				return
+			}
+			if entry.point.Lon < box.West || entry.point.Lon > box.East {
+				continue
+			}
+			distance := geo.MeasureDistance(area.Center, entry.point)
+			if distance <= area.RadiusMeters && !yield(entry.venue, distance) {
+				return
+			}
+		}
+	}
+}
+
+// iterateEvents yields the venue's events that are on during any of dates.
+func (venue *Venue) iterateEvents(dates model.DateRange) iter.Seq[*Event] {
+	return func(yield func(*Event) bool) {
+		for index := range venue.events {
+			event := &venue.events[index]
+			if event.Dates.First.After(dates.Last) {
+				return
+			}
+			if !event.Dates.Last.Before(dates.First) && !yield(event) {
+				return
+			}
+		}
+	}
+}
+
+// ListIDs returns the IDs of every venue, and of every event that is on during any of dates.
+func (snapshot *Snapshot) ListIDs(dates model.DateRange) (venueIDs, eventIDs []uuid.UUID) {
+	for venue := range snapshot.iterateVenues(nil) {
+		venueIDs = append(venueIDs, venue.ID)
+		for event := range venue.iterateEvents(dates) {
+			eventIDs = append(eventIDs, event.ID)
+		}
+	}
+	return venueIDs, eventIDs
+}
+
+// getStartMinute returns the minutes from midnight to the event's start, or -1 without a start time.
+func (event *Event) getStartMinute() int {
+	if event.StartTime == nil {
+		return -1
+	}
+	return event.StartTime.Compare(model.NewTimeOfDay(0, 0))
+}
