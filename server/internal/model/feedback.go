@@ -29,3 +29,11 @@ type Feedback struct {
 
 // TableName tells GORM that the table's name is not a plural.
 func (Feedback) TableName() string { return "feedback" }
+
+// Validate checks the text fields.
+func (feedback *Feedback) Validate() error {
+	var v validator
+	v.checkRequiredText("message", feedback.Message, 2000)
+	v.checkText("venueName", feedback.VenueName, maxVenueNameLength)
+	return v.toError()
+}

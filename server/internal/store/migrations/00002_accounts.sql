@@ -22,3 +22,30 @@ CREATE TABLE feedback (
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX feedback_user ON feedback (user_id) WHERE user_id IS NOT NULL;
+
+CREATE TABLE sessions (
+    id         uuid PRIMARY KEY,
+    user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_expires_at ON sessions (expires_at);
+
+CREATE TABLE sign_in_challenges (
+    id            uuid PRIMARY KEY,
+    email         text NOT NULL,
+    code_hash     bytea NOT NULL,
+    link_hash     bytea NOT NULL UNIQUE,
+    attempt_count integer NOT NULL CHECK (attempt_count >= 0),
+    used_by       text NOT NULL CHECK (used_by IN ('', 'code', 'link')),
+    created_at    timestamptz NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+CREATE INDEX sign_in_challenges_email ON sign_in_challenges (email, created_at);
+
+CREATE TABLE rate_limit_counters (
+    key_hash      bytea PRIMARY KEY,
+    request_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);

@@ -1,0 +1,117 @@
+// Command hereabouts is the Hereabouts server and its operator commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"os/signal"
+	"slices"
+	"syscall"
+	"text/tabwriter"
+
+	"github.com/caarlos0/env/v11"
+
+	"hereabouts/server/internal/app"
+	"hereabouts/server/internal/store"
+)
+
+const (
+	exitFailure = 1
+	exitUsage   = 2
+)
+
+// errUsage makes the command print its usage line and exit with exitUsage.
+var errUsage = errors.New("wrong arguments")
+
+// invocation is what a subcommand receives from the process.
+type invocation struct {
+	args        []string // The arguments after the subcommand's name.
+	environment []string
+	stdout      io.Writer
+	stderr      io.Writer
+}
+
+type subcommand struct {
+	name      string
+	arguments string
+	summary   string
+	run       func(context.Context, invocation) error
+}
+
+var subcommands = []subcommand{
+	{"serve", "", "Apply pending migrations and serve the API", runServe},
+	{"migrate", "", "Apply pending migrations", runMigrate},
+	{"grant-editor", "EMAIL", "Make a member an editor, creating them if needed", runGrantEditor},
+	{"revoke-editor", "EMAIL", "Make an editor an ordinary member", runRevokeEditor},
+	{"import-postcodes", "FILE", "Refresh the postcodes from an ONS Postcode Directory CSV", runImportPostcodes},
+	{"send-test-email", "ADDRESS", "Send one email to check the mail settings", runSendTestEmail},
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	context.AfterFunc(ctx, stop) // A second signal ends the process at once.
+	os.Exit(run(ctx, invocation{args: os.Args[1:], environment: os.Environ(), stdout: os.Stdout, stderr: os.Stderr}))
+}
+
+// run executes the subcommand named by the first argument and returns the exit code.
+func run(ctx context.Context, call invocation) int {
+	var name string
+	if len(call.args) > 0 {
+		name, call.args = call.args[0], call.args[1:]
+	}
+	if slices.Contains([]string{"help", "-h", "-help", "--help"}, name) {
+		printUsage(call.stdout, subcommands)
+		return 0
+	}
+	index := slices.IndexFunc(subcommands, func(candidate subcommand) bool { return candidate.name == name })
+	if index < 0 {
+		printUsage(call.stderr, subcommands)
+		return exitUsage
+	}
+
+	switch err := subcommands[index].run(ctx, call); {
+	case err == nil:
+		return 0
+	case errors.Is(err, errUsage):
+		printUsage(call.stderr, subcommands[index:index+1])
+		return exitUsage
+	default:
+		fmt.Fprintf(call.stderr, "hereabouts %s: %v\n", name, err)
+		return exitFailure
+	}
+}
+
+func printUsage(output io.Writer, commands []subcommand) {
+	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
+	fmt.Fprintln(table, "Usage:")
+	for _, command := range commands {
+		fmt.Fprintf(table, "  hereabouts %s %s\t%s\n", command.name, command.arguments, command.summary)
+	}
+	_ = table.Flush() // There is nowhere to report a failure to print.
+}
+
+// useStore opens and migrates the database at DATABASE_URL for the duration of use.
+func (call invocation) useStore(ctx context.Context, use func(*store.Store) error) error {
+	config, err := parseEnvironment[app.DatabaseConfig](call)
+	if err != nil {
+		return err
+	}
+	database, err := config.OpenStore(ctx)
+	if err != nil {
+		return err
+	}
+	return errors.Join(use(database), database.Close())
+}
+
+// printResult prints one line of a subcommand's result.
+func (call invocation) printResult(format string, args ...any) error {
+	_, err := fmt.Fprintf(call.stdout, format+"\n", args...)
+	return err
+}
+
+func parseEnvironment[Config any](call invocation) (Config, error) {
+	return env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(call.environment)})
+}

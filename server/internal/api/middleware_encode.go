@@ -1,0 +1,162 @@
+package api
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"encoding/base64"
+	"io"
+	"net/http"
+	"strconv"
+	"strings"
+	"sync"
+
+	gingzip "github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzip"
+)
+
+const (
+	minCompressedBytes   = 1400 // A shorter body fits in one packet either way.
+	maxPooledBufferBytes = 256 << 10
+)
+
+var (
+	bufferPool     = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+	compressorPool = sync.Pool{New: func() any {
+		compressor, _ := gzip.NewWriterLevel(nil, gzip.BestSpeed) // Only an invalid level is an error.
+		return compressor
+	}}
+)
+
+// bufferedWriter holds a response back until its ETag and content coding are known.
+type bufferedWriter struct {
+	gin.ResponseWriter
+	body       *bytes.Buffer
+	cachedBody *cachedJSON // Replaces body when it is set.
+}
+
+func (w *bufferedWriter) Write(data []byte) (int, error)       { return w.body.Write(data) }
+func (w *bufferedWriter) WriteString(text string) (int, error) { return w.body.WriteString(text) }
+func (w *bufferedWriter) WriteHeaderNow()                      {}
+func (w *bufferedWriter) Written() bool                        { return w.body.Len() > 0 }
+
+// Unwrap lets http.ResponseController reach the connection.
+func (w *bufferedWriter) Unwrap() http.ResponseWriter { return w.ResponseWriter }
+
+// encodeResponse compresses responses, and answers conditional requests for public reads.
+func encodeResponse(c *gin.Context) {
+	operation := getOperation(c)
+	if operation.isPublicRead {
+		c.Header("Cache-Control", "no-cache") // A cache revalidates each time, so an edit shows at once.
+	} else {
+		c.Header("Cache-Control", "no-store")
+	}
+	if operation.isStreamed {
+		return
+	}
+
+	writer := &bufferedWriter{ResponseWriter: c.Writer, body: bufferPool.Get().(*bytes.Buffer)}
+	c.Writer = writer
+	defer func() {
+		c.Writer = writer.ResponseWriter
+		releaseBuffer(writer.body)
+	}()
+	c.Next()
+
+	if operation.isPublicRead && writer.Status() == http.StatusOK {
+		etag := writer.getETag()
+		writer.Header().Set("ETag", etag)
+		writer.Header().Add("Vary", "Accept-Encoding")
+		if matchesETag(c.GetHeader("If-None-Match"), etag) {
+			writer.Header().Del("Content-Length")
+			writer.WriteHeader(http.StatusNotModified)
+			return
+		}
+	}
+	// A write fails only when the client has disconnected or stopped reading.
+	_ = writer.sendBody(acceptsGzip(c.GetHeader("Accept-Encoding")))
+}
+
+// compressStream compresses the responses that encodeResponse does not buffer. It runs after
+// limitBody because its writer hides the connection from http.ResponseController.
+func compressStream() gin.HandlerFunc {
+	return gingzip.Gzip(gingzip.BestSpeed, gingzip.WithCustomShouldCompressFn(func(c *gin.Context) bool {
+		return getOperation(c).isStreamed && acceptsGzip(c.GetHeader("Accept-Encoding"))
+	}))
+}
+
+func (w *bufferedWriter) getETag() string {
+	if w.cachedBody != nil {
+		return w.cachedBody.etag
+	}
+	hash := sha256.Sum256(w.body.Bytes())
+	return formatETag(hash[:])
+}
+
+func (w *bufferedWriter) sendBody(canCompress bool) error {
+	switch {
+	case w.cachedBody != nil && canCompress:
+		w.Header().Set("Content-Encoding", "gzip")
+		return w.sendBytes(w.cachedBody.compressed)
+	case w.cachedBody != nil:
+		decompressor, err := gzip.NewReader(bytes.NewReader(w.cachedBody.compressed))
+		if err == nil {
+			_, err = io.Copy(w.ResponseWriter, decompressor)
+		}
+		return err
+	case canCompress && w.body.Len() >= minCompressedBytes && !strings.HasPrefix(w.Header().Get("Content-Type"), "image/"):
+		compressed := bufferPool.Get().(*bytes.Buffer)
+		defer releaseBuffer(compressed)
+		if err := compress(compressed, w.body.Bytes()); err != nil {
+			return err
+		}
+		w.Header().Set("Content-Encoding", "gzip")
+		return w.sendBytes(compressed.Bytes())
+	case w.body.Len() > 0:
+		return w.sendBytes(w.body.Bytes())
+	default:
+		return nil
+	}
+}
+
+func (w *bufferedWriter) sendBytes(body []byte) error {
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
+	_, err := w.ResponseWriter.Write(body)
+	return err
+}
+
+func compress(destination *bytes.Buffer, body []byte) error {
+	compressor := compressorPool.Get().(*gzip.Writer)
+	defer compressorPool.Put(compressor)
+	compressor.Reset(destination)
+	if _, err := compressor.Write(body); err != nil {
+		return err
+	}
+	return compressor.Close()
+}
+
+func releaseBuffer(buffer *bytes.Buffer) {
+	if buffer.Cap() <= maxPooledBufferBytes {
+		buffer.Reset()
+		bufferPool.Put(buffer)
+	}
+}
+
+// formatETag returns a weak tag, since the same tag names the compressed and the plain body.
+func formatETag(hash []byte) string {
+	return `W/"` + base64.RawURLEncoding.EncodeToString(hash[:18]) + `"`
+}
+
+func matchesETag(ifNoneMatch, etag string) bool {
+	return ifNoneMatch == "*" || strings.Contains(ifNoneMatch, strings.TrimPrefix(etag, "W/"))
+}
+
+func acceptsGzip(acceptEncoding string) bool {
+	for item := range strings.SplitSeq(acceptEncoding, ",") {
+		coding, weight, hasWeight := strings.Cut(strings.ReplaceAll(item, " ", ""), ";q=")
+		if strings.EqualFold(coding, "gzip") {
+			return !hasWeight || strings.Trim(weight, "0.") != ""
+		}
+	}
+	return false
+}

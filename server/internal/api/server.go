@@ -1,0 +1,91 @@
+package api
+
+import (
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
+
+	"hereabouts/server/internal/auth"
+	"hereabouts/server/internal/store"
+	"hereabouts/server/internal/view"
+)
+
+func init() { gin.SetMode(gin.ReleaseMode) }
+
+// Dependencies holds what the handlers and middleware use.
+type Dependencies struct {
+	Store          *store.Store
+	Auth           *auth.Service
+	Now            func() time.Time
+	Logger         *slog.Logger
+	Metrics        prometheus.Registerer
+	Links          view.Links
+	TrustedProxies []string
+}
+
+// Server implements the operations of openapi.yaml.
+type Server struct {
+	StrictServerInterface
+
+	store  *store.Store
+	auth   *auth.Service
+	now    func() time.Time
+	logger *slog.Logger
+	links  view.Links
+}
+
+// NewHandler returns the API with its middleware.
+func NewHandler(dependencies Dependencies) (http.Handler, error) {
+	server := &Server{
+		store:  dependencies.Store,
+		auth:   dependencies.Auth,
+		now:    dependencies.Now,
+		logger: dependencies.Logger,
+		links:  dependencies.Links,
+	}
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+
+	router := gin.New()
+	router.ContextWithFallback = true
+	router.HandleMethodNotAllowed = true
+	router.RedirectTrailingSlash = false
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
+		return nil, err
+	}
+	router.Use(observeRequests(dependencies.Logger, dependencies.Metrics), recoverPanics)
+	router.NoRoute(refuseUnknownPath)
+	router.NoMethod(refuseUnknownMethod)
+
+	routes := router.Group("",
+		operations.resolve,
+		encodeResponse,
+		applyDeadline,
+		server.authenticate,
+		limitBody,
+		validateRequest,
+		limitConcurrency(maxConcurrentRequests),
+		compressStream(),
+	)
+	handlers := NewStrictHandlerWithOptions(server, []StrictMiddlewareFunc{detachFromPool}, StrictGinServerOptions{
+		RequestErrorHandlerFunc:  refuseUndecodableRequest,
+		HandlerErrorFunc:         abortWithProblem,
+		ResponseErrorHandlerFunc: abortWithProblem,
+	})
+	RegisterHandlersWithOptions(routes, handlers, GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { refuseUndecodableRequest(c, err) },
+	})
+	return router, nil
+}
+
+// detachFromPool gives the handler a copy of the Gin context. Gin reuses the original for the next
+// request, while database/sql may still be reading it from another goroutine.
+func detachFromPool(handle StrictHandlerFunc, _ string) StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return handle(c.Copy(), request) }
+}
