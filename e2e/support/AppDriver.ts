@@ -1,0 +1,116 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { DeviceLog, DeviceSettings } from '../../dev/fakeDevice';
+import { projectPosition, type Camera } from '../../dev/map/projection';
+import { SECURE_KEY_PREFIX } from '../../dev/previewWindow';
+import type { Session } from '../../src/api/types';
+import { SESSION_KEY } from '../../src/stores/session';
+import type { Coordinates } from '../../src/utils/distance';
+
+import { SCREENSHOT_DIRECTORY } from './paths';
+
+const SCREENSHOT_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+/** Lets layout and transitions settle before a screenshot. */
+const SETTLE_TIME_MS = 500;
+
+/** Operates the preview's stand-in device and map. Tests find everything else through `page`. */
+export class AppDriver {
+  private deviceSettings: Partial<DeviceSettings> = {};
+
+  constructor(
+    private readonly page: Page,
+    private readonly previewUrl: string,
+    private readonly apiBaseUrl: string,
+  ) {}
+
+  /**
+   * Cold-starts the app, keeping storage and device settings from any earlier launch. `link` is a
+   * deep link's path, such as `events/ID`. `session` is put in secure storage first.
+   */
+  async launch({ link = '', session }: { link?: string; session?: Session } = {}) {
+    if (session) {
+      await this.page.goto(`${this.previewUrl}/metadata.json`);
+      await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+        key: SECURE_KEY_PREFIX + SESSION_KEY,
+        value: JSON.stringify(session),
+      });
+    }
+    await this.page.addInitScript((options) => void (window.previewOptions = options), {
+      apiBaseUrl: this.apiBaseUrl,
+      device: this.deviceSettings,
+    });
+    await this.page.goto(`${this.previewUrl}/${link}`);
+  }
+
+  /** Changes connectivity, location or calendar access, before or after launch. */
+  async setDevice(changes: Partial<DeviceSettings>) {
+    Object.assign(this.deviceSettings, changes);
+    await this.page.evaluate((settings) => window.fakeDevice?.updateSettings(settings), changes);
+  }
+
+  setPosition(position: Coordinates) {
+    return this.setDevice({ location: { status: 'located', position, isApproximate: false } });
+  }
+
+  /** Returns what was shared, opened or added to the calendar since the last launch. */
+  readDeviceLog(): Promise<DeviceLog> {
+    return this.page.evaluate(() => window.fakeDevice.log);
+  }
+
+  private getMap() {
+    return this.page.getByTestId('map').filter({ visible: true }).last();
+  }
+
+  /** Returns the position at the centre of the map's uncovered area, and its scale. */
+  async getMapCamera(): Promise<Camera> {
+    return JSON.parse((await this.getMap().getAttribute('data-camera')) ?? '') as Camera;
+  }
+
+  /** Taps the map at exactly `position`, even where it is out of view or under a marker. */
+  async tapMap(position: Coordinates) {
+    const offset = projectPosition(await this.getMapCamera(), position);
+    await this.getMap().evaluate((map, { x, y }) => {
+      const origin = map.firstElementChild?.getBoundingClientRect() ?? { x: 0, y: 0 };
+      const init = { bubbles: true, clientX: origin.x + x, clientY: origin.y + y };
+      map.dispatchEvent(new PointerEvent('pointerdown', init));
+      map.dispatchEvent(new PointerEvent('pointerup', init));
+    }, offset);
+  }
+
+  /** Confirms the open date or time picker with `YYYY-MM-DD` or `HH:MM`. */
+  async confirmPicker(value: string) {
+    await this.page.getByTestId('date-time-picker').fill(value);
+    await this.page.getByRole('button', { name: 'Choose', exact: true }).last().click();
+  }
+
+  /** Fails on any WCAG 2.1 A or AA violation on the current screen. */
+  async expectAccessible() {
+    await this.page.waitForTimeout(SETTLE_TIME_MS);
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+    const findings = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html}`),
+    );
+    expect(findings).toEqual([]);
+  }
+
+  /** Saves `screenshots/NAME-WIDTH-SCHEME.png` for both phone sizes, in dark and light. */
+  async captureScreen(name: string) {
+    for (const viewport of SCREENSHOT_VIEWPORTS) {
+      await this.page.setViewportSize(viewport);
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await this.page.emulateMedia({ colorScheme });
+        await this.page.waitForTimeout(SETTLE_TIME_MS);
+        const fileName = `${name}-${viewport.width}-${colorScheme}.png`;
+        await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
+      }
+    }
+  }
+}
