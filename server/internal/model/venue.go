@@ -67,6 +67,12 @@ type Venue struct {
 	UpdatedAt        time.Time `gorm:"autoUpdateTime:false"`
 }
 
+// VenueChange is a venue before and after an edit.
+type VenueChange struct {
+	Before Venue
+	After  Venue
+}
+
 // NewVenue returns a venue with a new ID and default values.
 func NewVenue() Venue {
 	return Venue{

@@ -20,7 +20,8 @@ ALTER TABLE events
     ADD COLUMN last_starts_at timestamp GENERATED ALWAYS AS (
         CASE kind WHEN 'site' THEN '9999-12-31' ELSE end_date + coalesce(start_time, '00:00') END) STORED,
     ADD COLUMN search_text text GENERATED ALWAYS AS (to_search_text(title)) STORED;
-CREATE INDEX events_last_starts_at ON events (last_starts_at, id);
+-- The included columns let the list's filters and the count of today's events run without reading the table.
+CREATE INDEX events_last_starts_at ON events (last_starts_at, id) INCLUDE (search_text, status, kind, start_date, venue_id);
 CREATE INDEX events_unpublished ON events (status, last_starts_at, id) WHERE status <> 'published';
 CREATE INDEX events_search_text ON events USING gin (search_text gin_trgm_ops);
 
@@ -28,15 +29,25 @@ CREATE INDEX events_search_text ON events USING gin (search_text gin_trgm_ops);
 -- nothing listed reads no event. The triggers below maintain it.
 CREATE TABLE venue_listings (
     venue_id       uuid PRIMARY KEY REFERENCES venues ON DELETE CASCADE,
-    last_starts_at timestamp
+    last_starts_at timestamp NOT NULL DEFAULT '-infinity'
 );
+CREATE INDEX venue_listings_last_starts_at ON venue_listings (last_starts_at);
+
+-- +goose StatementBegin
+CREATE FUNCTION create_venue_listings() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO venue_listings (venue_id) SELECT id FROM new_venues;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
 
 -- +goose StatementBegin
 CREATE FUNCTION extend_venue_listings() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     INSERT INTO venue_listings
     SELECT venue_id, max(last_starts_at) FROM new_events WHERE status = 'published' GROUP BY venue_id
-    ON CONFLICT (venue_id) DO UPDATE SET last_starts_at = greatest(venue_listings.last_starts_at, excluded.last_starts_at);
+    ON CONFLICT (venue_id) DO UPDATE SET last_starts_at = excluded.last_starts_at
+    WHERE venue_listings.last_starts_at < excluded.last_starts_at;
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
@@ -45,12 +56,15 @@ END $$;
 CREATE FUNCTION recompute_venue_listings() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     UPDATE venue_listings SET last_starts_at = (
-        SELECT max(events.last_starts_at) FROM events WHERE events.venue_id = venue_listings.venue_id AND status = 'published')
+        SELECT coalesce(max(events.last_starts_at), '-infinity') FROM events
+        WHERE events.venue_id = venue_listings.venue_id AND status = 'published')
     WHERE (venue_id, last_starts_at) IN (SELECT venue_id, last_starts_at FROM old_events WHERE status = 'published');
     RETURN NULL;
 END $$;
 -- +goose StatementEnd
 
+CREATE TRIGGER create_listings_on_insert AFTER INSERT ON venues REFERENCING NEW TABLE AS new_venues
+    FOR EACH STATEMENT EXECUTE FUNCTION create_venue_listings();
 CREATE TRIGGER extend_listings_on_insert AFTER INSERT ON events REFERENCING NEW TABLE AS new_events
     FOR EACH STATEMENT EXECUTE FUNCTION extend_venue_listings();
 CREATE TRIGGER extend_listings_on_update AFTER UPDATE ON events REFERENCING NEW TABLE AS new_events

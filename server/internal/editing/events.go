@@ -1,0 +1,136 @@
+package editing
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/store"
+)
+
+// EventEdit is what an editor changed in one event.
+type EventEdit struct {
+	Apply                   func(*model.Event) // Sets the changed fields.
+	IncludeLaterOccurrences bool
+}
+
+// CreateEvent stores event, or its series when repeat is not nil. It returns the event or the first
+// occurrence, with its Venue set.
+func CreateEvent(ctx context.Context, db *store.Store, now time.Time, event model.Event, repeat *Repeat) (*model.Event, error) {
+	err := prepareEventWithReferences(ctx, db, &event)
+	events := []model.Event{event}
+	if err == nil && repeat != nil {
+		events, err = ExpandSeries(event, *repeat)
+	}
+	if err != nil {
+		return nil, err
+	}
+	err = db.EditCatalog(ctx, func(tx *store.Store) error { return WriteEvents(ctx, tx, now, events, nil) })
+	return &events[0], err
+}
+
+// UpdateEvent applies edit to the event with id, provided that its UpdatedAt is still updatedAt.
+// It returns the event with its Venue set.
+func UpdateEvent(ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit EventEdit) (*model.Event, error) {
+	changes := make([]model.EventChange, 1)
+	err := db.EditCatalog(ctx, func(tx *store.Store) error {
+		before, err := tx.GetEvent(ctx, id)
+		if err != nil {
+			return err
+		}
+		if err := checkUpdatedAt(before.UpdatedAt, updatedAt); err != nil {
+			return err
+		}
+		after := *before
+		edit.Apply(&after)
+		if err := prepareEventWithReferences(ctx, tx, &after); err != nil {
+			return err
+		}
+		changes[0] = model.EventChange{Before: *before, After: after}
+
+		if edit.IncludeLaterOccurrences {
+			laterChanges, err := editLaterOccurrences(ctx, tx, changes[0], edit.Apply)
+			if err != nil {
+				return err
+			}
+			changes = append(changes, laterChanges...)
+		}
+		return WriteEvents(ctx, tx, now, nil, changes)
+	})
+	return &changes[0].After, err
+}
+
+func editLaterOccurrences(ctx context.Context, tx *store.Store, change model.EventChange, apply func(*model.Event)) ([]model.EventChange, error) {
+	occurrences, err := tx.ListLaterOccurrences(ctx, &change.Before)
+	if err != nil {
+		return nil, err
+	}
+	changes := make([]model.EventChange, len(occurrences))
+	for index, occurrence := range occurrences {
+		changes[index] = model.EventChange{Before: occurrence, After: propagateEdit(occurrence, change, apply)}
+		if err := PrepareEvent(&changes[index].After); err != nil {
+			return nil, model.NewFieldError("scope", "would make the occurrence on %s invalid: %v", occurrence.StartDate, err)
+		}
+	}
+	return changes, nil
+}
+
+// prepareEventWithReferences also checks that event's venue and photo exist, and sets its Venue.
+func prepareEventWithReferences(ctx context.Context, db *store.Store, event *model.Event) error {
+	if err := PrepareEvent(event); err != nil {
+		return err
+	}
+	venue, err := db.GetVenue(ctx, event.VenueID)
+	if model.HasErrorCode(err, model.CodeNotFound) {
+		return model.NewFieldError("venueId", "must be an existing venue")
+	}
+	if err != nil {
+		return err
+	}
+	event.Venue = venue
+	return checkPhotoExists(ctx, db, event.Photo)
+}
+
+// PublishDrafts publishes every event in ids, or none if one is missing or is not a draft.
+func PublishDrafts(ctx context.Context, db *store.Store, now time.Time, ids []uuid.UUID) error {
+	return db.EditCatalog(ctx, func(tx *store.Store) error {
+		drafts, err := requireDrafts(ctx, tx, ids)
+		if err != nil {
+			return err
+		}
+		changes := make([]model.EventChange, len(drafts))
+		for index, draft := range drafts {
+			changes[index] = model.EventChange{Before: draft, After: draft}
+			changes[index].After.Status = model.StatusPublished
+		}
+		return WriteEvents(ctx, tx, now, nil, changes)
+	})
+}
+
+// DeleteDrafts deletes every event in ids, or none if one is missing or is not a draft.
+func DeleteDrafts(ctx context.Context, db *store.Store, ids []uuid.UUID) error {
+	return db.EditCatalog(ctx, func(tx *store.Store) error {
+		if _, err := requireDrafts(ctx, tx, ids); err != nil {
+			return err
+		}
+		return tx.DeleteEvents(ctx, ids)
+	})
+}
+
+func requireDrafts(ctx context.Context, tx *store.Store, ids []uuid.UUID) ([]model.Event, error) {
+	events, err := tx.ListEventsByID(ctx, ids)
+	if err != nil {
+		return nil, err
+	}
+	if len(events) < len(ids) {
+		return nil, model.NewError(model.CodeNotFound, "%d of the %d events do not exist", len(ids)-len(events), len(ids))
+	}
+	for _, event := range events {
+		if event.Status != model.StatusDraft {
+			return nil, model.NewError(model.CodeConflict, "event %s is %s, not a draft", event.ID, event.Status)
+		}
+	}
+	return events, nil
+}

@@ -1,0 +1,77 @@
+package store
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"hereabouts/server/internal/model"
+)
+
+// EventFilter selects events for the editor's list. Its zero value selects all.
+type EventFilter struct {
+	Text        string // Matches the title.
+	VenueID     *uuid.UUID
+	Status      *model.EventStatus
+	NotEndedOn  *model.Date
+	EndedBefore *model.Date // Also reverses the order.
+}
+
+type sortedEvent struct {
+	model.Event
+	LastStartsAt time.Time
+}
+
+type eventSortKey struct {
+	LastStartsAt time.Time
+	ID           uuid.UUID
+}
+
+// ListEditorEvents returns a page of events, each with its Venue, by last day and then by start
+// time. Sites come last.
+func (s *Store) ListEditorEvents(ctx context.Context, filter EventFilter, request PageRequest) (Page[model.Event], error) {
+	page, err := findPage(ctx, s, request, func(tx *gorm.DB, after *eventSortKey) *gorm.DB {
+		query := filterByWordPrefixes(tx.Table("events"), filter.Text)
+		if filter.VenueID != nil {
+			query = query.Where("venue_id = ?", *filter.VenueID)
+		}
+		if filter.Status != nil {
+			query = query.Where("status = ?", *filter.Status)
+		}
+		if filter.NotEndedOn != nil {
+			query = query.Where("last_starts_at >= ?::date", *filter.NotEndedOn)
+		}
+		order, isAfterKey := "last_starts_at, id", "(last_starts_at, id) > (?, ?)"
+		if filter.EndedBefore != nil {
+			query = query.Where("last_starts_at < ?::date", *filter.EndedBefore)
+			order, isAfterKey = "last_starts_at DESC, id DESC", "(last_starts_at, id) < (?, ?)"
+		}
+		if after != nil {
+			query = query.Where(isAfterKey, after.LastStartsAt, after.ID)
+		}
+		pageIDs := query.Select("id").Order(order).Limit(request.Limit + 1) // An index alone can answer this.
+		return tx.Table("events").Where("id IN (?)", pageIDs).Order(order).Preload("Venue")
+	}, func(row sortedEvent) eventSortKey { return eventSortKey{row.LastStartsAt, row.ID} })
+	return mapPage(page, func(row sortedEvent) model.Event { return row.Event }), err
+}
+
+// ListEventsByID returns the events that exist among ids, in no particular order.
+func (s *Store) ListEventsByID(ctx context.Context, ids []uuid.UUID) ([]model.Event, error) {
+	var events []model.Event
+	err := s.db.WithContext(ctx).Where("id IN ?", ids).Find(&events).Error
+	return events, translateError(err)
+}
+
+// ListLaterOccurrences returns the other events of event's series that do not start before it.
+func (s *Store) ListLaterOccurrences(ctx context.Context, event *model.Event) ([]model.Event, error) {
+	if event.SeriesID == nil {
+		return nil, nil
+	}
+	var events []model.Event
+	err := s.db.WithContext(ctx).
+		Where("series_id = ? AND start_date >= ? AND id <> ?", *event.SeriesID, event.StartDate, event.ID).
+		Order("start_date").Find(&events).Error
+	return events, translateError(err)
+}

@@ -1,0 +1,37 @@
+package store
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"hereabouts/server/internal/model"
+)
+
+type feedbackSortKey struct {
+	IsUnhandled bool
+	CreatedAt   time.Time
+	ID          uuid.UUID
+}
+
+// ListFeedback returns a page of feedback, unhandled first and then newest first.
+func (s *Store) ListFeedback(ctx context.Context, request PageRequest) (Page[model.Feedback], error) {
+	return findPage(ctx, s, request, func(query *gorm.DB, after *feedbackSortKey) *gorm.DB {
+		if after != nil {
+			query = query.Where("(NOT handled, created_at, id) < (?, ?, ?)", after.IsUnhandled, after.CreatedAt, after.ID)
+		}
+		return query.Order("(NOT handled) DESC, created_at DESC, id DESC")
+	}, func(feedback model.Feedback) feedbackSortKey {
+		return feedbackSortKey{!feedback.Handled, feedback.CreatedAt, feedback.ID}
+	})
+}
+
+// SetFeedbackHandled marks or unmarks the feedback with id, and returns it.
+func (s *Store) SetFeedbackHandled(ctx context.Context, id uuid.UUID, isHandled bool) (model.Feedback, error) {
+	var feedback model.Feedback
+	result := s.db.WithContext(ctx).Model(&feedback).Clauses(clause.Returning{}).Where("id = ?", id).Update("handled", isHandled)
+	return feedback, requireAffectedRow(result)
+}
