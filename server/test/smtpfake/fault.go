@@ -49,6 +49,9 @@ func (server *Server) ClearFault() {
 	server.fault, server.faultCleared = nil, nil
 }
 
+// CountHungConnections returns the number of connections that are waiting for ClearFault.
+func (server *Server) CountHungConnections() int { return int(server.hungConnectionCount.Load()) }
+
 // takeFault returns the fault that applies, or nil, and counts the occurrence.
 func (server *Server) takeFault(stage Stage, recipient string) (*Fault, <-chan struct{}) {
 	server.mutex.Lock()
@@ -72,6 +75,8 @@ func (server *Server) injectFault(stage Stage, recipient string, conn net.Conn) 
 	case fault == nil:
 		return nil
 	case fault.Hangs:
+		server.hungConnectionCount.Add(1)
+		defer server.hungConnectionCount.Add(-1)
 		<-faultCleared
 		return nil
 	case fault.ReplyCode != 0:

@@ -27,10 +27,11 @@ type Options struct {
 
 // Server is a running SMTP fake. Its methods are safe for concurrent use.
 type Server struct {
-	options         Options
-	listener        net.Listener
-	smtpServer      *smtp.Server
-	connectionCount atomic.Int64
+	options             Options
+	listener            net.Listener
+	smtpServer          *smtp.Server
+	connectionCount     atomic.Int64
+	hungConnectionCount atomic.Int64
 
 	mutex        sync.Mutex
 	messages     []Message

@@ -1,0 +1,99 @@
+package reminder_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"hereabouts/server/internal/reminder"
+	"hereabouts/server/internal/store"
+)
+
+// write is one side of a race, run in the transaction tx.
+type write func(s *scenario, tx *store.Store) error
+
+func writeSave(s *scenario, tx *store.Store) error {
+	_, err := reminder.SaveEvent(s.t.Context(), tx, s.Clock.Now(), s.member.User.ID, s.event.ID, nil)
+	return err
+}
+
+func writeEmailsOff(s *scenario, tx *store.Store) error {
+	return reminder.Unsubscribe(s.t.Context(), tx, s.Clock.Now(), s.member.User.ID)
+}
+
+// runOverlapping runs first, starts second, and commits first only once second waits for its lock.
+func (s *scenario) runOverlapping(first, second write) {
+	s.t.Helper()
+	secondResult := make(chan error, 1)
+	require.NoError(s.t, s.Store.Transaction(s.t.Context(), func(tx *store.Store) error {
+		require.NoError(s.t, first(s, tx))
+		go func() {
+			secondResult <- s.Store.Transaction(s.t.Context(), func(tx *store.Store) error { return second(s, tx) })
+		}()
+		s.waitUntil(func() bool {
+			return len(secondResult) > 0 ||
+				s.CountRows(s.t, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
+		})
+		return nil
+	}))
+	require.NoError(s.t, <-secondResult)
+}
+
+func TestSaveRacingWithDisablingWriteLeavesNothingPending(t *testing.T) {
+	t.Parallel()
+	for name, disable := range map[string]write{
+		"cancellation": func(s *scenario, tx *store.Store) error { return s.writeEvent(tx, cancelEvent) },
+		"archiving":    func(s *scenario, tx *store.Store) error { return s.writeArchived(tx, true) },
+		"emails off":   writeEmailsOff,
+	} {
+		for order, writes := range map[string][2]write{" first": {disable, writeSave}, " second": {writeSave, disable}} {
+			t.Run(name+order, func(t *testing.T) {
+				t.Parallel()
+				s := newScenario(t)
+				s.member.Delete(s.getSavedPath()).RequireStatus(http.StatusNoContent)
+
+				s.runOverlapping(writes[0], writes[1])
+
+				assert.Equal(t, "skipped skipped", s.getStates())
+			})
+		}
+	}
+}
+
+func TestReinstatementRacingWithEmailsOffLeavesNothingPending(t *testing.T) {
+	t.Parallel()
+	reinstate := func(s *scenario, tx *store.Store) error { return s.writeEvent(tx, publishEvent) }
+	for _, writes := range [][2]write{{reinstate, writeEmailsOff}, {writeEmailsOff, reinstate}} {
+		s := newScenario(t)
+		s.editEvent(cancelEvent)
+
+		s.runOverlapping(writes[0], writes[1])
+
+		assert.Equal(t, "skipped skipped", s.getStates())
+	}
+}
+
+func TestDateMovedWhileReminderIsInFlightStaysPending(t *testing.T) {
+	t.Parallel()
+	s := newScenario(t)
+	finishDelivery := s.startHungDelivery(getJuneTime(4, 8, 0))
+
+	s.editEvent(withDays(6, 20))
+	finishDelivery()
+
+	assert.Equal(t, "pending pending", s.getStates())
+	assert.Equal(t, new(getJuneTime(6, 8, 0)), s.getSaved().NextEmailAt)
+}
+
+func TestUnsaveWhileReminderIsInFlightIsNotUndone(t *testing.T) {
+	t.Parallel()
+	s := newScenario(t)
+	finishDelivery := s.startHungDelivery(getJuneTime(4, 8, 0))
+
+	s.member.Delete(s.getSavedPath()).RequireStatus(http.StatusNoContent)
+	finishDelivery()
+
+	assert.Zero(t, s.CountRows(t, "saved_events"))
+}
