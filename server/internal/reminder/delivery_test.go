@@ -72,14 +72,15 @@ func TestRunExtendedOnItsLastDayRemindsOnBoth(t *testing.T) {
 	t.Parallel()
 	s := newScenario(t, withDays(1, 20))
 	assert.Equal(t, []string{"Ends today: Silk Road"}, s.deliverAt(getJuneTime(20, 8, 0)))
-	firstMessageID := s.getLastMessage().Header.Map()["Message-Id"]
+	firstMessage := s.getLastMessage()
 	s.Clock.Set(getJuneTime(20, 12, 0))
 
 	s.editEvent(withDays(1, 27))
 
 	assert.Equal(t, []string{"New dates: Silk Road"}, s.deliverAt(getJuneTime(20, 12, 5)))
 	assert.Equal(t, []string{"Ends today: Silk Road"}, s.deliverAt(getJuneTime(27, 8, 0)))
-	assert.NotEqual(t, firstMessageID, s.getLastMessage().Header.Map()["Message-Id"])
+	lastMessage := s.getLastMessage()
+	assert.NotEqual(t, firstMessage.Header.Get("Message-ID"), lastMessage.Header.Get("Message-ID"))
 }
 
 func TestStoppedRemindersAreNotSent(t *testing.T) {
