@@ -1,4 +1,10 @@
-import { queryOptions, useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useSessionStore } from '../stores/session';
 
@@ -12,7 +18,7 @@ export type ProfileUpdate = Schemas['ProfileUpdate'];
 
 const UPDATE_PROFILE_KEY = ['updateProfile'];
 
-export function getProfileKey(userId: string | undefined) {
+function getProfileKey(userId: string | undefined) {
   return [...getMemberKey(userId), 'profile'] as const;
 }
 
@@ -28,6 +34,11 @@ export function getProfileOptions(api: ApiClient, userId: string) {
     // The session stores the user.
     meta: { persistence: 'none' },
   });
+}
+
+/** Refreshes the session's user when the calling component mounts. */
+export function useProfileRefresh(userId: string) {
+  useQuery({ ...getProfileOptions(useApi(), userId), refetchOnMount: 'always' });
 }
 
 /** Updates are sent one at a time, in order. */

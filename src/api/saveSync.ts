@@ -11,8 +11,8 @@ import {
 
 import { readData, type ApiClient } from './client';
 import { ApiError, hasStatus, isTransientError } from './errors';
-import { fetchSavedEvents, getSavedEventsKey, type SavedEventIndex } from './savedEvents';
 import { storeSavedEvents } from './savedEventStorage';
+import { fetchSavedEvents, getSavedEventsKey, type SavedEventIndex } from './savedEvents';
 import type { SavedEvent } from './types';
 
 const INITIAL_RETRY_DELAY_MS = 1000;

@@ -3,13 +3,13 @@ import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
 import { getErrorMessage, hasStatus, type ApiError } from '../api/errors';
 import { getProfileOptions } from '../api/profile';
-import { getSavedEventsOptions } from '../api/savedEvents';
+import { startSaveSync } from '../api/saveSync';
 import {
   removeStoredSavedEvents,
   restoreSavedEvents,
   storeSavedEvents,
 } from '../api/savedEventStorage';
-import { startSaveSync } from '../api/saveSync';
+import { getSavedEventsOptions } from '../api/savedEvents';
 import { showToast } from '../components/feedback/toast';
 import { i18n } from '../i18n';
 import type { Services } from '../services/types';

@@ -1,9 +1,25 @@
+import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DisplayNameScreen } from '../screens/profile/DisplayNameScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
+
+import { Stack, Tab } from './navigators';
+
 export type AccountParamList = {
   SignIn: undefined;
   SignInLink: { token: string };
   Profile: undefined;
+  DisplayName: undefined;
 };
 
-export const savedTab = <></>;
+export const savedTab = <Tab.Screen name="Saved" component={SavedScreen} />;
 
-export const accountRoutes = <></>;
+export const accountRoutes = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+  </>
+);

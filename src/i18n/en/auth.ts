@@ -1,1 +1,53 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: 'Sign in',
+  signedIn: 'Signed in as {{email}}',
+  offline: 'Signing in needs a connection. It will work again as soon as you’re back online.',
+  email: {
+    title: 'Sign in or sign up',
+    message: 'No password needed. We’ll email you a code, and set up your account if you’re new.',
+    label: 'Email',
+    placeholder: 'name@example.com',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a six-digit code to',
+    label: 'Six-digit code',
+    incomplete: 'Enter all six digits.',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
+    resent: 'We’ve sent you a new code.',
+    changeEmail: 'Use a different email',
+  },
+  name: {
+    title: 'Welcome to Hereabouts',
+    message: 'You’re in. What should we call you?',
+    submit: 'Continue',
+  },
+  link: {
+    verifying: 'Signing you in…',
+    failed: 'That link didn’t sign you in',
+    signedInTitle: 'You’re already signed in',
+    signedInMessage:
+      'This phone is signed in as {{email}}. Using the link switches to the account it was sent to.',
+    use: 'Use this link',
+    stay: 'Stay signed in',
+    requestCode: 'Get a new code',
+    expired: 'This link has expired or isn’t complete. Links last 10 minutes.',
+    used: 'This link has already been used. Each one works only once.',
+  },
+  pending: {
+    save: 'We’ll save this once you’re in',
+    share: 'You can share this once you’re in',
+    calendar: 'We’ll add this to your calendar once you’re in',
+  },
+  errors: {
+    wrongCode: 'That code isn’t right. Check your latest email and try again.',
+    expiredCode: 'That code has expired. Send a new one to carry on.',
+    usedCode: 'That code has already been used. Send a new one to carry on.',
+    tooManyAttempts: 'Too many wrong codes. Tap the link in the email, or send a new code.',
+    addressLocked: 'Too many wrong codes today. Tap the link in the email to sign in instead.',
+    rateLimited: 'Too many requests. Try again in {{duration}}.',
+    mailUnavailable: 'We can’t send email just now. Please try again in a few minutes.',
+  },
+} as const;

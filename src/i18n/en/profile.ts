@@ -1,1 +1,40 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Profile',
+  guest: 'Sign in to see your profile.',
+  offlineNote: 'Reconnect to change your profile',
+  displayName: 'Display name',
+  displayNameHint: 'Up to 40 characters.',
+  addName: 'Add your name',
+  editName: 'Edit display name',
+  saveName: 'Save name',
+  nameSaved: 'Name saved',
+  emails: 'Emails',
+  defaultReminder: 'Default reminder',
+  defaultReminderMessage: 'Each event you save starts with this. You can change it in Saved.',
+  reminderEmails: 'Reminder emails',
+  reminderEmailsNote: 'Your reminders, and changes to saved events',
+  lastChance: 'Last chance',
+  lastChanceNote: 'A week before a saved run of 14 days or more ends',
+  lastChanceNeedsEmails: 'Needs reminder emails to be on',
+  account: 'Account',
+  editorArea: 'Editor area',
+  editorAreaNote: 'Venues, events, news and feedback',
+  signOut: 'Sign out',
+  signedOut: 'You’re signed out.',
+  unsent: {
+    title: 'Sign out now?',
+    confirm: 'Sign out anyway',
+    message_one:
+      '{{count}} change to your saved events hasn’t been sent. We’ll send it when you next sign in on this phone.',
+    message_other:
+      '{{count}} changes to your saved events haven’t been sent. We’ll send them when you next sign in on this phone.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your profile, saved events and reminders will be deleted for good. Feedback you’ve sent is kept, without your name or email.',
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted.',
+  },
+} as const;

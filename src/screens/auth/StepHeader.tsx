@@ -1,0 +1,50 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BrandGradient } from '../../components/primitives/BrandGradient';
+import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Text } from '../../components/primitives/Text';
+import { radii, sizes, spacing } from '../../styles/theme';
+
+/** On a shorter window the disc would push the step's field and button under the keyboard. */
+const MIN_HEIGHT_FOR_DISC = 800;
+
+interface StepHeaderProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Follows `message` on a line of its own. */
+  emphasis?: string;
+}
+
+export function StepHeader({ icon, title, message, emphasis }: StepHeaderProps) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.header}>
+      {height >= MIN_HEIGHT_FOR_DISC && (
+        <BrandGradient style={styles.disc}>
+          <Icon name={icon} size="xl" />
+        </BrandGradient>
+      )}
+      <Text variant="display" centered>
+        {title}
+      </Text>
+      <Text color="textSecondary" centered>
+        {message}
+        {emphasis ? <Text variant="bodyStrong">{`\n${emphasis}`}</Text> : null}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, marginBottom: spacing.sm },
+  disc: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.illustration,
+    height: sizes.illustration,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+  },
+});

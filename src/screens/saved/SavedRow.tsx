@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SavedItem } from '../../api/savedEvents';
+import { PressableCard } from '../../components/layout/Card';
+import { getEventPicture, ListingImage } from '../../components/listings/ListingImage';
+import { Tag } from '../../components/primitives/Tag';
+import { Text } from '../../components/primitives/Text';
+import { StarButton } from '../../components/saving/StarButton';
+import { canHaveReminders, hasFailedReminder } from '../../components/saving/reminderText';
+import { useSaveActions } from '../../components/saving/useSaveActions';
+import { useLondonNow } from '../../components/useLondonNow';
+import { radii, sizes, spacing } from '../../styles/theme';
+import { formatEventSchedule, getEventStatusLabel } from '../../utils/eventLabels';
+import { joinDetails } from '../../utils/text';
+
+import { ReminderChip } from './ReminderChip';
+import { SwipeToUnsave } from './SwipeToUnsave';
+
+export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useLondonNow();
+  const { unsaveEvent } = useSaveActions();
+  const { event } = item;
+  const status = getEventStatusLabel(event, now);
+
+  const controls = (
+    <>
+      <View style={styles.tags}>
+        {canHaveReminders(event) && <ReminderChip item={item} />}
+        {event.kind === 'site' && !status && <Tag tone="site" label={t('catalog.kinds.site')} />}
+        {status && <Tag {...status} />}
+        {hasFailedReminder(item) && <Tag tone="error" label={t('saved.emailFailed')} />}
+      </View>
+      <View style={styles.star}>
+        <StarButton event={event} />
+      </View>
+    </>
+  );
+
+  return (
+    <SwipeToUnsave onUnsave={() => unsaveEvent(item)}>
+      <PressableCard
+        onPress={() => navigation.navigate('Event', { eventId: event.id })}
+        footer={controls}
+        style={styles.card}
+        contentStyle={styles.content}
+      >
+        <ListingImage picture={getEventPicture(event)} size="thumbnail" style={styles.thumbnail} />
+        <View style={styles.text}>
+          <Text variant="rowTitle">{event.title}</Text>
+          <Text variant="meta" color="textSecondary">
+            {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
+          </Text>
+        </View>
+      </PressableCard>
+    </SwipeToUnsave>
+  );
+});
+
+const THUMBNAIL_COLUMN_WIDTH = sizes.thumbnail + 2 * spacing.md;
+const STAR_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
+
+// The reminder chip cannot nest in the card's button, so the thumbnail and star span both parts.
+const styles = StyleSheet.create({
+  card: { minHeight: THUMBNAIL_COLUMN_WIDTH },
+  content: {
+    paddingLeft: THUMBNAIL_COLUMN_WIDTH,
+    paddingRight: STAR_COLUMN_WIDTH,
+    paddingBottom: spacing.xs,
+  },
+  thumbnail: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radii.tile,
+  },
+  text: { flex: 1 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    marginLeft: THUMBNAIL_COLUMN_WIDTH,
+    marginRight: STAR_COLUMN_WIDTH,
+    marginBottom: spacing.md,
+  },
+  star: { position: 'absolute', top: 0, bottom: 0, right: spacing.xs, justifyContent: 'center' },
+});

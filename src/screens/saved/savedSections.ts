@@ -1,0 +1,42 @@
+import type { SavedItem } from '../../api/savedEvents';
+import type { Event } from '../../api/types';
+
+const LAST_DATE = '9999-12-31';
+
+export interface SavedSection {
+  key: 'upcoming' | 'past';
+  data: SavedItem[];
+}
+
+/** Orders by the next date that matters: a running event's last day, or else its first. */
+function getUpcomingSortKey({ kind, startDate, endDate, startTime }: Event, today: string): string {
+  if (kind === 'site') return LAST_DATE;
+  return startDate < today ? endDate : `${startDate} ${startTime ?? ''}`;
+}
+
+function compareTitles(a: SavedItem, b: SavedItem): number {
+  return a.event.title.localeCompare(b.event.title) || a.event.id.localeCompare(b.event.id);
+}
+
+/**
+ * Groups `items` by London's date `today`, omitting an empty group. Upcoming runs soonest first with
+ * sites last, and Past runs latest first.
+ */
+export function groupSavedItems(items: SavedItem[], today: string): SavedSection[] {
+  const isPast = ({ event }: SavedItem) => event.kind !== 'site' && event.endDate < today;
+  const upcoming = items
+    .filter((item) => !isPast(item))
+    .sort(
+      (a, b) =>
+        getUpcomingSortKey(a.event, today).localeCompare(getUpcomingSortKey(b.event, today)) ||
+        compareTitles(a, b),
+    );
+  const past = items
+    .filter(isPast)
+    .sort((a, b) => b.event.endDate.localeCompare(a.event.endDate) || compareTitles(a, b));
+  const sections: SavedSection[] = [
+    { key: 'upcoming', data: upcoming },
+    { key: 'past', data: past },
+  ];
+  return sections.filter(({ data }) => data.length > 0);
+}
