@@ -54,7 +54,7 @@ export function Button({
       aria-label={ariaLabel}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={loading ? undefined : handlePress}
       style={[styles.button, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}

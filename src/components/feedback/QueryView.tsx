@@ -15,7 +15,10 @@ export interface QueryState<Data> {
 }
 
 /** Returns the query's data, unless the server has since withdrawn it or the right to see it. */
-export function getVisibleData<Data>({ data, error }: QueryState<Data>): Data | undefined {
+export function getVisibleData<Data>({
+  data,
+  error,
+}: Omit<QueryState<Data>, 'refetch'>): Data | undefined {
   return hasStatus(error, 403) || hasStatus(error, 404) ? undefined : data;
 }
 

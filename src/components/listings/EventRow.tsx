@@ -10,6 +10,7 @@ import { joinDetails } from '../../utils/text';
 import { PressableCard } from '../layout/Card';
 import { TagList, type TagProps } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
+import { StarButton } from '../saving/StarButton';
 import { useLondonNow } from '../useLondonNow';
 
 import { getEventPicture, ListingImage } from './ListingImage';
@@ -21,7 +22,7 @@ export interface EventRowProps {
   showVenue?: boolean;
   /** Replaces the default tags. */
   tags?: TagProps[];
-  /** A control at the end of the row. */
+  /** Replaces the star at the end of the row. */
   accessory?: ReactNode;
   /** Controls below the row. */
   footer?: ReactNode;
@@ -34,7 +35,7 @@ export const EventRow = memo(function EventRow({
   event,
   showVenue = true,
   tags,
-  accessory,
+  accessory = <StarButton event={event} />,
   footer,
   onOpen,
 }: EventRowProps) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvent } from '../../api/events';
+import { useSavedItem } from '../../api/savedEvents';
 import type { Event } from '../../api/types';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -13,9 +14,11 @@ import { DetailFallback } from '../../components/layout/DetailFallback';
 import { DetailScreen } from '../../components/layout/DetailScreen';
 import { EventDetails } from '../../components/listings/EventDetails';
 import { getEventPicture } from '../../components/listings/ListingImage';
+import { ReminderRow } from '../../components/saving/ReminderRow';
+import { useMemberAction } from '../../components/saving/useMemberAction';
+import { useSaveToggle } from '../../components/saving/useSaveToggle';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { useSessionStore } from '../../stores/session';
 
 import { VisitDateSheet } from './VisitDateSheet';
 import { needsVisitDate } from './calendarEntry';
@@ -32,13 +35,11 @@ function EventContent({ event, ...frameProps }: EventContentProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { share } = useServices();
-  const isSignedIn = useSessionStore((state) => state.user !== null);
+  const runMemberAction = useMemberAction();
+  const { isSaved, toggleSaved } = useSaveToggle(event);
+  const savedItem = useSavedItem(event.id);
   const addToCalendar = useAddToCalendar(event);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
-
-  function runAsMember(action: () => unknown) {
-    return isSignedIn ? action() : navigation.navigate('SignIn');
-  }
 
   function shareEvent() {
     return share
@@ -46,8 +47,9 @@ function EventContent({ event, ...frameProps }: EventContentProps) {
       .catch(() => showToast({ tone: 'error', message: t('event.shareFailed') }));
   }
 
-  function startCalendarEntry() {
-    return needsVisitDate(event) ? setIsChoosingDate(true) : addToCalendar();
+  async function startCalendarEntry() {
+    if (needsVisitDate(event)) setIsChoosingDate(true);
+    else await addToCalendar();
   }
 
   return (
@@ -60,23 +62,29 @@ function EventContent({ event, ...frameProps }: EventContentProps) {
           variant="header"
           icon="share-outline"
           label={t('event.share')}
-          onPress={() => runAsMember(shareEvent)}
+          onPress={() => runMemberAction({ type: 'share', event, run: shareEvent })}
         />
       }
       footer={
         <ActionBar>
           <Button
+            icon={isSaved ? 'star' : 'star-outline'}
+            label={t(isSaved ? 'saved.saved' : 'saved.save')}
+            onPress={toggleSaved}
+          />
+          <Button
             variant="secondary"
             icon="calendar-outline"
             label={t('event.calendar.add')}
             disabled={event.status === 'cancelled'}
-            onPress={() => runAsMember(startCalendarEntry)}
+            onPress={() => runMemberAction({ type: 'calendar', event, run: startCalendarEntry })}
           />
         </ActionBar>
       }
     >
       <EventDetails
         event={event}
+        extraRow={savedItem && event.kind !== 'site' && <ReminderRow item={savedItem} />}
         onOpenVenue={() => navigation.navigate('Venue', { venueId: event.venueId }, { pop: true })}
       />
       {isChoosingDate && (
@@ -93,7 +101,9 @@ function EventContent({ event, ...frameProps }: EventContentProps) {
 export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useEvent(route.params.eventId);
-  const event = getVisibleData(query);
+  const savedItem = useSavedItem(route.params.eventId);
+  // A save that is still queued is in no cached response.
+  const event = getVisibleData({ error: query.error, data: query.data ?? savedItem?.event });
   if (!event) return <DetailFallback title={t('catalog.kinds.event')} query={query} />;
   return <EventContent event={event} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} />;
 }

@@ -1,0 +1,119 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildEvent, buildVenueDetail, createId, TODAY } from '../../../test/factories';
+import { createProblem } from '../../../test/fakeServer';
+import { renderScreen } from '../../../test/renderScreen';
+import type { VenueDetail } from '../../api/types';
+import { useSearchStore } from '../../stores/searchState';
+
+import { VenueScreen } from './VenueScreen';
+
+const params = { venueId: createId() };
+
+async function openVenue(overrides?: Partial<VenueDetail>) {
+  const venue = buildVenueDetail(overrides);
+  const view = await renderScreen(VenueScreen, { params, routes: { 'GET /venues/{id}': venue } });
+  await screen.findByRole('heading', { name: venue.name });
+  return view;
+}
+
+it('lists current and upcoming events on separate tabs', async () => {
+  const { user } = await openVenue({
+    currentEvents: [buildEvent({ title: 'Silk' })],
+    upcomingEvents: [buildEvent({ title: 'Glass' })],
+  });
+  expect(screen.getByText('Silk')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('tab', { name: 'Coming up · 1' }));
+
+  expect(screen.getByText('Glass')).toBeOnTheScreen();
+  expect(screen.queryByText('Silk')).toBeNull();
+});
+
+it('shows a series as one row that expands to its other dates', async () => {
+  const seriesId = createId();
+  const occurrences = ['2027-01-15', '2027-01-22', '2027-01-29'].map((date) =>
+    buildEvent({ seriesId, title: 'Lates', startDate: date, endDate: date, startTime: '18:30' }),
+  );
+  const { user, navigations } = await openVenue({ upcomingEvents: occurrences });
+
+  await user.press(screen.getByRole('button', { name: 'See what’s coming up' }));
+  await user.press(screen.getByRole('button', { name: '2 more dates of Lates' }));
+  await user.press(screen.getByRole('button', { name: 'Fri 29 Jan, 18:30' }));
+
+  expect(navigations).toMatchObject([{ name: 'Event', params: { eventId: occurrences[2]?.id } }]);
+});
+
+it('also shows what is on a later search date, and that the venue is closed then', async () => {
+  await openVenue({
+    searchDateEvents: [buildEvent({ title: 'May show' })],
+    searchDateHours: { date: '2027-05-24', periods: [] },
+  });
+
+  act(() => useSearchStore.getState().setDate('2027-05-24'));
+
+  expect(await screen.findByText('May show')).toBeOnTheScreen();
+  expect(screen.getByText('Closed on Mondays')).toBeOnTheScreen();
+});
+
+it('expands today’s hours to the week', async () => {
+  const period = { opens: '10:00', closes: '17:45' };
+  const { user } = await openVenue({
+    hours: { date: TODAY, periods: [period] },
+    openingHours: { weekly: [{ weekday: 0, ...period }], exceptions: [] },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Today: 10:00–17:45' }));
+
+  expect(screen.getByText('Mon–Sat')).toBeOnTheScreen();
+});
+
+it('states only the access that is known', async () => {
+  await openVenue({ stepFreeEntry: 'yes', hearingLoop: 'no' });
+
+  expect(screen.getByText('Step-free entry · No hearing loop')).toBeOnTheScreen();
+});
+
+it.each([
+  ['user', '290 m away', '4 min'],
+  ['pin', '290 m from the pin', 'Walk'],
+] as const)('measured from the %s, reads "%s" and "%s"', async (origin, distance, walk) => {
+  await openVenue();
+
+  act(() => useSearchStore.getState().searchAround({ lat: 51.494, lon: -0.1722 }, origin));
+
+  expect(screen.getByText(distance)).toBeOnTheScreen();
+  expect(screen.getByText(walk)).toBeOnTheScreen();
+});
+
+it('credits the photo', async () => {
+  await openVenue({ photo: { id: createId(), credit: 'The museum', altText: 'The entrance' } });
+
+  expect(screen.getByText('Photo: The museum')).toBeOnTheScreen();
+});
+
+it('loads after Retry when the server failed', async () => {
+  const routes = { 'GET /venues/{id}': createProblem(503, 'unavailable') };
+  const { user, server } = await renderScreen(VenueScreen, { params, routes });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  server.setRoutes({ 'GET /venues/{id}': buildVenueDetail({ name: 'Tate Modern' }) });
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('heading', { name: 'Tate Modern' })).toBeOnTheScreen();
+});
+
+it('says offline that a venue was never downloaded', async () => {
+  await renderScreen(VenueScreen, { params, device: { isConnected: false } });
+
+  expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
+it('keeps a loaded venue under the Offline banner', async () => {
+  const { device } = await openVenue();
+
+  act(() => device.updateSettings({ isConnected: false }));
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText('Cromwell Road, SW7 2RL')).toBeOnTheScreen();
+});
