@@ -1263,7 +1263,7 @@ components:
         unhandledFeedbackCount: { type: integer }
     Impact:
       type: object
-      description: The events that have not ended, and the members who saved any of them.
+      description: The published events that have not ended, and the members who saved any of them.
       required: [eventCount, memberCount]
       properties:
         eventCount: { type: integer }
@@ -1325,7 +1325,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/SimilarVenue' } }
     EventPeriod:
       type: string
-      description: Current events have not ended and are listed soonest first. Past ones are listed latest first.
+      description: Current events have not ended and are ordered by last day, with sites last. Past ones are in reverse.
       enum: [current, past]
     SeriesScope:
       type: string
