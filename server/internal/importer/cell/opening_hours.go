@@ -154,8 +154,5 @@ func FormatHoursExceptions(exceptions []model.HoursException) string {
 }
 
 func formatPeriod(opens, closes model.TimeOfDay) string {
-	if closes.Hour() >= 10 && closes.Hour() < 12 && !opens.Before(closes) {
-		return opens.String() + "-" + closes.String() + "am" // 10:00 has no leading zero to mark it as morning.
-	}
-	return opens.String() + "-" + closes.String()
+	return opens.String() + "-" + FormatEndTime(&opens, closes)
 }

@@ -92,6 +92,14 @@ func ParseEndTime(text string, start *model.TimeOfDay, dialect Dialect) (model.T
 	return toTimeOfDay(end.minuteCount), nil
 }
 
+// FormatEndTime is the inverse of ParseEndTime. It adds "am" to a time on the next morning that has no leading zero.
+func FormatEndTime(start *model.TimeOfDay, end model.TimeOfDay) string {
+	if start != nil && !start.Before(end) && end.Hour() >= 10 && end.Hour() < 12 {
+		return end.String() + "am"
+	}
+	return end.String()
+}
+
 // isAmbiguousAfter reports whether the time could be either later on the day of start or the next morning.
 func (end clockTime) isAmbiguousAfter(start model.TimeOfDay) bool {
 	return end.mayBePM && !start.Before(toTimeOfDay(end.minuteCount)) &&

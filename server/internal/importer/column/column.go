@@ -31,7 +31,10 @@ type definition struct {
 	keywords string // Space-separated, best first, after the field's own name.
 }
 
-var annotationPattern = regexp.MustCompile(`\(.*\)|\[.*\]`)
+var (
+	annotationPattern   = regexp.MustCompile(`\(.*\)|\[.*\]`)
+	wordBoundaryPattern = regexp.MustCompile(`[A-Z]`)
+)
 
 func newSchema(definitions ...definition) Schema {
 	schema := Schema{matchesByKeyword: map[string]match{}}
@@ -88,3 +91,8 @@ func (schema Schema) SortAddressColumns(indexes []int, headers []string) {
 
 // TakesManyColumns reports whether the values of several columns are joined to fill the field.
 func (field Field) TakesManyColumns() bool { return field == Address }
+
+// ToLabel returns the field's name as lower-case words, such as "start date".
+func (field Field) ToLabel() string {
+	return strings.ToLower(wordBoundaryPattern.ReplaceAllString(string(field), " $0"))
+}

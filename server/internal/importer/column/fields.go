@@ -5,7 +5,6 @@ const (
 	CatalogID   Field = "hereaboutsId"
 	ExternalID  Field = "externalId"
 	Description Field = "description"
-	Category    Field = "category"
 	Address     Field = "address"
 	Postcode    Field = "postcode"
 	Lat         Field = "lat"
@@ -13,6 +12,7 @@ const (
 	Coordinates Field = "coordinates"
 
 	Name             Field = "name"
+	Category         Field = "category"
 	OtherNames       Field = "otherNames"
 	WebsiteURL       Field = "websiteUrl"
 	OpeningHours     Field = "openingHours"

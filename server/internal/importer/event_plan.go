@@ -1,0 +1,193 @@
+package importer
+
+import (
+	"cmp"
+	"context"
+	"reflect"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/editing"
+	"hereabouts/server/internal/importer/cell"
+	"hereabouts/server/internal/importer/column"
+	"hereabouts/server/internal/importer/table"
+	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/store"
+)
+
+const summaryDateLayout = "Mon 2 Jan 2006"
+
+// eventPlanner plans the rows of an events file.
+type eventPlanner struct {
+	*plan
+	source        *source
+	venues        *venueIndex
+	events        *eventIndex
+	defaultVenue  *model.Venue
+	lineByEventID map[uuid.UUID]int // The row that claimed each event.
+	isLineRefused map[int]bool
+}
+
+func planEvents(ctx context.Context, db *store.Store, result *plan, source *source, venues *venueIndex) error {
+	defaultVenue, err := findDefaultVenue(venues, source.options.Venue)
+	if err != nil {
+		return err
+	}
+	storedEvents, err := db.ListAllEvents(ctx)
+	if err != nil {
+		return err
+	}
+	planner := &eventPlanner{
+		plan: result, source: source, venues: venues, events: newEventIndex(storedEvents), defaultVenue: defaultVenue,
+		lineByEventID: map[uuid.UUID]int{}, isLineRefused: map[int]bool{},
+	}
+	for _, tableRow := range source.Rows {
+		if err := ctx.Err(); err != nil {
+			return err
+		}
+		r := source.newRow(tableRow)
+		if planner.planRow(r); r.isRefused() {
+			planner.isLineRefused[r.Line] = true
+			result.report.addRefusedRow(r, r.getLine(column.Title))
+		}
+	}
+	planner.planCalendarCancellations(storedEvents)
+	return nil
+}
+
+// planRow plans and counts the row, unless it refuses it.
+func (p *eventPlanner) planRow(r *row) {
+	if r.isRefused() {
+		return
+	}
+	venue, when := p.findVenue(r), r.readSchedule()
+	if r.isRefused() {
+		return
+	}
+
+	// The row on its own is both what is matched and, without a match, what is created.
+	event := p.newEvent(r)
+	r.assignEventFields(&event, venue, when)
+	stored := p.findEvent(r, &event, when)
+	switch {
+	case r.isRefused():
+		return
+	case stored != nil && p.lineByEventID[stored.ID] != 0:
+		p.planRepeatedRow(r, stored, &event)
+		return
+	case stored != nil:
+		event = r.mergeEvent(stored, &event, venue, when)
+	case p.source.Format == table.FormatICS && event.Status == model.StatusCancelled:
+		p.skipCalendarEntry(r, event.Title, cancelledEntryMessage)
+		return
+	default:
+		r.checkNewEvent(&event, when)
+	}
+	if !r.isRefused() {
+		r.addValidationErrors(editing.PrepareEvent(&event))
+	}
+	if !r.isRefused() {
+		p.recordVenue(r, venue)
+		p.recordEvent(r, stored, event)
+	}
+}
+
+func (p *eventPlanner) newEvent(r *row) model.Event {
+	event := model.NewEvent()
+	event.ID = cmp.Or(parseUUID(r.getText(column.CatalogID)), event.ID)
+	event.ExternalID, _ = parseOrWarn(r, column.ExternalID, cell.ParseID)
+	event.StartDate, event.EndDate = p.source.today, p.source.today // A site needs no dates.
+	if p.source.options.Publish {
+		event.Status = model.StatusPublished
+	}
+	return event
+}
+
+// findEvent returns the event that candidate describes, or nil. It refuses an ambiguous row.
+func (p *eventPlanner) findEvent(r *row, candidate *model.Event, when schedule) *model.Event {
+	if event := cmp.Or(p.events.byID[candidate.ID], p.events.byID[parseUUID(candidate.ExternalID)]); event != nil {
+		return event
+	}
+	key := getEventKey(candidate)
+	idHolders := p.events.byExternalID[candidate.ExternalID]
+	isAtVenue := func(event *model.Event) bool { return event.VenueID == candidate.VenueID }
+	matches := filterRecords(idHolders, func(event *model.Event) bool {
+		return isAtVenue(event) || candidate.VenueID == uuid.Nil || candidate.Title == "" || toNameKey(event.Title) == key.title
+	})
+	if matches = preferRecords(matches, isAtVenue); len(matches) == 0 && (when.startDate != nil || candidate.Kind == model.KindSite) {
+		matches = p.findByStart(candidate, p.events.byKey[key])
+	}
+
+	switch {
+	case len(matches) == 1:
+		return matches[0]
+	case len(matches) > 1:
+		r.addError(column.Title, "%s matches %d events. Give its start time, or the Hereabouts ID from an export.",
+			cell.Quote(cmp.Or(candidate.Title, candidate.ExternalID)), len(matches))
+	case len(idHolders) > 0:
+		r.addWarning(column.ExternalID, "%s is also the ID of %s at another venue, so this row is added as a new event.",
+			cell.Quote(candidate.ExternalID), cell.Quote(idHolders[0].Title))
+	}
+	return nil
+}
+
+// findByStart selects the events with candidate's start time or, failing that, the unclaimed ones
+// for which either side has no time.
+func (p *eventPlanner) findByStart(candidate *model.Event, sameDayEvents []*model.Event) []*model.Event {
+	matches := filterRecords(sameDayEvents, func(event *model.Event) bool { return hasEqualStartTime(event, candidate) })
+	if len(matches) > 0 {
+		return matches
+	}
+	return filterRecords(sameDayEvents, func(event *model.Event) bool {
+		return p.lineByEventID[event.ID] == 0 && (event.StartTime == nil || candidate.StartTime == nil)
+	})
+}
+
+// planRepeatedRow handles a row that matches the event of an earlier row.
+func (p *eventPlanner) planRepeatedRow(r *row, event, candidate *model.Event) {
+	firstLine := p.lineByEventID[event.ID]
+	if getEventKey(event) != getEventKey(candidate) || (candidate.StartTime != nil && !hasEqualStartTime(event, candidate)) {
+		r.addError(column.ExternalID, "Line %d has the same ID but another title, venue or start. "+
+			"Give each row its own ID, or ignore the ID column.", firstLine)
+		return
+	}
+	r.warnings = nil
+	r.addWarning(column.Title, "This is the same event as line %d, so this row was skipped.", firstLine)
+	p.report.addRow(r, OutcomeDuplicate, candidate.Title, func() []string { return p.describeEvent(event) })
+}
+
+func (p *eventPlanner) recordEvent(r *row, stored *model.Event, event model.Event) {
+	outcome := OutcomeUnchanged
+	if stored == nil {
+		outcome = OutcomeCreated
+		p.createdEvents = append(p.createdEvents, event)
+		p.events.addEvent(&event)
+	} else if !reflect.DeepEqual(*stored, event) {
+		outcome = OutcomeUpdated
+		p.eventChanges = append(p.eventChanges, model.EventChange{Before: *stored, After: event})
+		p.events.replaceEvent(stored, event)
+	}
+	p.lineByEventID[event.ID] = r.Line
+	p.report.addRow(r, outcome, event.Title, func() []string { return p.describeEvent(&event) })
+}
+
+func (p *eventPlanner) describeEvent(event *model.Event) []string {
+	dates := event.StartDate.UTCMidnight().Format(summaryDateLayout)
+	if event.Kind == model.KindSite {
+		dates = "Always on"
+	} else if event.EndDate != event.StartDate {
+		dates += " to " + event.EndDate.UTCMidnight().Format(summaryDateLayout)
+	}
+	times := formatOptionalTime(event.StartTime)
+	if event.EndTime != nil {
+		times += "–" + event.EndTime.String()
+	}
+	return []string{dates, times, p.venues.byID[event.VenueID].Name, event.PriceNote, string(event.Status)}
+}
+
+func formatOptionalTime(timeOfDay *model.TimeOfDay) string {
+	if timeOfDay == nil {
+		return ""
+	}
+	return timeOfDay.String()
+}

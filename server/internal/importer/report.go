@@ -1,0 +1,205 @@
+package importer
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+	"unicode"
+
+	"hereabouts/server/internal/importer/cell"
+	"hereabouts/server/internal/importer/column"
+	"hereabouts/server/internal/importer/table"
+)
+
+const (
+	sampleRowCount       = 10
+	encodingSampleCount  = 5
+	maxExampleLength     = 80
+	maxSummaryLength     = 200
+	summaryPartSeparator = " · "
+)
+
+// Outcome is what an import does with a row.
+type Outcome string
+
+// The outcomes.
+const (
+	OutcomeCreated   Outcome = "created"
+	OutcomeUpdated   Outcome = "updated"
+	OutcomeUnchanged Outcome = "unchanged"
+	OutcomeDuplicate Outcome = "duplicate"
+	OutcomeRefused   Outcome = "refused"
+)
+
+// Severity says whether a Problem refuses its row.
+type Severity string
+
+// The severities.
+const (
+	SeverityError   Severity = "error"
+	SeverityWarning Severity = "warning"
+)
+
+// Report says what an import does. Its JSON is the ImportReport schema of openapi.yaml.
+type Report struct {
+	Format       table.Format   `json:"format"`
+	Fields       []column.Field `json:"fields"`
+	Columns      []Column       `json:"columns"`
+	Counts       Counts         `json:"counts"`
+	Rows         []SampleRow    `json:"rows"`
+	Problems     []Problem      `json:"problems"` // Errors first.
+	ProblemCount int            `json:"problemCount"`
+}
+
+// Column is a column of the file with the field that it supplies.
+type Column struct {
+	Index   int          `json:"index"`
+	Header  string       `json:"header"`
+	Field   column.Field `json:"field"`
+	Example string       `json:"example"`
+}
+
+// Counts holds the number of rows with each Outcome, and of the records that are not rows.
+type Counts struct {
+	Created        int `json:"created"`
+	Updated        int `json:"updated"`
+	Unchanged      int `json:"unchanged"`
+	Duplicate      int `json:"duplicate"`
+	Refused        int `json:"refused"`
+	CreatedVenues  int `json:"createdVenues"` // By an events file.
+	SiteListings   int `json:"siteListings"`
+	UnlistedVenues int `json:"unlistedVenues"`
+}
+
+// SampleRow is a row as it was read.
+type SampleRow struct {
+	Line    int     `json:"line"`
+	Outcome Outcome `json:"outcome"`
+	Name    string  `json:"name"`
+	Summary string  `json:"summary"`
+}
+
+// Problem is an error or a warning. Column is a header, or "" for the whole row.
+type Problem struct {
+	Line     int      `json:"line"`
+	Column   string   `json:"column"`
+	Severity Severity `json:"severity"`
+	Message  string   `json:"message"`
+}
+
+// CountRows returns the number of rows in the file.
+func (counts Counts) CountRows() int {
+	return counts.Created + counts.Updated + counts.Unchanged + counts.Duplicate + counts.Refused
+}
+
+type reportBuilder struct {
+	source       *source
+	counts       Counts
+	samples      []SampleRow
+	errors       []Problem
+	fileWarnings []Problem
+	rowWarnings  []Problem
+}
+
+func newReportBuilder(source *source) *reportBuilder {
+	builder := &reportBuilder{source: source, samples: []SampleRow{}}
+	for _, message := range source.Warnings {
+		builder.addFileWarning("", message)
+	}
+	return builder
+}
+
+func (b *reportBuilder) addFileWarning(header, message string) {
+	b.fileWarnings = append(b.fileWarnings, Problem{b.source.Header.Line, header, SeverityWarning, message})
+}
+
+// checkColumns warns of each column that lost its field to another. When no column identifies
+// the records, it refuses every row and returns false.
+func (b *reportBuilder) checkColumns() bool {
+	s := b.source
+	for index, header := range s.Header.Cells {
+		_, isChosen := s.options.Columns[index]
+		if field := s.schema.FindField(header); s.fields[index] == column.Ignored && s.hasAnyField(field) && !isChosen {
+			b.addFileWarning(s.getHeaderAt(index), fmt.Sprintf(
+				"This column was not read, because %s already gives the %s.", cell.Quote(s.getHeader(field)), field.ToLabel()))
+		}
+	}
+	nameField := s.schema.ListFields()[0]
+	if s.hasAnyField(nameField, column.ExternalID, column.CatalogID) {
+		return true
+	}
+	b.counts.Refused = len(s.Rows)
+	b.errors = append(b.errors, Problem{s.Header.Line, "", SeverityError, fmt.Sprintf(
+		"No column gives the %[1]s. Match a column to it, or add a row of headings that includes “%[1]s”.", nameField.ToLabel())})
+	return false
+}
+
+// addRow counts a row. It calls describe, for the parts of a summary, only when the row is a sample.
+func (b *reportBuilder) addRow(r *row, outcome Outcome, name string, describe func() []string) {
+	switch outcome {
+	case OutcomeCreated:
+		b.counts.Created++
+	case OutcomeUpdated:
+		b.counts.Updated++
+	case OutcomeUnchanged:
+		b.counts.Unchanged++
+	case OutcomeDuplicate:
+		b.counts.Duplicate++
+	case OutcomeRefused:
+		b.counts.Refused++
+	}
+	if outcome == OutcomeRefused {
+		b.errors = append(b.errors, r.errors...)
+	} else {
+		b.rowWarnings = append(b.rowWarnings, r.warnings...)
+	}
+
+	// With a chosen encoding, later rows that depend on it are samples too, so the editor can check the choice.
+	isEncodingSample := b.source.options.Encoding != "" && len(b.samples) < sampleRowCount+encodingSampleCount &&
+		slices.ContainsFunc(r.Cells, hasNonASCII)
+	if len(b.samples) < sampleRowCount || isEncodingSample {
+		summary := strings.Join(slices.DeleteFunc(describe(), isEmpty), summaryPartSeparator)
+		b.samples = append(b.samples,
+			SampleRow{r.Line, outcome, cell.Abbreviate(name, maxExampleLength), cell.Abbreviate(summary, maxSummaryLength)})
+	}
+}
+
+func (b *reportBuilder) addRefusedRow(r *row, name string) {
+	b.addRow(r, OutcomeRefused, name, func() []string { return []string{r.errors[0].Message} })
+}
+
+func (b *reportBuilder) build() *Report {
+	s := b.source
+	columns := []Column{}
+	for index, field := range s.fields {
+		if header, example := s.getHeaderAt(index), b.findExample(index); header != "" || example != "" {
+			columns = append(columns, Column{index, header, field, example})
+		}
+	}
+	problems := append([]Problem{}, slices.Concat(b.errors, b.fileWarnings, b.rowWarnings)...)
+	return &Report{
+		Format: s.Format, Fields: s.schema.ListFields(), Columns: columns, Counts: b.counts,
+		Rows: b.samples, Problems: problems, ProblemCount: len(problems),
+	}
+}
+
+// findExample returns a column's first value or, with a chosen encoding, its first non-ASCII value.
+func (b *reportBuilder) findExample(columnIndex int) string {
+	example := ""
+	for _, row := range b.source.Rows {
+		text := cell.Read(row.GetCell(columnIndex))
+		if text != "" && (b.source.options.Encoding == "" || hasNonASCII(text)) {
+			return cell.Abbreviate(text, maxExampleLength)
+		}
+		if example == "" {
+			example = cell.Abbreviate(text, maxExampleLength)
+		}
+	}
+	return example
+}
+
+func hasNonASCII(text string) bool {
+	return strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxASCII })
+}
+
+func isEmpty(text string) bool { return text == "" }

@@ -1,0 +1,133 @@
+package importer
+
+import (
+	"maps"
+	"slices"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/importer/calendar"
+	"hereabouts/server/internal/importer/cell"
+	"hereabouts/server/internal/importer/column"
+	"hereabouts/server/internal/importer/table"
+	"hereabouts/server/internal/model"
+)
+
+// source is a file as rows, with its columns matched to fields.
+type source struct {
+	*table.Table
+	subject         Subject
+	options         Options
+	today           model.Date
+	schema          column.Schema
+	fields          []column.Field // By column index.
+	indexesByField  map[column.Field][]int
+	calendarEntries []calendar.Entry
+	monthFirstLine  int // The first line with a month-first date, or 0.
+	postcodePoints  map[string]geo.Point
+}
+
+func readSource(file File, options Options, today model.Date) (*source, error) {
+	if len(file.Content) > table.MaxFileBytes {
+		return nil, table.ErrFileTooLarge
+	}
+	s := &source{subject: file.Subject, options: options, today: today, schema: column.Events}
+	if file.Subject == SubjectVenues {
+		s.schema = column.Venues
+	}
+	if err := s.readTable(file.Content); err != nil {
+		return nil, err
+	}
+	if err := s.matchColumns(); err != nil {
+		return nil, err
+	}
+	s.monthFirstLine = s.findMonthFirstLine()
+	return s, nil
+}
+
+func (s *source) readTable(content []byte) (err error) {
+	if table.IsWorkbook(content) {
+		s.Table, err = table.ReadXLSX(content, s.schema.CountFields)
+		return err
+	}
+	text, err := table.DecodeText(calendar.RepairFolds(content), s.options.Encoding)
+	if err != nil {
+		return err
+	}
+	if !calendar.IsCalendar(text) {
+		s.Table, err = table.ReadCSV(text, s.schema.CountFields)
+		return err
+	}
+	if s.subject == SubjectVenues {
+		return table.NewUnreadableError("This is a calendar file, which holds events. Import it as events.")
+	}
+	if s.calendarEntries, err = calendar.Read(text, s.today); err != nil {
+		return err
+	}
+	s.Table = toCalendarTable(s.calendarEntries)
+	return nil
+}
+
+// matchColumns matches the headers, then applies the editor's choices over them.
+func (s *source) matchColumns() error {
+	s.fields = s.schema.MatchHeaders(s.Header.Cells)
+	for _, index := range slices.Sorted(maps.Keys(s.options.Columns)) {
+		field := s.options.Columns[index]
+		if index < 0 || index >= len(s.fields) {
+			return model.NewError(model.CodeInvalidRequest, "The file has no column %d.", index+1)
+		}
+		if field != column.Ignored && !slices.Contains(s.schema.ListFields(), field) {
+			return model.NewError(model.CodeInvalidRequest,
+				"%s is not one of the fields %v.", cell.Quote(string(field)), s.schema.ListFields())
+		}
+		if rivalIndex := slices.Index(s.fields, field); rivalIndex >= 0 && !field.TakesManyColumns() {
+			s.fields[rivalIndex] = column.Ignored
+		}
+		s.fields[index] = field
+	}
+
+	s.indexesByField = map[column.Field][]int{}
+	for index, field := range s.fields {
+		if field != column.Ignored {
+			s.indexesByField[field] = append(s.indexesByField[field], index)
+		}
+	}
+	s.schema.SortAddressColumns(s.indexesByField[column.Address], s.Header.Cells)
+	return nil
+}
+
+func (s *source) hasAnyField(fields ...column.Field) bool {
+	return slices.ContainsFunc(fields, func(field column.Field) bool { return len(s.indexesByField[field]) > 0 })
+}
+
+// getHeader returns the header of the first column that supplies field, or "".
+func (s *source) getHeader(field column.Field) string {
+	if indexes := s.indexesByField[field]; len(indexes) > 0 {
+		return s.getHeaderAt(indexes[0])
+	}
+	return ""
+}
+
+func (s *source) getHeaderAt(columnIndex int) string {
+	return cell.Abbreviate(s.Header.Cells[columnIndex], maxExampleLength)
+}
+
+func (s *source) findMonthFirstLine() int {
+	for _, tableRow := range s.Rows {
+		row := s.newRow(tableRow)
+		if cell.IsMonthFirst(row.getText(column.StartDate)) || cell.IsMonthFirst(row.getText(column.EndDate)) {
+			return row.Line
+		}
+	}
+	return 0
+}
+
+// listPostcodes returns each distinct valid postcode in the file.
+func (s *source) listPostcodes() []string {
+	isListed := map[string]bool{}
+	for _, tableRow := range s.Rows {
+		if _, postcode := s.newRow(tableRow).splitAddress(); postcode != "" {
+			isListed[postcode] = true
+		}
+	}
+	return slices.Collect(maps.Keys(isListed))
+}

@@ -1,0 +1,141 @@
+package importer
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/importer/cell"
+	"hereabouts/server/internal/model"
+)
+
+const (
+	maxMatchDistanceMeters = 300
+	maxListedVenueCount    = 3
+)
+
+// venueIndex finds stored and planned venues by id and by name.
+type venueIndex struct {
+	byID         map[uuid.UUID]*model.Venue
+	byExternalID map[string][]*model.Venue // Files from different sources can reuse an id.
+	byName       map[string][]*model.Venue
+	byOtherName  map[string][]*model.Venue
+}
+
+func newVenueIndex(venues []model.Venue) *venueIndex {
+	index := &venueIndex{
+		byID: map[uuid.UUID]*model.Venue{}, byExternalID: map[string][]*model.Venue{},
+		byName: map[string][]*model.Venue{}, byOtherName: map[string][]*model.Venue{},
+	}
+	for venueIndex := range venues {
+		index.addVenue(&venues[venueIndex])
+	}
+	return index
+}
+
+// addVenue indexes venue under its current keys. Call it again after changing them.
+func (index *venueIndex) addVenue(venue *model.Venue) {
+	index.byID[venue.ID] = venue
+	appendOnce(index.byExternalID, venue.ExternalID, venue)
+	appendOnce(index.byName, toNameKey(venue.Name), venue)
+	for _, otherName := range venue.OtherNames {
+		appendOnce(index.byOtherName, toNameKey(otherName), venue)
+	}
+}
+
+func appendOnce(venuesByKey map[string][]*model.Venue, key string, venue *model.Venue) {
+	if key != "" && !slices.Contains(venuesByKey[key], venue) {
+		venuesByKey[key] = append(venuesByKey[key], venue)
+	}
+}
+
+// toNameKey keeps a name that has no letters or digits distinct from other such names.
+func toNameKey(name string) string { return cmp.Or(model.NormalizeName(name), name) }
+
+// findByID returns the venue whose catalogue id is text, or nil.
+func (index *venueIndex) findByID(text string) *model.Venue { return index.byID[parseUUID(text)] }
+
+// findByAnyID returns the venue whose catalogue id is text, or else those whose external id is text.
+func (index *venueIndex) findByAnyID(text string) []*model.Venue {
+	if venue := index.findByID(text); venue != nil {
+		return []*model.Venue{venue}
+	}
+	return index.byExternalID[text]
+}
+
+// findByName returns the venues called name at where, or anywhere when where has no position.
+// Main names take precedence over other names.
+func (index *venueIndex) findByName(name string, where location) []*model.Venue {
+	key := toNameKey(name)
+	for _, namesakes := range [][]*model.Venue{index.byName[key], index.byOtherName[key]} {
+		matches := filterRecords(namesakes, func(venue *model.Venue) bool { return where.point == nil || where.isNear(venue) })
+		if len(matches) > 1 {
+			matches = preferRecords(matches, func(venue *model.Venue) bool {
+				return where.point != nil && geo.MeasureDistance(*where.point, getPoint(venue)) < minMoveMeters
+			})
+			matches = preferRecords(matches, func(venue *model.Venue) bool { return !venue.Archived })
+		}
+		if len(matches) > 0 {
+			return matches
+		}
+	}
+	return nil
+}
+
+// isNear reports whether where is at venue. The centre of a large site's postcode can be far from its pin.
+func (where location) isNear(venue *model.Venue) bool {
+	return where.point != nil && (geo.MeasureDistance(*where.point, getPoint(venue)) <= maxMatchDistanceMeters ||
+		(!where.hasCoordinates && where.postcode == venue.Postcode))
+}
+
+// describeNamesake returns a warning when a stored or planned venue has the name of the new venue, or "".
+func (index *venueIndex) describeNamesake(venue *model.Venue) string {
+	namesakes := index.byName[toNameKey(venue.Name)]
+	if len(namesakes) == 0 {
+		return ""
+	}
+	distance := geo.MeasureDistance(getPoint(venue), getPoint(namesakes[0]))
+	for _, namesake := range namesakes[1:] {
+		distance = min(distance, geo.MeasureDistance(getPoint(venue), getPoint(namesake)))
+	}
+	return fmt.Sprintf("Another venue called %s is %.1f km away, so this one is added as a new venue.",
+		cell.Quote(venue.Name), distance/1000)
+}
+
+// describeAmbiguity returns the start of a message about text that matches several venues.
+func describeAmbiguity(text string, venues []*model.Venue) string {
+	var places []string
+	for _, venue := range venues[:min(len(venues), maxListedVenueCount)] {
+		places = append(places, cmp.Or(venue.Postcode, cell.Abbreviate(venue.Address, maxExampleLength), venue.Name))
+	}
+	return fmt.Sprintf("%s matches %d venues (%s).", cell.Quote(text), len(venues), strings.Join(places, "; "))
+}
+
+// parseUUID returns uuid.Nil, which no record has, for text that is not a UUID.
+func parseUUID(text string) uuid.UUID {
+	if id, err := uuid.Parse(text); err == nil {
+		return id
+	}
+	return uuid.Nil
+}
+
+func filterRecords[T any](records []*T, isMatch func(*T) bool) (matches []*T) {
+	for _, record := range records {
+		if isMatch(record) {
+			matches = append(matches, record)
+		}
+	}
+	return matches
+}
+
+// preferRecords returns the records that satisfy isPreferred, or all of them when none does.
+func preferRecords[T any](records []*T, isPreferred func(*T) bool) []*T {
+	if preferred := filterRecords(records, isPreferred); len(preferred) > 0 {
+		return preferred
+	}
+	return records
+}
