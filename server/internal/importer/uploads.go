@@ -116,6 +116,14 @@ func (u *Uploads) ApplyUpload(ctx context.Context, id uuid.UUID, options Options
 	})
 }
 
+// GetProgress returns the state of an upload and, once it is applied, its report.
+func (u *Uploads) GetProgress(ctx context.Context, id uuid.UUID) (progress *model.ImportProgress, report *Report, err error) {
+	if progress, err = u.store.GetImportProgress(ctx, id); err == nil && progress.Report != nil {
+		err = json.Unmarshal(progress.Report, &report)
+	}
+	return progress, report, err
+}
+
 // publishProgress writes the latest progress outside the import's transaction, which also renews
 // the claim, until stop is called.
 func (u *Uploads) publishProgress(ctx context.Context, claim store.ImportClaim) (onProgress ProgressFunc, stop func()) {
