@@ -36,17 +36,26 @@ function hashText(text: string): number {
   );
 }
 
-function pickItem<Item>(items: NonEmptyArray<Item>, key: string): Item {
-  return items[hashText(key) % items.length] ?? items[0];
-}
-
 /** Derives a listing's picture from its `id`, so that it is the same wherever it appears. */
 export function getCoverVariant(category: VenueCategory, id: string) {
+  // Each choice consumes one mixed-radix digit of the hash, which keeps the choices independent.
+  let remainingHash = hashText(id);
+  function pickIndex(count: number): number {
+    const index = remainingHash % count;
+    remainingHash = Math.floor(remainingHash / count);
+    return index;
+  }
+  function pickItem<Item>(items: NonEmptyArray<Item>): Item {
+    return items[pickIndex(items.length)] ?? items[0];
+  }
+
   const { scenes, palettes } = ARTWORK[category];
+  const { top, bottom } = pickItem(palettes);
   return {
-    Scene: pickItem(scenes, `scene:${id}`),
-    palette: pickItem(palettes, `palette:${id}`),
-    isMirrored: pickItem([false, true], `mirror:${id}`),
-    offset: (hashText(`offset:${id}`) % OFFSET_COUNT) - (OFFSET_COUNT - 1) / 2,
+    Scene: pickItem(scenes),
+    palette: { ...pickItem(palettes), top, bottom },
+    // Musical notes read wrongly in a mirror.
+    isMirrored: category !== 'music' && pickItem([false, true]),
+    offset: pickIndex(OFFSET_COUNT) - (OFFSET_COUNT - 1) / 2,
   };
 }

@@ -38,7 +38,7 @@ function Turntable({ palette, offset }: SceneProps) {
         strokeWidth={2}
         fill="none"
       />
-      <Circle cx={185} cy={132} r={32} fill={gold} />
+      <Circle cx={185} cy={132} r={32} fill={palette.accent} stroke={gold} strokeWidth={8} />
       <Circle cx={185} cy={132} r={5} fill={palette.ground} />
       <Path
         d={`M298 56v72l${-48 + offset / 2} 42`}
@@ -67,7 +67,8 @@ function Keyboard({ palette, offset }: SceneProps) {
         <Path d="M166 126V58l68-14v68h-7V64l-54 11v51z" fill={gold} />
         <Path d={getCirclePath(158, 126, 15) + getCirclePath(219, 112, 15)} fill={gold} />
       </G>
-      <Path d={repeatPath(13, (index) => `M${1 + index * 30} 168h28v92h-28z`)} fill={paper} />
+      <Path d={repeatPath(13, (index) => `M${1 + index * 30} 168h28v72h-28z`)} fill={paper} />
+      <Path d="M0 240h390v20H0z" fill={palette.deep} />
       <Path
         d={repeatPath(12, (index) =>
           [2, 6].includes(index % 7) ? '' : `M${21 + index * 30} 168h18v46h-18z`,
