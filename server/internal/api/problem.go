@@ -54,6 +54,8 @@ func abortWithProblem(c *gin.Context, err error) {
 	if status == http.StatusUnauthorized {
 		c.Header("WWW-Authenticate", "Bearer")
 	}
+	c.Writer.Header().Del("Content-Length")
+	c.Writer.Header().Del("Content-Disposition")
 	c.Header("Cache-Control", "no-store")
 	c.Header("Content-Type", "application/problem+json")
 	c.AbortWithStatusJSON(status, Problem{

@@ -1,3 +1,4 @@
+// Package api serves the operations of openapi.yaml. It has one handler file for each resource.
 package api
 
 import (

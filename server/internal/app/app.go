@@ -23,10 +23,10 @@ type App struct {
 	Store      *store.Store
 	Auth       *auth.Service
 	Dispatcher *reminder.Dispatcher
-	Metrics    *prometheus.Registry
 
-	now    func() time.Time
-	logger *slog.Logger
+	metrics *prometheus.Registry
+	now     func() time.Time
+	logger  *slog.Logger
 }
 
 // New wires a replica to a migrated database. now is its only source of the current time.
@@ -39,7 +39,7 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 		Store:      database,
 		Auth:       &auth.Service{Store: database, Mailer: mailer, Secret: []byte(config.JWTSecret), Now: now},
 		Dispatcher: reminder.NewDispatcher(database, mailer, logger),
-		Metrics:    prometheus.NewRegistry(),
+		metrics:    prometheus.NewRegistry(),
 		now:        now,
 		logger:     logger,
 	}
@@ -48,7 +48,7 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 		Auth:           app.Auth,
 		Now:            now,
 		Logger:         logger,
-		Metrics:        app.Metrics,
+		Metrics:        app.metrics,
 		Links:          mailer.Links,
 		TrustedProxies: config.TrustedProxies,
 	})

@@ -9,8 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/prometheus/client_golang/prometheus/collectors"
-	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
 	"hereabouts/server/internal/api"
@@ -90,16 +88,4 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler, log
 		return errors.Join(fmt.Errorf("requests were still running after %s: %w", shutdownTimeout, err), server.Close())
 	}
 	return nil
-}
-
-func (app *App) serveMetrics(ctx context.Context, address string) error {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
-	if err != nil {
-		return fmt.Errorf("cannot listen on METRICS_ADDR: %w", err)
-	}
-	app.Metrics.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
-	router := http.NewServeMux()
-	router.Handle("GET /metrics", promhttp.HandlerFor(app.Metrics, promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError}))
-	app.logger.Info("serving metrics", "address", listener.Addr().String())
-	return Serve(ctx, listener, router, app.logger)
 }

@@ -70,6 +70,21 @@ func (d *Database) CountRows(t testing.TB, from string, args ...any) int {
 	return rowCount
 }
 
+// StartOutage ends the database's connections and refuses new ones, as a restart does, until the
+// returned function is called.
+func (d *Database) StartOutage(t testing.TB) (endOutage func()) {
+	t.Helper()
+	adminPool, err := getAdminPool()
+	require.NoError(t, err)
+	databaseURL, err := url.Parse(d.URL)
+	require.NoError(t, err)
+	admin, name := &Database{SQL: adminPool}, strings.TrimPrefix(databaseURL.Path, "/")
+
+	admin.Exec(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS false")
+	admin.Exec(t, "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1", name)
+	return func() { admin.Exec(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS true") }
+}
+
 func createDatabase(t testing.TB, templateName string) string {
 	t.Helper()
 	adminPool, err := getAdminPool()
