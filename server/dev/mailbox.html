@@ -38,6 +38,10 @@
   <body>
     <h1>Hereabouts mailbox</h1>
     <p>Every email that the development server sends arrives here. <a href="">Check for new email</a></p>
+    <form method="post" action="/deliver">
+      <label>Deliver the reminders due at <input type="datetime-local" name="at" required /> London time</label>
+      <button>Deliver</button>
+    </form>
     {{range .}}
     <article>
       <h2>{{.Subject}}</h2>

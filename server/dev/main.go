@@ -13,6 +13,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"hereabouts/server/dev/sample"
 	"hereabouts/server/internal/app"
 	"hereabouts/server/internal/auth"
 	"hereabouts/server/test/smtpfake"
@@ -59,10 +60,11 @@ func run(ctx context.Context, isEmpty bool) error {
 
 	logger := app.NewLogger(os.Stderr, slog.LevelWarn)
 	tasks, ctx := errgroup.WithContext(ctx)
-	tasks.Go(func() error { return app.Serve(ctx, mailboxListener, newMailboxHandler(mailServer), logger) })
 	tasks.Go(func() error {
 		return app.Run(ctx, config, logger, app.Hooks{
 			BeforeListen: func(ctx context.Context, server *app.App) error {
+				mailbox := addDeliveryRoute(newMailboxHandler(mailServer), server.Dispatcher)
+				tasks.Go(func() error { return app.Serve(ctx, mailboxListener, mailbox, logger) })
 				server.Handler = allowPreviewOrigins(server.Handler)
 				return seedDatabase(ctx, server, isEmpty)
 			},
@@ -74,8 +76,10 @@ func run(ctx context.Context, isEmpty bool) error {
 
 func seedDatabase(ctx context.Context, server *app.App, isEmpty bool) error {
 	now := app.GetCurrentTime()
-	_ = isEmpty
-	return auth.GrantEditor(ctx, server.Store, testEditorEmail, now)
+	if err := auth.GrantEditor(ctx, server.Store, testEditorEmail, now); err != nil || isEmpty {
+		return err
+	}
+	return sample.Seed(ctx, server.Store, now)
 }
 
 func printAddresses(apiURL string, mailboxAddress net.Addr) {

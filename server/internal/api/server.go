@@ -10,6 +10,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 
 	"hereabouts/server/internal/auth"
+	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/store"
 	"hereabouts/server/internal/view"
 )
@@ -19,6 +20,7 @@ func init() { gin.SetMode(gin.ReleaseMode) }
 // Dependencies holds what the handlers and middleware use.
 type Dependencies struct {
 	Store          *store.Store
+	Catalog        *catalog.Cache
 	Auth           *auth.Service
 	Now            func() time.Time
 	Logger         *slog.Logger
@@ -31,21 +33,25 @@ type Dependencies struct {
 type Server struct {
 	StrictServerInterface
 
-	store  *store.Store
-	auth   *auth.Service
-	now    func() time.Time
-	logger *slog.Logger
-	links  view.Links
+	store   *store.Store
+	catalog *catalog.Cache
+	bodies  *bodyCache
+	auth    *auth.Service
+	now     func() time.Time
+	logger  *slog.Logger
+	links   view.Links
 }
 
 // NewHandler returns the API with its middleware.
 func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	server := &Server{
-		store:  dependencies.Store,
-		auth:   dependencies.Auth,
-		now:    dependencies.Now,
-		logger: dependencies.Logger,
-		links:  dependencies.Links,
+		store:   dependencies.Store,
+		catalog: dependencies.Catalog,
+		bodies:  newBodyCache(),
+		auth:    dependencies.Auth,
+		now:     dependencies.Now,
+		logger:  dependencies.Logger,
+		links:   dependencies.Links,
 	}
 	operations, err := loadOperations()
 	if err != nil {

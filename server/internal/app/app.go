@@ -13,6 +13,7 @@ import (
 
 	"hereabouts/server/internal/api"
 	"hereabouts/server/internal/auth"
+	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/reminder"
 	"hereabouts/server/internal/store"
 )
@@ -24,6 +25,7 @@ type App struct {
 	Auth       *auth.Service
 	Dispatcher *reminder.Dispatcher
 
+	catalog *catalog.Cache
 	metrics *prometheus.Registry
 	now     func() time.Time
 	logger  *slog.Logger
@@ -39,12 +41,14 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 		Store:      database,
 		Auth:       &auth.Service{Store: database, Mailer: mailer, Secret: []byte(config.JWTSecret), Now: now},
 		Dispatcher: reminder.NewDispatcher(database, mailer, logger),
+		catalog:    catalog.NewCache(database),
 		metrics:    prometheus.NewRegistry(),
 		now:        now,
 		logger:     logger,
 	}
 	app.Handler, err = api.NewHandler(api.Dependencies{
 		Store:          database,
+		Catalog:        app.catalog,
 		Auth:           app.Auth,
 		Now:            now,
 		Logger:         logger,

@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"github.com/robfig/cron/v3"
+
+	"hereabouts/server/internal/editing"
 )
 
 const (
@@ -27,6 +29,9 @@ func (app *App) listJobs() []job {
 	return []job{
 		{"deliver reminders", everyMinute, app.deliverReminders},
 		{"purge expired sign-in data", everyHour, app.Auth.PurgeExpired},
+		{"purge unused photos", everyHour, func(ctx context.Context) error {
+			return editing.PurgeUnusedPhotos(ctx, app.Store, app.now())
+		}},
 	}
 }
 

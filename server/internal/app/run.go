@@ -45,6 +45,9 @@ func Run(ctx context.Context, config Config, logger *slog.Logger, hooks Hooks) (
 			return err
 		}
 	}
+	if err := app.catalog.Preload(ctx, app.now()); err != nil {
+		return fmt.Errorf("load the catalogue: %w", err)
+	}
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.HTTPAddress)
 	if err != nil {
