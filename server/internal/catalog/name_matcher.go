@@ -93,13 +93,15 @@ func (matcher *nameMatcher) scoreName(name indexedName) (score int, isMatch bool
 	}
 }
 
-// matchesWithTypo reports whether query is word, or the start of it when query is long enough,
-// with one byte replaced, added or omitted, or with two neighbours swapped.
+// matchesWithTypo reports whether query is word with one typo, or the start of it when query is long enough.
 func matchesWithTypo(word, query string) bool {
-	if len(query) < minTypoWordLength || len(word) < len(query)-1 {
-		return false
-	}
-	isPrefixAllowed := len(query) >= minTypoPrefixLength
+	return len(query) >= minTypoWordLength && len(word) >= len(query)-1 &&
+		isWithinOneEdit(word, query, len(query) >= minTypoPrefixLength)
+}
+
+// isWithinOneEdit reports whether query is word, or a prefix of it when isPrefixAllowed, with at
+// most one byte replaced, added or omitted, or two neighbours swapped.
+func isWithinOneEdit(word, query string, isPrefixAllowed bool) bool {
 	matchesRest := func(wordRest, queryRest string) bool {
 		return wordRest == queryRest || (isPrefixAllowed && strings.HasPrefix(wordRest, queryRest))
 	}
@@ -108,7 +110,7 @@ func matchesWithTypo(word, query string) bool {
 		word, query = word[1:], query[1:]
 	}
 	if word == "" || query == "" {
-		return len(query) <= 1
+		return len(query) <= 1 && (isPrefixAllowed || len(word) <= 1)
 	}
 	isSwapped := len(word) > 1 && len(query) > 1 && word[0] == query[1] && word[1] == query[0]
 	return matchesRest(word[1:], query[1:]) || matchesRest(word, query[1:]) || matchesRest(word[1:], query) ||

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strings"
 
 	"hereabouts/server/internal/model"
 )
@@ -34,6 +35,30 @@ func (snapshot *Snapshot) Search(text string, today model.Date) SearchResults {
 	if len(queryWords) == 0 {
 		return SearchResults{}
 	}
+	results := snapshot.searchWords(queryWords, today)
+	if len(results.Venues)+len(results.Events) > 0 {
+		return results
+	}
+	if remainingWords, hasArticle := dropMistypedArticle(queryWords); hasArticle {
+		return snapshot.searchWords(remainingWords, today)
+	}
+	return results
+}
+
+// dropMistypedArticle removes a "the" that normalising missed, as in "teh globe" or "theglobe".
+func dropMistypedArticle(words []string) ([]string, bool) {
+	const article = "the"
+	isArticle := func(word string) bool { return isWithinOneEdit(article, word, false) }
+	if index := slices.IndexFunc(words, isArticle); index >= 0 && len(words) > 1 {
+		return slices.Concat(words[:index], words[index+1:]), true
+	}
+	if suffix, hasArticle := strings.CutPrefix(words[0], article); hasArticle && len(suffix) >= len(article) {
+		return append([]string{suffix}, words[1:]...), true
+	}
+	return nil, false
+}
+
+func (snapshot *Snapshot) searchWords(queryWords []string, today model.Date) SearchResults {
 	matcher := newNameMatcher(queryWords, snapshot.words)
 	venues, events := snapshot.rankVenues(matcher), snapshot.rankEvents(matcher, today)
 

@@ -1,0 +1,49 @@
+package api
+
+import (
+	"context"
+	"net/http"
+
+	"hereabouts/server/internal/catalog"
+)
+
+func (body *cachedJSON) VisitListPinsResponse(writer http.ResponseWriter) error {
+	return body.visit(writer)
+}
+
+// ListPins implements StrictServerInterface.
+func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (ListPinsResponseObject, error) {
+	params := request.Params
+	filter := toFilter(params.Kind, params.Free, params.Open, params.StepFree)
+	query, err := toVenueQuery(params.Date, filter, catalog.NewMoment(s.now()))
+	if err != nil {
+		return nil, err
+	}
+	snapshot, err := s.catalog.GetSnapshot(ctx, query.Now.Date)
+	if err != nil {
+		return nil, err
+	}
+
+	key := pinListKey{revision: snapshot.Revision, date: query.Date, filter: filter}
+	if filter.DependsOnTimeOfDay(query.Date, query.Now) {
+		key.now = query.Now
+	}
+	return s.bodies.pinLists.getOrBuild(ctx, key, func() (*cachedJSON, error) {
+		return newCachedJSON(toPinList(snapshot.ListPins(query)))
+	})
+}
+
+func toPinList(matches []catalog.VenueMatch) PinList {
+	pins := make([]Pin, len(matches))
+	for index, match := range matches {
+		pins[index] = Pin{
+			ID:         match.Venue.ID,
+			Name:       match.Venue.Name,
+			Category:   match.Venue.Category,
+			Lat:        match.Venue.Lat,
+			Lon:        match.Venue.Lon,
+			EventCount: match.EventCount,
+		}
+	}
+	return PinList{Pins: pins}
+}

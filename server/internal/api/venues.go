@@ -1,0 +1,88 @@
+package api
+
+import (
+	"context"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/model"
+)
+
+// GetVenue implements StrictServerInterface.
+func (s *Server) GetVenue(ctx context.Context, request GetVenueRequestObject) (GetVenueResponseObject, error) {
+	today := model.ToLondonDate(s.now())
+	searchDate, err := resolveSearchDate("date", request.Params.Date, today)
+	if err != nil {
+		return nil, err
+	}
+	venue, err := s.store.GetVenue(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	var events []model.Event
+	if !venue.Archived {
+		if events, err = s.store.ListUnendedVenueEvents(ctx, venue.ID, today); err != nil {
+			return nil, err
+		}
+	}
+
+	detail := toVenueDetail(toVenue(venue, today))
+	detail.SearchDateHours = venue.OpeningHours.ResolveDay(searchDate)
+	for _, event := range events {
+		event.Venue = venue
+		converted := toEvent(&event, today)
+		if event.IsOn(today) {
+			detail.CurrentEvents = append(detail.CurrentEvents, converted)
+		} else {
+			detail.UpcomingEvents = append(detail.UpcomingEvents, converted)
+		}
+		if event.IsOn(searchDate) {
+			detail.SearchDateEvents = append(detail.SearchDateEvents, converted)
+		}
+	}
+	return GetVenue200JSONResponse(detail), nil
+}
+
+// toVenueDetail returns the venue with empty lists of events.
+func toVenueDetail(venue Venue) VenueDetail {
+	return VenueDetail{
+		ID:               venue.ID,
+		Name:             venue.Name,
+		OtherNames:       venue.OtherNames,
+		Category:         venue.Category,
+		Address:          venue.Address,
+		Postcode:         venue.Postcode,
+		Lat:              venue.Lat,
+		Lon:              venue.Lon,
+		Description:      venue.Description,
+		OpeningNotes:     venue.OpeningNotes,
+		OpeningHours:     venue.OpeningHours,
+		Hours:            venue.Hours,
+		WebsiteURL:       venue.WebsiteURL,
+		StepFreeEntry:    venue.StepFreeEntry,
+		AccessibleToilet: venue.AccessibleToilet,
+		HearingLoop:      venue.HearingLoop,
+		Photo:            venue.Photo,
+		Archived:         venue.Archived,
+		UpdatedAt:        venue.UpdatedAt,
+		CurrentEvents:    []Event{},
+		UpcomingEvents:   []Event{},
+		SearchDateEvents: []Event{},
+	}
+}
+
+// GetWalkingRoute implements StrictServerInterface.
+func (s *Server) GetWalkingRoute(
+	ctx context.Context, request GetWalkingRouteRequestObject,
+) (GetWalkingRouteResponseObject, error) {
+	venue, err := s.store.GetVenue(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	from, to := geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon}, geo.Point{Lat: venue.Lat, Lon: venue.Lon}
+	distance := roundToCentimeters(geo.MeasureDistance(from, to))
+	return GetWalkingRoute200JSONResponse{
+		Path:            []Point{Point(from), Point(to)},
+		DistanceMeters:  distance,
+		DurationMinutes: geo.EstimateWalkingMinutes(distance),
+	}, nil
+}
