@@ -46,6 +46,7 @@ var subcommands = []subcommand{
 	{"migrate", "", "Apply pending migrations", runMigrate},
 	{"grant-editor", "EMAIL", "Make a member an editor, creating them if needed", runGrantEditor},
 	{"revoke-editor", "EMAIL", "Make an editor an ordinary member", runRevokeEditor},
+	{"import", "venues|events [flags] FILE", "Preview or apply a CSV, XLSX or ICS file", runImport},
 	{"import-postcodes", "FILE", "Refresh the postcodes from an ONS Postcode Directory CSV", runImportPostcodes},
 	{"send-test-email", "ADDRESS", "Send one email to check the mail settings", runSendTestEmail},
 }

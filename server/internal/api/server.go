@@ -11,6 +11,7 @@ import (
 
 	"hereabouts/server/internal/auth"
 	"hereabouts/server/internal/catalog"
+	"hereabouts/server/internal/importer"
 	"hereabouts/server/internal/store"
 	"hereabouts/server/internal/view"
 )
@@ -21,6 +22,7 @@ func init() { gin.SetMode(gin.ReleaseMode) }
 type Dependencies struct {
 	Store          *store.Store
 	Catalog        *catalog.Cache
+	Imports        *importer.Uploads
 	Auth           *auth.Service
 	Now            func() time.Time
 	Logger         *slog.Logger
@@ -36,6 +38,7 @@ type Server struct {
 	store   *store.Store
 	catalog *catalog.Cache
 	bodies  *bodyCache
+	imports *importer.Uploads
 	auth    *auth.Service
 	now     func() time.Time
 	logger  *slog.Logger
@@ -48,6 +51,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		store:   dependencies.Store,
 		catalog: dependencies.Catalog,
 		bodies:  newBodyCache(),
+		imports: dependencies.Imports,
 		auth:    dependencies.Auth,
 		now:     dependencies.Now,
 		logger:  dependencies.Logger,

@@ -14,6 +14,7 @@ import (
 	"hereabouts/server/internal/api"
 	"hereabouts/server/internal/auth"
 	"hereabouts/server/internal/catalog"
+	"hereabouts/server/internal/importer"
 	"hereabouts/server/internal/reminder"
 	"hereabouts/server/internal/store"
 )
@@ -26,6 +27,7 @@ type App struct {
 	Dispatcher *reminder.Dispatcher
 
 	catalog *catalog.Cache
+	imports *importer.Uploads
 	metrics *prometheus.Registry
 	now     func() time.Time
 	logger  *slog.Logger
@@ -42,6 +44,7 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 		Auth:       &auth.Service{Store: database, Mailer: mailer, Secret: []byte(config.JWTSecret), Now: now},
 		Dispatcher: reminder.NewDispatcher(database, mailer, logger),
 		catalog:    catalog.NewCache(database),
+		imports:    importer.NewUploads(database, now),
 		metrics:    prometheus.NewRegistry(),
 		now:        now,
 		logger:     logger,
@@ -49,6 +52,7 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 	app.Handler, err = api.NewHandler(api.Dependencies{
 		Store:          database,
 		Catalog:        app.catalog,
+		Imports:        app.imports,
 		Auth:           app.Auth,
 		Now:            now,
 		Logger:         logger,

@@ -29,6 +29,7 @@ func (app *App) listJobs() []job {
 	return []job{
 		{"deliver reminders", everyMinute, app.deliverReminders},
 		{"purge expired sign-in data", everyHour, app.Auth.PurgeExpired},
+		{"purge expired import files", everyHour, app.imports.PurgeExpired},
 		{"purge unused photos", everyHour, func(ctx context.Context) error {
 			return editing.PurgeUnusedPhotos(ctx, app.Store, app.now())
 		}},
