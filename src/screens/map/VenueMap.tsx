@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { Pin } from '../../api/types';
+import { Icon } from '../../components/primitives/Icon';
+import type { MapHandle, MapMarker, MapPadding } from '../../services/mapTypes';
+import { useServices } from '../../services/ServicesContext';
+import { useSearchStore } from '../../stores/searchState';
+import { CENTRAL_LONDON, getRegionAround, type MapRegion } from '../../utils/mapRegion';
+
+import { ClusterMarkerView, VenueMarkerView } from './MarkerViews';
+import {
+  createPinIndex,
+  getExpansionRegion,
+  listClusterPins,
+  listMapItems,
+  type Cluster,
+} from './pinClusters';
+
+export const INITIAL_REGION = getRegionAround(CENTRAL_LONDON, 3600);
+
+/** Leaves a margin around the search circle. */
+const CIRCLE_MARGIN_FACTOR = 1.08;
+
+interface VenueMapProps {
+  pins: Pin[] | undefined;
+  /** The last value passed to `onRegionChange`. */
+  region: MapRegion;
+  padding: MapPadding;
+  showsUserLocation: boolean;
+  onRegionChange: (region: MapRegion) => void;
+  /** Called for a cluster that no zoom level splits. */
+  onSharedPositionPress: (pins: Pin[]) => void;
+}
+
+/** The map with its clustered pins. It follows the search centre, and a tap moves that centre. */
+export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: VenueMapProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { MapView } = useServices();
+  const { width } = useWindowDimensions();
+  const center = useSearchStore((state) => state.center);
+  const origin = useSearchStore((state) => state.origin);
+  const radiusMeters = useSearchStore((state) => state.radiusKm * 1000);
+  const searchAround = useSearchStore((state) => state.searchAround);
+  const mapRef = useRef<MapHandle>(null);
+  const index = useMemo(() => createPinIndex(pins ?? []), [pins]);
+  const items = useMemo(() => listMapItems(index, region, width), [index, region, width]);
+
+  useEffect(() => {
+    if (center) {
+      mapRef.current?.animateToRegion(getRegionAround(center, radiusMeters * CIRCLE_MARGIN_FACTOR));
+    }
+  }, [center, radiusMeters]);
+
+  function openCluster(cluster: Cluster) {
+    const expansionRegion = getExpansionRegion(index, cluster, region, width);
+    if (expansionRegion) {
+      mapRef.current?.animateToRegion(expansionRegion);
+    } else {
+      onSharedPositionPress(listClusterPins(index, cluster));
+    }
+  }
+
+  function createClusterMarker(cluster: Cluster): MapMarker {
+    return {
+      key: `${cluster.lat},${cluster.lon}:${cluster.venueCount}`,
+      position: cluster,
+      accessibilityLabel: t('map.markers.cluster', { count: cluster.venueCount }),
+      content: <ClusterMarkerView venueCount={cluster.venueCount} />,
+      onPress: () => openCluster(cluster),
+    };
+  }
+
+  function createVenueMarker(pin: Pin): MapMarker {
+    return {
+      key: `${pin.id}:${pin.category}:${pin.eventCount}`,
+      position: pin,
+      accessibilityLabel: t('map.markers.venue', { name: pin.name, count: pin.eventCount }),
+      content: <VenueMarkerView pin={pin} />,
+      onPress: () => navigation.navigate('Venue', { venueId: pin.id }),
+    };
+  }
+
+  const markers = items.map((item) =>
+    'clusterId' in item ? createClusterMarker(item) : createVenueMarker(item),
+  );
+  // The map draws the user's own position as its location dot.
+  if (center && origin !== 'user') {
+    markers.unshift({
+      key: 'search-point',
+      position: center,
+      anchor: 'bottom',
+      zIndex: 1,
+      accessibilityLabel: t('map.markers.searchPoint'),
+      content: <Icon name="location" size="lg" />,
+    });
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={t('map.label')}
+      initialRegion={INITIAL_REGION}
+      markers={markers}
+      circle={center ? { center, radiusMeters } : undefined}
+      onPress={(position) => searchAround(position, 'pin')}
+      {...mapProps}
+    />
+  );
+}
