@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createQueryClient } from './api/queryClient';
 import { QUERY_CACHE_KEY } from './api/queryPersistence';
+import { removeStoredSavedEvents } from './api/savedEventStorage';
 import { AppProviders } from './bootstrap/AppProviders';
 import { ErrorBoundary } from './bootstrap/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
@@ -32,6 +33,7 @@ export function App({ services, onReady }: AppProps) {
   // Cached data may be what failed to render, and would fail again on every launch.
   function discardCache() {
     services.storage.removeItem(QUERY_CACHE_KEY).catch(services.crashReporter.reportError);
+    void removeStoredSavedEvents(services);
     setQueryClient(createQueryClient());
   }
 

@@ -25,13 +25,13 @@ function getTimeoutMs(url: string): number {
 
 /** Applies a response to the session, unless the session changed while it was in flight. */
 function updateSession(response: Response, sentToken: string) {
-  const { token, clearSession, setToken } = useSessionStore.getState();
+  const { token, expireSession, setToken } = useSessionStore.getState();
   if (token !== sentToken) {
     return;
   }
   const renewedToken = response.headers.get('X-Session-Token');
   if (response.status === 401) {
-    clearSession();
+    expireSession();
   } else if (renewedToken) {
     setToken(renewedToken);
   }

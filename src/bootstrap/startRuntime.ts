@@ -10,6 +10,8 @@ import { trackLondonTime } from '../stores/searchState';
 import { persistSession, restoreSession, useSessionStore } from '../stores/session';
 import { withTimeout } from '../utils/withTimeout';
 
+import { startMemberRuntime } from './startMemberRuntime';
+
 const CACHE_RESTORE_TIMEOUT_MS = 2000;
 
 /** Lets TanStack Query refetch stale data when the app returns to the foreground. */
@@ -34,7 +36,9 @@ function trackAccount(queryClient: QueryClient): () => void {
  */
 export function startRuntime(services: Services, api: ApiClient, queryClient: QueryClient) {
   const queryCache = persistQueries(queryClient, services.storage);
+  const memberRuntime = startMemberRuntime(services, api, queryClient);
   const stopFunctions = [
+    memberRuntime.stop,
     queryCache.unsubscribe,
     persistSession(services),
     monitorConnectivity(api, services.network),
@@ -48,7 +52,11 @@ export function startRuntime(services: Services, api: ApiClient, queryClient: Qu
   );
 
   return {
-    ready: Promise.all([sessionRestored, withTimeout(cacheRestored, CACHE_RESTORE_TIMEOUT_MS)]),
+    ready: Promise.all([
+      sessionRestored,
+      memberRuntime.ready,
+      withTimeout(cacheRestored, CACHE_RESTORE_TIMEOUT_MS),
+    ]),
     stop: () => stopFunctions.forEach((stopFunction) => stopFunction()),
   };
 }
