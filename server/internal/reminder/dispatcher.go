@@ -149,8 +149,8 @@ func (d *Dispatcher) sendEmail(ctx context.Context, session *mail.Session, plann
 
 func (d *Dispatcher) buildContent(ctx context.Context, planned attempt) (view.Content, error) {
 	event, baseline := planned.saved.Event, planned.saved.Schedule.Baseline
+	today := model.ToLondonDate(planned.startedAt)
 	if !planned.includesKind(model.EmailChangeNotice) {
-		today := model.ToLondonDate(planned.startedAt)
 		return view.NewReminderEmail(d.mailer.Links, event, today, planned.includesKind(model.EmailEndingSoon)), nil
 	}
 	previousVenue := event.Venue
@@ -160,7 +160,7 @@ func (d *Dispatcher) buildContent(ctx context.Context, planned attempt) (view.Co
 			return view.Content{}, err
 		}
 	}
-	return view.NewChangeNotice(d.mailer.Links, event, *baseline, previousVenue), nil
+	return view.NewChangeNotice(d.mailer.Links, event, today, *baseline, previousVenue), nil
 }
 
 func ignoreNotFound(err error) error {

@@ -37,7 +37,7 @@ func TestSeveralEditsMakeOneNotice(t *testing.T) {
 	s.editEvent(withDays(6, 21), func(event *model.Event) { event.VenueID = otherVenue.ID })
 
 	assert.Empty(t, s.deliverAt(getJuneTime(1, 10, 8)))
-	assert.Equal(t, []string{"New time and venue: Silk Road"}, s.deliverAt(getJuneTime(1, 10, 9)))
+	assert.Equal(t, []string{"New dates and venue: Silk Road"}, s.deliverAt(getJuneTime(1, 10, 9)))
 	assert.Contains(t, s.getLastMessage().Text, "When: Sun 6 Jun – Mon 21 Jun 2027 (was Fri 4 Jun – Sun 20 Jun 2027)")
 	assert.Contains(t, s.getLastMessage().Text, "Where: Barbican, Exhibition Road, SW7 2DD (was V&A)")
 }

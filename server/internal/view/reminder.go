@@ -1,6 +1,10 @@
 package view
 
-import "hereabouts/server/internal/model"
+import (
+	"strings"
+
+	"hereabouts/server/internal/model"
+)
 
 // NewReminderEmail returns a reminder of an event that has started and not ended. Its wording
 // follows today, so it is true however late it is sent. event.Venue must be set.
@@ -30,42 +34,52 @@ func NewReminderEmail(links Links, event *model.Event, today model.Date, isEndin
 
 // NewChangeNotice returns the email that tells a member how an event differs from previous.
 // event.Venue must be set, and previousVenue is the venue that previous names.
-func NewChangeNotice(links Links, event *model.Event, previous model.EventSnapshot, previousVenue *model.Venue) Content {
+func NewChangeNotice(
+	links Links, event *model.Event, today model.Date, previous model.EventSnapshot, previousVenue *model.Venue,
+) Content {
 	content := describeSavedEvent(links, event)
 	current := event.TakeSnapshot()
-	isRescheduled, isMoved := formatWhen(previous) != formatWhen(current), previous.VenueID != current.VenueID
-	if isRescheduled {
+	if formatWhen(previous) != formatWhen(current) {
 		content.Facts[0].PreviousValue = formatWhen(previous)
 	}
-	if isMoved {
+	if previous.VenueID != current.VenueID {
 		content.Facts[1].PreviousValue = CollapseWhitespace(previousVenue.Name)
 	}
+	if current.IsCancelled || current.HasEnded(today) {
+		content.Links = content.Links[:1] // There is nothing to book or walk to.
+	}
 
-	content.Tag = &Tag{Tone: ToneWarning}
 	switch {
 	case current.IsCancelled:
 		content.Tag = cancelledTag
 		content.Introduction = "Sorry, this has been cancelled. If you booked, ask the venue or ticket seller about a refund."
-		content.Links = content.Links[:1]
 	case previous.IsCancelled:
 		content.Tag = &Tag{Label: "Back on", Tone: TonePrimary}
 		content.Introduction = "This is no longer cancelled."
-	case isRescheduled && isMoved:
-		content.Tag.Label, content.Introduction = "New time and venue", "When and where this is on have both changed."
-	case isMoved:
-		content.Tag.Label, content.Introduction = "New venue", "This has moved to another venue."
-	case formatDates(previous) == formatDates(current):
-		content.Tag.Label, content.Introduction = "New time", "The time has changed."
-	case current.StartDate == current.EndDate && !current.IsSite:
-		content.Tag.Label, content.Introduction = "New date", "The date has changed."
 	default:
-		content.Tag.Label, content.Introduction = "New dates", "The dates have changed."
-	}
-	if !current.IsCancelled && !previous.IsCancelled {
-		content.Introduction += " If it’s in your calendar, update it there too."
+		content.Tag = &Tag{Label: "New " + nameChanges(previous, current), Tone: ToneWarning}
+		content.Introduction = "This has changed since you saved it. If it’s in your calendar, update it there too."
 	}
 	content.Title = content.Tag.Label + ": " + content.Heading
 	return content
+}
+
+// nameChanges returns what differs between two snapshots, such as "time" or "dates and venue".
+func nameChanges(previous, current model.EventSnapshot) string {
+	var names []string
+	isDateChanged := formatDates(previous) != formatDates(current)
+	switch {
+	case isDateChanged && current.StartDate == current.EndDate && !current.IsSite:
+		names = append(names, "date")
+	case isDateChanged:
+		names = append(names, "dates")
+	case formatTimes(previous) != formatTimes(current):
+		names = append(names, "time")
+	}
+	if previous.VenueID != current.VenueID {
+		names = append(names, "venue")
+	}
+	return strings.Join(names, " and ")
 }
 
 // AddUnsubscribeFooter returns content with the reason for the email and a link that stops them.
