@@ -2,6 +2,7 @@
 package smtpfake
 
 import (
+	"context"
 	"crypto/tls"
 	"fmt"
 	"io"
@@ -44,7 +45,7 @@ func Start(options Options) (*Server, error) {
 	if options.Address == "" {
 		options.Address = "127.0.0.1:0"
 	}
-	listener, err := net.Listen("tcp", options.Address)
+	listener, err := new(net.ListenConfig).Listen(context.Background(), "tcp", options.Address)
 	if err != nil {
 		return nil, fmt.Errorf("start SMTP fake: %w", err)
 	}
