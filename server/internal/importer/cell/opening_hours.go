@@ -40,7 +40,7 @@ func ParseWeeklyHours(text string) ([]model.WeeklyPeriod, error) {
 	for remainder != "" {
 		match := weeklyRulePattern.FindStringSubmatch(remainder)
 		if match == nil {
-			return nil, newValueError(text, "is not in the form “Mon-Fri 10am-5pm; Sat 11:00-16:00”.")
+			return nil, newWeeklyHoursError(text)
 		}
 		periods, err := parsePeriods(match[weeklyRulePattern.SubexpIndex("periods")])
 		if err != nil {
@@ -58,7 +58,15 @@ func ParseWeeklyHours(text string) ([]model.WeeklyPeriod, error) {
 			weekly = append(weekly, model.WeeklyPeriod{Weekday: time.Weekday(weekday), Opens: period.Opens, Closes: period.Closes})
 		}
 	}
+	// "Closed Mondays" says nothing about the other days, and must not close them.
+	if len(weekly) == 0 && !strings.EqualFold(text, FormatWeeklyHours(nil)) {
+		return nil, newWeeklyHoursError(text)
+	}
 	return weekly, nil
+}
+
+func newWeeklyHoursError(text string) error {
+	return newValueError(text, "is not in the form “Mon-Fri 10am-5pm; Sat 11:00-16:00”.")
 }
 
 // ParseHoursExceptions parses rules such as "25/12/2027 closed; 31 May 2027 10am-4pm".
