@@ -15,7 +15,7 @@ var separators = []rune{',', ';', '\t', '|'}
 
 // ReadCSV reads text, with the separator under which scoreHeader recognises the most headers.
 func ReadCSV(text string, scoreHeader HeaderScorer) (*Table, error) {
-	separator, bestScore := separators[0], 0
+	separator, bestScore := separators[0], 1 // Any separator yields one cell.
 	for _, candidate := range separators {
 		// The rows before an error are enough to score, and the full read reports the error.
 		rows, _ := readRecords(text[:min(len(text), headerSearchBytes)], candidate)

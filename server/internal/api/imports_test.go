@@ -1,0 +1,195 @@
+package api_test
+
+import (
+	"bytes"
+	"context"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"hereabouts/server/internal/api"
+	"hereabouts/server/internal/importer"
+	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/store"
+	"hereabouts/server/test/apitest"
+	"hereabouts/server/test/fixtures"
+)
+
+const importedVenueCSV = "name,postcode\nClock Museum,SW7 2DD\n"
+
+// uploadImportFile returns the path and the id of a new upload.
+func uploadImportFile(editor *apitest.Client, subject, content string) (string, api.Upload) {
+	upload := apitest.Decode[api.Upload](editor.Post("/editor/imports?fileName=file.csv&subject="+subject, []byte(content)), http.StatusCreated)
+	return "/editor/imports/" + upload.ID.String(), upload
+}
+
+func applyImportFile(editor *apitest.Client, subject, content string, options apitest.Object) api.ImportReport {
+	path, _ := uploadImportFile(editor, subject, content)
+	return apitest.Decode[api.ImportReport](editor.Post(path+"/apply", options), http.StatusOK)
+}
+
+func getImportProgress(editor *apitest.Client, path string) api.ImportProgress {
+	return apitest.Decode[api.ImportProgress](editor.Get(path), http.StatusOK)
+}
+
+func TestImportPreviewUsesEveryOptionAndWritesNothing(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor := h.Editor()
+	path, _ := uploadImportFile(editor, "venues", "Building,postcode\nCaf\xe9,SW7 2DD\n")
+	assert.Equal(t, model.CodeEncodingRequired, editor.Post(path+"/preview", apitest.Object{}).RequireProblem(http.StatusBadRequest).Code)
+
+	report := apitest.Decode[api.ImportReport](editor.Post(path+"/preview", apitest.Object{
+		"encoding": "windows-1252", "category": "music", "siteListings": true,
+		"columns": []apitest.Object{{"index": 0, "field": "name"}},
+	}), http.StatusOK)
+
+	assert.Equal(t, api.ImportCounts{Created: 1, SiteListings: 1}, report.Counts)
+	assert.Equal(t, []api.ImportRow{{Line: 2, Outcome: "created", Name: "Café", Summary: "music · SW7 2DD"}}, report.Rows)
+	assert.Zero(t, h.CountRows(t, "venues"))
+}
+
+func TestImportReportListsAtMost1000ProblemsWithRefusalsFirst(t *testing.T) {
+	t.Parallel()
+	content := importedVenueCSV + strings.Repeat("Clock Museum,SW7 2DD\n", 1200) + "No position,\n"
+	report := applyImportFile(apitest.New(t).Editor(), "venues", content, apitest.Object{"category": "museum"})
+
+	assert.Len(t, report.Problems, 1000)
+	assert.Equal(t, 1201, report.ProblemCount)
+	assert.Equal(t, 1203, report.Problems[0].Line)
+}
+
+func TestImportOutcomeIsReadableFromAnotherReplica(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor := h.Editor()
+	path, _ := uploadImportFile(editor, "venues", importedVenueCSV)
+	report := apitest.Decode[api.ImportReport](editor.Post(path+"/apply", apitest.Object{}), http.StatusOK)
+
+	assert.Equal(t, api.ImportProgress{State: "applied", ProcessedRowCount: 1, TotalRowCount: 1, Report: &report},
+		getImportProgress(editor.WithReplica(h.NewReplica()), path))
+}
+
+func TestImportInProgressIsVisibleAndCannotBeAppliedAgain(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor := h.Editor()
+	otherEditor := editor.WithReplica(h.NewReplica())
+	path, upload := uploadImportFile(editor, "venues", importedVenueCSV)
+	result := make(chan error, 1)
+
+	// The held catalogue lock suspends the import.
+	require.NoError(t, h.Store.EditCatalog(t.Context(), func(*store.Store) error {
+		go func() {
+			_, err := h.App.Imports.ApplyUpload(t.Context(), upload.ID, importer.Options{})
+			result <- err
+		}()
+		require.Eventually(t, func() bool { return getImportProgress(otherEditor, path).TotalRowCount == 1 }, 20*time.Second, 50*time.Millisecond)
+		assert.EqualValues(t, "applying", getImportProgress(otherEditor, path).State)
+		otherEditor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
+		return nil
+	}))
+
+	require.NoError(t, <-result)
+	otherEditor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
+}
+
+func TestImportCompletesAfterItsRequestIsCancelled(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	_, upload := uploadImportFile(h.Editor(), "venues", importedVenueCSV)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := h.App.Imports.ApplyUpload(ctx, upload.ID, importer.Options{})
+	require.NoError(t, err)
+	assert.Equal(t, 1, h.CountRows(t, "venues"))
+}
+
+func TestFailedImportCanBeAppliedAgain(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
+	path, _ := uploadImportFile(editor, "venues", "name,postcode\nCaf\xe9,SW7 2DD\n")
+	editor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusBadRequest)
+
+	assert.EqualValues(t, "failed", getImportProgress(editor, path).State)
+	editor.Post(path+"/apply", apitest.Object{"encoding": "windows-1252"}).RequireStatus(http.StatusOK)
+}
+
+func TestImportOfAStoppedReplicaFailsAndCanBeTakenOver(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor := h.Editor()
+	path, upload := uploadImportFile(editor, "venues", importedVenueCSV)
+	staleClaim, err := h.Store.ClaimImportUpload(t.Context(), upload.ID)
+	require.NoError(t, err)
+	h.Exec(t, "UPDATE import_uploads SET claim_expires_at = now() - interval '1 second'")
+
+	assert.EqualValues(t, "failed", getImportProgress(editor, path).State)
+	editor.Post(path+"/apply", apitest.Object{}).RequireStatus(http.StatusOK)
+	assert.True(t, model.HasErrorCode(h.Store.CompleteImport(t.Context(), staleClaim, 1, []byte("{}")), model.CodeConflict))
+}
+
+func TestImportUploadIsPurgedAfterADay(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor := h.Editor()
+	path, _ := uploadImportFile(editor, "venues", importedVenueCSV)
+
+	h.Clock.Advance(23 * time.Hour)
+	h.RunJobs()
+	editor.Get(path).RequireStatus(http.StatusOK)
+	h.Clock.Advance(2 * time.Hour)
+	h.RunJobs()
+	editor.Get(path).RequireProblem(http.StatusNotFound)
+}
+
+func TestImportUploadOver20MBIsRefused(t *testing.T) {
+	t.Parallel()
+	content := bytes.Repeat([]byte("a"), 20<<20+1)
+	apitest.New(t).Editor().Post("/editor/imports?fileName=a.csv&subject=venues", content).RequireProblem(http.StatusRequestEntityTooLarge)
+}
+
+// importAndSaveEvent imports content and has a member save its earliest event.
+func importAndSaveEvent(t *testing.T, h *apitest.Harness, content string) (editor *apitest.Client, options apitest.Object) {
+	editor = h.Editor()
+	options = apitest.Object{"venue": fixtures.CreateVenue(t, h.Store, "Assembly Hall").Name, "publish": true}
+	applyImportFile(editor, "events", content, options)
+	events, err := h.Store.ListAllEvents(t.Context())
+	require.NoError(t, err)
+	h.Member("member@example.com").Put("/saved/"+events[0].ID.String(), apitest.Object{"reminder": "start"}).RequireStatus(http.StatusOK)
+	return editor, options
+}
+
+func TestReimportKeepsASaveAndItsReminder(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	const content = "id,title,date\n1,Talk,3/7/27\n2,Tour,4/7/27\n3,Gig,5/7/27\n"
+	editor, options := importAndSaveEvent(t, h, content)
+
+	report := applyImportFile(editor, "events", strings.Replace(content, "Talk", "Lecture", 1), options)
+
+	assert.Equal(t, api.ImportCounts{Updated: 1, Unchanged: 2}, report.Counts)
+	assert.Equal(t, 1, h.CountRows(t,
+		"saved_events JOIN events ON events.id = event_id WHERE title = 'Lecture' AND start_reminder_state = 'pending'"))
+}
+
+func TestImportedCancellationSkipsPendingReminders(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	editor, options := importAndSaveEvent(t, h, "id,title,date\n1,Talk,3/7/27\n")
+	applyImportFile(editor, "events", "id,status\n1,Cancelled\n", options)
+	assert.Equal(t, 1, h.CountRows(t, "saved_events WHERE start_reminder_state = 'skipped'"))
+}
+
+func TestExportIsCSVWithAByteOrderMark(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	fixtures.CreateVenue(t, h.Store, "Café Hall")
+	response := h.Editor().Get("/editor/exports/venues").RequireStatus(http.StatusOK)
+	assert.Regexp(t, "^\ufeffname,.*\r\nCafé Hall,", string(response.Body))
+}

@@ -1,0 +1,90 @@
+package importer_test
+
+import (
+	"fmt"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"hereabouts/server/internal/importer"
+	"hereabouts/server/internal/model"
+	"hereabouts/server/test/fixtures"
+	"hereabouts/server/test/testdb"
+)
+
+var now = time.Date(2027, time.March, 1, 10, 0, 0, 0, time.UTC)
+
+// catalog is a database into which a test imports.
+type catalog struct {
+	*testdb.Database
+	t       testing.TB
+	options importer.Options
+}
+
+func newCatalog(t *testing.T) *catalog {
+	t.Parallel()
+	return &catalog{Database: testdb.New(t), t: t}
+}
+
+// newCatalogWithVenue returns a catalogue whose one venue is the default for events.
+func newCatalogWithVenue(t *testing.T) *catalog {
+	c := newCatalog(t)
+	c.options.Venue = fixtures.CreateVenue(t, c.Store, "Assembly Hall").Name
+	return c
+}
+
+func (c *catalog) applyFile(subject importer.Subject, content string) (*importer.Report, error) {
+	file := importer.File{Subject: subject, Content: []byte(content)}
+	return importer.Apply(c.t.Context(), c.Store, now, file, c.options, func(int, int) {})
+}
+
+func (c *catalog) importVenues(content string) *importer.Report {
+	c.t.Helper()
+	report, err := c.applyFile(importer.SubjectVenues, content)
+	require.NoError(c.t, err)
+	return report
+}
+
+func (c *catalog) importEvents(content string) *importer.Report {
+	c.t.Helper()
+	report, err := c.applyFile(importer.SubjectEvents, content)
+	require.NoError(c.t, err)
+	return report
+}
+
+func (c *catalog) listVenues() []model.Venue {
+	c.t.Helper()
+	venues, err := c.Store.ListAllVenues(c.t.Context())
+	require.NoError(c.t, err)
+	return venues
+}
+
+func (c *catalog) listEvents() []model.Event {
+	c.t.Helper()
+	events, err := c.Store.ListAllEvents(c.t.Context())
+	require.NoError(c.t, err)
+	return events
+}
+
+// listSchedules returns each event's dates, times and status as text.
+func (c *catalog) listSchedules() (schedules []string) {
+	for _, event := range c.listEvents() {
+		schedules = append(schedules,
+			fmt.Sprintf("%s %s %v %v %s", event.StartDate, event.EndDate, event.StartTime, event.EndTime, event.Status))
+	}
+	return schedules
+}
+
+// requireProblem checks that the report has a problem on line whose message contains expectedText.
+func requireProblem(t *testing.T, report *importer.Report, severity importer.Severity, line int, expectedText string) importer.Problem {
+	t.Helper()
+	for _, problem := range report.Problems {
+		if problem.Line == line && problem.Severity == severity && strings.Contains(problem.Message, expectedText) {
+			return problem
+		}
+	}
+	require.Failf(t, "missing problem", "expected %s on line %d containing %q in %+v", severity, line, expectedText, report.Problems)
+	return importer.Problem{}
+}

@@ -1,0 +1,196 @@
+package importer_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"hereabouts/server/internal/geo"
+	"hereabouts/server/internal/importer"
+	"hereabouts/server/internal/importer/cell"
+	"hereabouts/server/internal/importer/column"
+	"hereabouts/server/internal/model"
+	"hereabouts/server/test/fixtures"
+)
+
+const clockMuseum = "name,lat,lon\nThe Clock Museum,51.5000,-0.1700\n"
+
+func TestPreviewWritesNothingAndReportsWhatApplyDoes(t *testing.T) {
+	c := newCatalog(t)
+	file := importer.File{Subject: importer.SubjectVenues, Content: []byte(clockMuseum)}
+	preview, err := importer.Preview(t.Context(), c.Store, now, file, c.options)
+	require.NoError(t, err)
+	assert.Empty(t, c.listVenues())
+	assert.Equal(t, preview, c.importVenues(clockMuseum))
+}
+
+func TestPositionComesFromCoordinatesThenPostcodeThenAddress(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name;address;postcode;lat;lon\nA;;SW7 2DD;51,5;-0,17\nB;1 Road, N8 9BT;sw72dd;NA;NA\nC;\"1 Road\nSW7 2DD\";;;\n")
+
+	postcodePoint, _ := geo.LocateBundledPostcode("SW7 2DD")
+	venues := c.listVenues()
+	for index, expected := range []geo.Point{{Lat: 51.5, Lon: -0.17}, postcodePoint, postcodePoint} {
+		assert.Equal(t, expected, geo.Point{Lat: venues[index].Lat, Lon: venues[index].Lon})
+	}
+	assert.Equal(t, []string{"1 Road", "SW7 2DD"}, []string{venues[2].Address, venues[2].Postcode})
+}
+
+func TestAddressColumnsAreJoinedInTheirOwnOrder(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("town,address2,name,address1,postcode\nLondon,NA,A,1 Road,SW7 2DD\n")
+	assert.Equal(t, "1 Road, London", c.listVenues()[0].Address)
+}
+
+func TestAVenueWithoutAUsablePositionIsRefusedWithTheCause(t *testing.T) {
+	report := newCatalog(t).importVenues(
+		"name,postcode,lat,lon\nA,,,\nB,M1 1AE,,\nC,,-0.17,51.5\nD,,51.6565,-0.3903\nE,SW7 2DD,51.5,\n")
+
+	for index, expectedText := range []string{
+		"has no position", "“M1 1AE” is not a London postcode", "wrong way round", "outside Greater London", "half of a position",
+	} {
+		requireProblem(t, report, importer.SeverityError, index+2, expectedText)
+	}
+	assert.Equal(t, importer.Counts{Refused: 5}, report.Counts)
+}
+
+func TestALinkThatIsNotHTTPSIsLeftOutAndTheRowIsKept(t *testing.T) {
+	c := newCatalog(t)
+	report := c.importVenues("name,postcode,Website\nA,SW7 2DD,http://example.com\n")
+
+	problem := requireProblem(t, report, importer.SeverityWarning, 2, "“http://example.com” is not a full link")
+	assert.Equal(t, "Website", problem.Column)
+	assert.Empty(t, c.listVenues()[0].WebsiteURL)
+}
+
+func TestHoursAccessAndOtherNamesAreImported(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode,Also known as,Opening hours,Exceptions,Step-free,Accessible toilet,Hearing loop\n" +
+		"Clock Museum,SW7 2DD,Clocks; TCM,Tue-Sun 10am-5pm,31/05/2027 10am-4pm,Yes,N,\n")
+
+	venue := c.listVenues()[0]
+	assert.Equal(t, []string{"Clocks", "TCM"}, venue.OtherNames)
+	assert.Equal(t, "Mon closed; Tue-Sun 10:00-17:00", cell.FormatWeeklyHours(venue.OpeningHours.Weekly))
+	assert.Equal(t, "2027-05-31 10:00-16:00", cell.FormatHoursExceptions(venue.OpeningHours.Exceptions))
+	assert.Equal(t, []model.Availability{"yes", "no", "unknown"},
+		[]model.Availability{venue.StepFreeEntry, venue.AccessibleToilet, venue.HearingLoop})
+}
+
+func TestHoursInFreeTextBecomeAnOpeningNote(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode,hours\nA,SW7 2DD,By appointment\n")
+	assert.Nil(t, c.listVenues()[0].OpeningHours)
+	assert.Equal(t, "By appointment", c.listVenues()[0].OpeningNotes)
+}
+
+func TestExceptionsAloneDoNotCloseAVenueWithUnknownHours(t *testing.T) {
+	c := newCatalog(t)
+	report := c.importVenues("name,postcode,exceptions\nA,SW7 2DD,25/12/2027 closed\n")
+	requireProblem(t, report, importer.SeverityWarning, 2, "need weekly opening hours")
+	assert.Nil(t, c.listVenues()[0].OpeningHours)
+}
+
+func TestTheCategoryOptionAppliesOnlyToNewVenuesWithoutOne(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode\nA,SW7 2DD\n")
+	c.options.Category = model.CategoryMusic
+	c.importVenues("name,postcode,type\nA,SW7 2DD,\nB,SW7 2DD,\nC,SW7 2DD,Theater\n")
+
+	venues := c.listVenues()
+	assert.Equal(t, []model.VenueCategory{"other", "music", "theatre"},
+		[]model.VenueCategory{venues[0].Category, venues[1].Category, venues[2].Category})
+}
+
+func TestASecondImportOfVenuesChangesNothing(t *testing.T) {
+	c := newCatalog(t)
+	const content = clockMuseum + "Clock Museum,51.5001,-0.17\nClock Museum,51.52,-0.17\n"
+	c.importVenues(content)
+	venues := c.listVenues()
+
+	assert.Equal(t, importer.Counts{Unchanged: 2, Duplicate: 1, UnlistedVenues: 2}, c.importVenues(content).Counts)
+	assert.Equal(t, venues, c.listVenues())
+}
+
+func TestANameWithin300MetresMatchesTheStoredVenue(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues(clockMuseum)
+	assert.Equal(t, 1, c.importVenues("name,lat,lon\nCLOCK MUSEUM,51.5026,-0.17\n").Counts.Updated)
+}
+
+func TestANamesakeFartherAwayIsANewVenueAndTheReportSaysSo(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues(clockMuseum)
+	report := c.importVenues("name,lat,lon\nClock Museum,51.5028,-0.17\n")
+	requireProblem(t, report, importer.SeverityWarning, 2, "is 0.3 km away")
+	assert.Len(t, c.listVenues(), 2)
+}
+
+func TestARowBetweenTwoNamesakesIsRefused(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues(clockMuseum + "Clock Museum,51.504,-0.17\n")
+	requireProblem(t, c.importVenues("name,lat,lon\nClock Museum,51.502,-0.17\n"), importer.SeverityError, 2, "matches 2 venues")
+}
+
+func TestAnExternalIDMatchesARenamedVenue(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("id,name,postcode\n7,Clock Museum,SW7 2DD\n")
+	c.importVenues("id,name,postcode\n7,Time House,SW7 2DD\n")
+	require.Len(t, c.listVenues(), 1)
+	assert.Equal(t, "Time House", c.listVenues()[0].Name)
+}
+
+func TestAnExternalIDFromAnotherSourceDoesNotOverwriteAVenue(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("id,name,postcode\n1,Clock Museum,SW7 2DD\n")
+	report := c.importVenues("id,name,postcode\n1,Jazz Cellar,N8 9BT\n")
+	requireProblem(t, report, importer.SeverityWarning, 2, "also the ID of “Clock Museum”")
+	assert.Len(t, c.listVenues(), 2)
+}
+
+func TestReimportNeverBlanksAVenuesFieldsOrMovesItsPin(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode,lat,lon,address,description,website,hours\n" +
+		"A,SW7 2DD,51.4970,-0.1760,1 Road,Clocks,https://example.com,Daily 10am-5pm\n")
+	venues := c.listVenues()
+
+	c.importVenues("name,postcode,address,description,website\nA,SW7 2DD,,NA,www.example.com\n")
+	assert.Equal(t, venues, c.listVenues())
+}
+
+func TestSiteListingsArePublishedOnceForVenuesWithNothingListed(t *testing.T) {
+	c := newCatalog(t)
+	listedVenue, today := fixtures.CreateVenue(t, c.Store, "Assembly Hall"), model.ToLondonDate(now)
+	fixtures.CreateEvent(t, c.Store, listedVenue, "Talk", today, today)
+	const content = clockMuseum + "Assembly Hall,,\n"
+	assert.Equal(t, 1, c.importVenues(content).Counts.UnlistedVenues)
+
+	c.options.SiteListings = true
+	assert.Equal(t, importer.Counts{Unchanged: 2, SiteListings: 1}, c.importVenues(content).Counts)
+	assert.Equal(t, importer.Counts{Unchanged: 2}, c.importVenues(content).Counts)
+	assert.Equal(t, 1, c.CountRows(t, "events WHERE kind = 'site' AND status = 'published' AND title = 'The Clock Museum'"))
+}
+
+func TestASiteListingThatAnEditorUnpublishedIsNotReplaced(t *testing.T) {
+	c := newCatalog(t)
+	c.options.SiteListings = true
+	c.importVenues(clockMuseum)
+	c.Exec(t, "UPDATE events SET status = 'draft'")
+	assert.Equal(t, importer.Counts{Unchanged: 1, UnlistedVenues: 1}, c.importVenues(clockMuseum).Counts)
+}
+
+func TestUnknownHeadersRefuseEveryRowUntilTheEditorMatchesThem(t *testing.T) {
+	c := newCatalog(t)
+	const content = "Building,PC\nClock Museum,SW7 2DD\n"
+	report := c.importVenues(content)
+	requireProblem(t, report, importer.SeverityError, 1, "No column gives the name")
+	assert.Equal(t, importer.Counts{Refused: 1}, report.Counts)
+
+	c.options.Columns = map[int]column.Field{0: column.Name, 1: column.Postcode}
+	assert.Equal(t, 1, c.importVenues(content).Counts.Created)
+}
+
+func TestAColumnThatLosesItsFieldToAnotherIsReported(t *testing.T) {
+	report := newCatalog(t).importVenues("Title,Name,postcode\nMr,Clock Museum,SW7 2DD\n")
+	assert.Equal(t, "Title", requireProblem(t, report, importer.SeverityWarning, 1, "“Name” already gives the name").Column)
+}
