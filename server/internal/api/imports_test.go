@@ -85,7 +85,7 @@ func TestImportInProgressIsVisibleAndCannotBeAppliedAgain(t *testing.T) {
 	// The held catalogue lock suspends the import.
 	require.NoError(t, h.Store.EditCatalog(t.Context(), func(*store.Store) error {
 		go func() {
-			_, err := h.App.Imports.ApplyUpload(t.Context(), upload.ID, importer.Options{})
+			_, err := importer.NewUploads(h.Store, h.Clock.Now).ApplyUpload(t.Context(), upload.ID, importer.Options{})
 			result <- err
 		}()
 		require.Eventually(t, func() bool { return getImportProgress(otherEditor, path).TotalRowCount == 1 }, 20*time.Second, 50*time.Millisecond)
@@ -105,7 +105,7 @@ func TestImportCompletesAfterItsRequestIsCancelled(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := h.App.Imports.ApplyUpload(ctx, upload.ID, importer.Options{})
+	_, err := importer.NewUploads(h.Store, h.Clock.Now).ApplyUpload(ctx, upload.ID, importer.Options{})
 	require.NoError(t, err)
 	assert.Equal(t, 1, h.CountRows(t, "venues"))
 }
