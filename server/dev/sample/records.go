@@ -61,7 +61,8 @@ func splitList(text string) []string {
 	return strings.FieldsFunc(text, func(character rune) bool { return character == '|' })
 }
 
-func buildVenues(today model.Date) ([]model.Venue, error) {
+// BuildVenues returns the sample venues.
+func BuildVenues(today model.Date) ([]model.Venue, error) {
 	rows, err := readRows(venuesFile)
 	if err != nil {
 		return nil, err
@@ -111,7 +112,8 @@ func buildVenue(row row, today model.Date) (model.Venue, error) {
 	return venue, errors.Join(latErr, lonErr, hoursErr, venue.Validate())
 }
 
-func buildEvents(today model.Date) ([]model.Event, error) {
+// BuildEvents returns the sample events, dated relative to today.
+func BuildEvents(today model.Date) ([]model.Event, error) {
 	rows, err := readRows(eventsFile)
 	if err != nil {
 		return nil, err

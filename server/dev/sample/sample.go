@@ -17,11 +17,11 @@ import (
 // moves the events that no editor has changed to today's dates, so edits and deletions survive.
 func Seed(ctx context.Context, db *store.Store, now time.Time) error {
 	today := model.ToLondonDate(now)
-	venues, err := buildVenues(today)
+	venues, err := BuildVenues(today)
 	if err != nil {
 		return err
 	}
-	events, err := buildEvents(today)
+	events, err := BuildEvents(today)
 	if err != nil {
 		return err
 	}
