@@ -79,7 +79,6 @@ func BuildVenues(today model.Date) ([]model.Venue, error) {
 func buildVenue(row row, today model.Date) (model.Venue, error) {
 	lat, latErr := strconv.ParseFloat(row["lat"], 64)
 	lon, lonErr := strconv.ParseFloat(row["lon"], 64)
-	weekly, hoursErr := cell.ParseWeeklyHours(row["hours"])
 	venue := model.Venue{
 		ID:               deriveID(row["name"]),
 		Name:             row["name"],
@@ -96,7 +95,11 @@ func buildVenue(row row, today model.Date) (model.Venue, error) {
 		HearingLoop:      model.Availability(row["loop"]),
 		UpdatedAt:        seededAt,
 	}
-	if len(weekly) > 0 {
+	if row["hours"] != "" {
+		weekly, err := cell.ParseWeeklyHours(row["hours"])
+		if err != nil {
+			return venue, err
+		}
 		venue.OpeningHours = &model.OpeningHours{Weekly: weekly, Exceptions: []model.HoursException{}}
 	}
 
@@ -109,7 +112,7 @@ func buildVenue(row row, today model.Date) (model.Venue, error) {
 		venue.OpeningNotes = "Doors open about an hour before each performance."
 	default:
 	}
-	return venue, errors.Join(latErr, lonErr, hoursErr, venue.Validate())
+	return venue, errors.Join(latErr, lonErr, venue.Validate())
 }
 
 // BuildEvents returns the sample events, dated relative to today.
