@@ -33,8 +33,6 @@ type Dependencies struct {
 
 // Server implements the operations of openapi.yaml.
 type Server struct {
-	StrictServerInterface
-
 	store   *store.Store
 	catalog *catalog.Cache
 	bodies  *bodyCache
