@@ -154,36 +154,37 @@ func TestImportUploadOver20MBIsRefused(t *testing.T) {
 	apitest.New(t).Editor().Post("/editor/imports?fileName=a.csv&subject=venues", content).RequireProblem(http.StatusRequestEntityTooLarge)
 }
 
-// importAndSaveEvent imports content and has a member save its earliest event.
-func importAndSaveEvent(t *testing.T, h *apitest.Harness, content string) (editor *apitest.Client, options apitest.Object) {
-	editor = h.Editor()
-	options = apitest.Object{"venue": fixtures.CreateVenue(t, h.Store, "Assembly Hall").Name, "publish": true}
+// reimportSavedEvent imports content, has a member save its earliest event, and imports changedContent.
+// It returns the second report and the member's saved event.
+func reimportSavedEvent(t *testing.T, content, changedContent string) (api.ImportReport, api.SavedEvent) {
+	h := apitest.New(t)
+	editor, member := h.Editor(), h.Member("member@example.com")
+	options := apitest.Object{"venue": fixtures.CreateVenue(t, h.Store, "Assembly Hall").Name, "publish": true}
 	applyImportFile(editor, "events", content, options)
 	events, err := h.Store.ListAllEvents(t.Context())
 	require.NoError(t, err)
-	h.Member("member@example.com").Put("/saved/"+events[0].ID.String(), apitest.Object{"reminder": "start"}).RequireStatus(http.StatusOK)
-	return editor, options
+	member.Put("/saved/"+events[0].ID.String(), apitest.Object{"reminder": "start"}).RequireStatus(http.StatusOK)
+
+	report := applyImportFile(editor, "events", changedContent, options)
+	saved := apitest.Decode[struct{ Items []api.SavedEvent }](member.Get("/saved"), http.StatusOK)
+	require.Len(t, saved.Items, 1)
+	return report, saved.Items[0]
 }
 
 func TestReimportKeepsASaveAndItsReminder(t *testing.T) {
 	t.Parallel()
-	h := apitest.New(t)
 	const content = "id,title,date\n1,Talk,3/7/27\n2,Tour,4/7/27\n3,Gig,5/7/27\n"
-	editor, options := importAndSaveEvent(t, h, content)
-
-	report := applyImportFile(editor, "events", strings.Replace(content, "Talk", "Lecture", 1), options)
+	report, saved := reimportSavedEvent(t, content, strings.Replace(content, "Talk", "Lecture", 1))
 
 	assert.Equal(t, api.ImportCounts{Updated: 1, Unchanged: 2}, report.Counts)
-	assert.Equal(t, 1, h.CountRows(t,
-		"saved_events JOIN events ON events.id = event_id WHERE title = 'Lecture' AND start_reminder_state = 'pending'"))
+	assert.Equal(t, "Lecture", saved.Event.Title)
+	assert.EqualValues(t, "pending", saved.StartReminderState)
 }
 
 func TestImportedCancellationSkipsPendingReminders(t *testing.T) {
 	t.Parallel()
-	h := apitest.New(t)
-	editor, options := importAndSaveEvent(t, h, "id,title,date\n1,Talk,3/7/27\n")
-	applyImportFile(editor, "events", "id,status\n1,Cancelled\n", options)
-	assert.Equal(t, 1, h.CountRows(t, "saved_events WHERE start_reminder_state = 'skipped'"))
+	_, saved := reimportSavedEvent(t, "id,title,date\n1,Talk,3/7/27\n", "id,status\n1,Cancelled\n")
+	assert.EqualValues(t, "skipped", saved.StartReminderState)
 }
 
 func TestExportIsCSVWithAByteOrderMark(t *testing.T) {
