@@ -29,6 +29,9 @@ var sessionDefaults = map[string]string{
 	"statement_timeout": "60s",
 	"timezone":          "UTC",
 	"jit":               "off", // Compiling a query takes longer than running any of ours.
+
+	// Releases the locks of a replica whose host disappeared during a transaction.
+	"idle_in_transaction_session_timeout": "10min",
 }
 
 // Store is a connection pool or, inside Transaction, one transaction.
