@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"math"
 
 	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/geo"
@@ -24,22 +23,10 @@ func (s *Server) ListNearbyVenues(
 	}
 
 	area := toArea(params.Lat, params.Lon, params.Radius)
-	matches := snapshot.ListNearbyVenues(query, area)
-	venues := make([]NearbyVenue, len(matches))
-	for index, match := range matches {
-		venues[index] = NearbyVenue{
-			ID:             match.Venue.ID,
-			Name:           match.Venue.Name,
-			Category:       match.Venue.Category,
-			Lat:            match.Venue.Lat,
-			Lon:            match.Venue.Lon,
-			DistanceMeters: roundToCentimeters(match.DistanceMeters),
-			EventCount:     match.EventCount,
-			FirstStartTime: match.FirstStartTime,
-			Hours:          match.Venue.OpeningHours.ResolveDay(query.Date),
-		}
-	}
-	return ListNearbyVenues200JSONResponse{Venues: venues, InsideCoverage: geo.IsInsideCoverage(area.Center)}, nil
+	return &nearbyResponse{
+		matches:          snapshot.ListNearbyVenues(query, area),
+		date:             query.Date,
+		isInsideCoverage: geo.IsInsideCoverage(area.Center),
+	}, nil
 }
 
-func roundToCentimeters(meters float64) float64 { return math.Round(meters*100) / 100 }

@@ -26,6 +26,37 @@ func TestNearbyListsVenueWithDistanceAndCount(t *testing.T) {
 	}}}, result)
 }
 
+func TestNearbyEncodesNameAndEveryPartOfHours(t *testing.T) {
+	t.Parallel()
+	h := newCatalogHarness(t)
+	newTime := func(hour, minute int) *model.TimeOfDay { return new(model.NewTimeOfDay(hour, minute)) }
+	venue := h.createListedVenue(`{"Café" \ <Oto>}`, func(venue *model.Venue) {
+		venue.OpeningHours = &model.OpeningHours{Exceptions: []model.HoursException{
+			{Date: h.getDate(-1), Opens: newTime(20, 0), Closes: newTime(2, 30)},
+			{Date: h.getDate(0), Opens: newTime(9, 5), Closes: newTime(12, 0)},
+			{Date: h.getDate(0), Opens: newTime(18, 0), Closes: newTime(23, 45)},
+		}}
+	})
+
+	listed := h.getNearby(fixtures.SouthKensington, "").Venues[0]
+
+	assert.Equal(t, venue.Name, listed.Name)
+	assert.Equal(t, venue.OpeningHours.ResolveDay(h.getDate(0)), listed.Hours)
+}
+
+func TestNearbyEncodesLongList(t *testing.T) {
+	t.Parallel()
+	h := newCatalogHarness(t)
+	venues, events := make([]model.Venue, 300), make([]model.Event, 300)
+	for index := range venues {
+		venues[index] = fixtures.NewVenue("Gallery")
+		events[index] = fixtures.NewEvent(venues[index], "Talk", h.getDate(0), h.getDate(0))
+	}
+	fixtures.CreateCatalog(t, h.Store, venues, events)
+
+	assert.Len(t, h.listNearbyNames(""), len(venues))
+}
+
 func TestNearbyRadiusIsOneKilometerUnlessWidened(t *testing.T) {
 	t.Parallel()
 	h := newCatalogHarness(t)

@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"io"
 	"net/http"
 
 	"hereabouts/server/internal/catalog"
@@ -29,21 +30,6 @@ func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (L
 		key.now = query.Now
 	}
 	return s.bodies.pinLists.getOrBuild(ctx, key, func() (*cachedJSON, error) {
-		return newCachedJSON(toPinList(snapshot.ListPins(query)))
+		return buildCachedJSON(func(writer io.Writer) error { return writePinList(writer, snapshot.ListPins(query)) })
 	})
-}
-
-func toPinList(matches []catalog.VenueMatch) PinList {
-	pins := make([]Pin, len(matches))
-	for index, match := range matches {
-		pins[index] = Pin{
-			ID:         match.Venue.ID,
-			Name:       match.Venue.Name,
-			Category:   match.Venue.Category,
-			Lat:        match.Venue.Lat,
-			Lon:        match.Venue.Lon,
-			EventCount: match.EventCount,
-		}
-	}
-	return PinList{Pins: pins}
 }

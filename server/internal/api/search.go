@@ -30,7 +30,7 @@ func (s *Server) SearchCatalog(ctx context.Context, request SearchCatalogRequest
 		}
 		event := toEvent(record, today)
 		for _, later := range match.ListLaterOccurrences() {
-			occurrence := Occurrence{ID: later.ID, StartDate: later.Dates.First, StartTime: later.StartTime}
+			occurrence := Occurrence{ID: later.ID, StartDate: later.Dates.First, StartTime: later.GetStartTime()}
 			event.LaterOccurrences = append(event.LaterOccurrences, occurrence)
 		}
 		response.Events = append(response.Events, event)

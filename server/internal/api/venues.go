@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"math"
 
 	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/model"
@@ -79,7 +80,7 @@ func (s *Server) GetWalkingRoute(
 		return nil, err
 	}
 	from, to := geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon}, geo.Point{Lat: venue.Lat, Lon: venue.Lon}
-	distance := roundToCentimeters(geo.MeasureDistance(from, to))
+	distance := math.Round(geo.MeasureDistance(from, to)*100) / 100
 	return GetWalkingRoute200JSONResponse{
 		Path:            []Point{Point(from), Point(to)},
 		DistanceMeters:  distance,

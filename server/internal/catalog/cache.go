@@ -4,6 +4,7 @@ package catalog
 import (
 	"context"
 	"fmt"
+	"runtime/debug"
 	"sync/atomic"
 	"time"
 
@@ -43,6 +44,7 @@ func NewCache(db *store.Store) *Cache {
 func (cache *Cache) Preload(ctx context.Context, now time.Time) error {
 	geo.PreloadPostcodes()
 	_, err := cache.GetSnapshot(ctx, model.ToLondonDate(now))
+	debug.FreeOSMemory() // Loading leaves more garbage than serving does.
 	return err
 }
 

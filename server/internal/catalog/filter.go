@@ -26,7 +26,7 @@ func NewMoment(instant time.Time) Moment {
 }
 
 func (filter Filter) acceptsEvent(event *Event) bool {
-	return (filter.Kind == "" || filter.Kind == event.kind) && (!filter.FreeOnly || event.isFree)
+	return (filter.Kind == "" || filter.Kind == event.getKind()) && (!filter.FreeOnly || event.isFree)
 }
 
 // acceptsVenue applies the venue's filters for a visit on date. An unknown value never passes.

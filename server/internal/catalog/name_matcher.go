@@ -24,54 +24,74 @@ const (
 // wordSet has one bit for each word of a query.
 type wordSet uint16
 
-// wordMatch is the query words that a word matches. Each set includes the one before it.
-type wordMatch struct {
-	exact, prefix, typo wordSet
-}
-
 // nameMatcher scores names against one query. A name matches when each query word equals one of
 // its words, starts one, or does so but for one typo.
 type nameMatcher struct {
 	allWords    wordSet
 	joinedQuery string
-	matches     []wordMatch // Indexed by wordID.
+
+	// The query words that each wordID matches. Each set includes the one before it.
+	exactSets, prefixSets, typoSets []wordSet
 }
 
 func newNameMatcher(queryWords, vocabularyWords []string) *nameMatcher {
 	queryWords = queryWords[:min(len(queryWords), maxQueryWordCount)]
-	matcher := &nameMatcher{joinedQuery: strings.Join(queryWords, ""), matches: make([]wordMatch, len(vocabularyWords))}
-	for index, queryWord := range queryWords {
-		bit := wordSet(1) << index
-		matcher.allWords |= bit
-		for id, word := range vocabularyWords {
-			match := &matcher.matches[id]
+	matcher := &nameMatcher{
+		allWords:    wordSet(uint(1)<<len(queryWords) - 1),
+		joinedQuery: strings.Join(queryWords, ""),
+		exactSets:   make([]wordSet, len(vocabularyWords)),
+		prefixSets:  make([]wordSet, len(vocabularyWords)),
+		typoSets:    make([]wordSet, len(vocabularyWords)),
+	}
+	for id, word := range vocabularyWords {
+		for index, queryWord := range queryWords {
+			if !canMatch(word, queryWord) {
+				continue
+			}
+			bit := wordSet(1) << index
 			switch {
 			case word == queryWord:
-				match.exact |= bit
+				matcher.exactSets[id] |= bit
 				fallthrough
 			case strings.HasPrefix(word, queryWord):
-				match.prefix |= bit
+				matcher.prefixSets[id] |= bit
 				fallthrough
 			case matchesWithTypo(word, queryWord):
-				match.typo |= bit
+				matcher.typoSets[id] |= bit
 			}
 		}
 	}
 	return matcher
 }
 
-func (matcher *nameMatcher) scoreWords(words []wordID) (score int, isMatch bool) {
-	var union wordMatch
-	for _, id := range words {
-		match := matcher.matches[id]
-		union = wordMatch{union.exact | match.exact, union.prefix | match.prefix, union.typo | match.typo}
+// canMatch rejects most words cheaply: after one edit, one of the query's first two bytes is still
+// among the word's first two. query must not be empty.
+func canMatch(word, query string) bool {
+	if len(word) < 2 || len(query) < 2 {
+		return word != "" && word[0] == query[0]
 	}
-	if union.typo != matcher.allWords {
+	return word[0] == query[0] || word[1] == query[1] || word[0] == query[1] || word[1] == query[0]
+}
+
+func uniteSets(sets []wordSet, words []wordID) (union wordSet) {
+	for _, id := range words {
+		union |= sets[id]
+	}
+	return union
+}
+
+func (matcher *nameMatcher) matchesWords(words []wordID) bool {
+	return uniteSets(matcher.typoSets, words) == matcher.allWords
+}
+
+func (matcher *nameMatcher) scoreWords(words []wordID) (score int, isMatch bool) {
+	if !matcher.matchesWords(words) {
 		return 0, false
 	}
-	score = typoCost*bits.OnesCount16(uint16(matcher.allWords&^union.prefix)) +
-		prefixCost*bits.OnesCount16(uint16(union.prefix&^union.exact)) + extraWordCost*len(words)
-	if startsWithFirstWord := matcher.matches[words[0]].typo&1 != 0; !startsWithFirstWord {
+	exactSet, prefixSet := uniteSets(matcher.exactSets, words), uniteSets(matcher.prefixSets, words)
+	score = typoCost*bits.OnesCount16(uint16(matcher.allWords&^prefixSet)) +
+		prefixCost*bits.OnesCount16(uint16(prefixSet&^exactSet)) + extraWordCost*len(words)
+	if startsWithFirstWord := matcher.typoSets[words[0]]&1 != 0; !startsWithFirstWord {
 		score += laterStartCost
 	}
 	return score, true
@@ -82,8 +102,8 @@ func (matcher *nameMatcher) scoreWords(words []wordID) (score int, isMatch bool)
 func (matcher *nameMatcher) scoreName(name indexedName) (score int, isMatch bool) {
 	score, isMatch = matcher.scoreWords(name.words)
 	switch {
-	case isMatch && score < typoCost:
-		return score, true
+	case isMatch && score < typoCost, !canMatch(name.joined, matcher.joinedQuery):
+		return score, isMatch
 	case strings.HasPrefix(name.joined, matcher.joinedQuery):
 		return typoCost - prefixCost + extraWordCost*len(name.words), true
 	case !isMatch && matchesWithTypo(name.joined, matcher.joinedQuery):

@@ -2,11 +2,14 @@ package catalog
 
 import (
 	"cmp"
+	"math"
 	"slices"
 	"strings"
 
 	"hereabouts/server/internal/model"
 )
+
+const typicalMatchCount = 128
 
 // VenueQuery selects the venues with something on.
 type VenueQuery struct {
@@ -20,7 +23,13 @@ type VenueMatch struct {
 	Venue          *Venue
 	DistanceMeters float64
 	EventCount     int
-	FirstStartTime *model.TimeOfDay // The earliest start, when every counted event has one.
+
+	firstStartMinute optionalMinute
+}
+
+// GetFirstStartTime returns the earliest start of the counted events, or nil unless each has one.
+func (match VenueMatch) GetFirstStartTime() *model.TimeOfDay {
+	return match.firstStartMinute.toTimeOfDay()
 }
 
 // ListPins returns every matching venue, from south to north.
@@ -41,7 +50,7 @@ func (snapshot *Snapshot) ListNearbyVenues(query VenueQuery, area Area) []VenueM
 }
 
 func (snapshot *Snapshot) matchVenues(query VenueQuery, area *Area) []VenueMatch {
-	var matches []VenueMatch
+	matches := make([]VenueMatch, 0, typicalMatchCount)
 	for venue, distance := range snapshot.iterateVenues(area) {
 		match := venue.countEvents(query)
 		if match.EventCount > 0 && query.Filter.acceptsVenue(venue, query.Date, query.Now) {
@@ -53,15 +62,11 @@ func (snapshot *Snapshot) matchVenues(query VenueQuery, area *Area) []VenueMatch
 }
 
 func (venue *Venue) countEvents(query VenueQuery) VenueMatch {
-	match := VenueMatch{Venue: venue}
-	var earliest *Event // An event without a start time counts as the earliest.
+	match := VenueMatch{Venue: venue, firstStartMinute: math.MaxInt16}
 	for event := range venue.iterateEvents(model.DateRange{First: query.Date, Last: query.Date}) {
-		if !query.Filter.acceptsEvent(event) {
-			continue
-		}
-		match.EventCount++
-		if earliest == nil || event.getStartMinute() < earliest.getStartMinute() {
-			earliest, match.FirstStartTime = event, event.StartTime
+		if query.Filter.acceptsEvent(event) {
+			match.EventCount++
+			match.firstStartMinute = min(match.firstStartMinute, event.startMinute)
 		}
 	}
 	return match

@@ -106,9 +106,12 @@ func (snapshot *Snapshot) rankEvents(matcher *nameMatcher, today model.Date) []s
 		return compareByStart(a.Event, b.Event)
 	}}
 	for venue := range snapshot.iterateVenues(nil) {
+		if !matcher.matchesWords(venue.titleWords) {
+			continue
+		}
 		for index := range venue.events {
 			event := &venue.events[index]
-			if score, isMatch := matcher.scoreWords(event.titleWords); isMatch && !event.Dates.Last.Before(today) {
+			if score, isMatch := matcher.scoreWords(venue.getTitleWords(event)); isMatch && !event.Dates.Last.Before(today) {
 				matches.add(scoredMatch{EventMatch{Venue: venue, Event: event}, score}, event.seriesID)
 			}
 		}

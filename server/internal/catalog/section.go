@@ -26,7 +26,7 @@ const (
 
 // selectDates reports whether the event qualifies for the section, and during which dates it must be on.
 func (section Section) selectDates(query *ListingQuery, event *Event) (model.DateRange, bool) {
-	isSite := event.kind == model.KindSite
+	isSite := event.getKind() == model.KindSite
 	isRun := !isSite && event.Dates.First != event.Dates.Last
 	switch section {
 	case SectionEndingSoon:
@@ -36,7 +36,7 @@ func (section Section) selectDates(query *ListingQuery, event *Event) (model.Dat
 	case SectionSites:
 		return query.Dates, isSite
 	case SectionTonight:
-		dates, isEvening := query.Dates, !isSite && event.getStartMinute() >= eveningStartMinute
+		dates, isEvening := query.Dates, !isSite && event.startMinute >= eveningStartMinute
 		if isEvening && dates.First == query.Now.Date && event.hasFinishedBy(query.Now) {
 			dates.First = dates.First.AddDays(1)
 		}
@@ -55,19 +55,19 @@ func (section Section) rankEvent(event *Event, date model.Date, distanceMeters f
 	)
 	dateRank := model.Date{}.DaysUntil(date) * ranksPerDate
 	switch {
-	case event.kind == model.KindSite:
+	case event.getKind() == model.KindSite:
 		return siteRank + int(distanceMeters)
 	case section == SectionEndingSoon:
 		return model.Date{}.DaysUntil(event.Dates.Last)
 	case section == SectionTonight || event.Dates.First == event.Dates.Last:
-		return dateRank + event.getStartMinute()
+		return dateRank + int(event.startMinute)
 	default: // A date's runs follow its one-day events, the soonest to end first.
 		return dateRank + firstRunOffset + min(date.DaysUntil(event.Dates.Last), model.MaxSearchDaysAhead)
 	}
 }
 
-// hasFinishedBy reports whether a performance on the date of now is over. The event must have a StartTime.
+// hasFinishedBy reports whether a performance on the date of now is over. The event must have a start time.
 func (event *Event) hasFinishedBy(now Moment) bool {
-	timedEvent := model.Event{StartTime: event.StartTime, EndTime: event.endTime}
+	timedEvent := model.Event{StartTime: event.GetStartTime(), EndTime: event.endMinute.toTimeOfDay()}
 	return !timedEvent.GetTimeSpan(now.Date).EndsAt.After(now.Date.At(now.TimeOfDay))
 }

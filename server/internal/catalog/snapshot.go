@@ -29,26 +29,6 @@ type positionEntry struct {
 	venue *Venue
 }
 
-// Venue is an indexed venue. Its description, opening notes and website are not loaded.
-type Venue struct {
-	events []Event // Sorted by first date, and then by start time.
-	names  []indexedName
-	model.Venue
-}
-
-// Event is the part of an event that queries filter and sort by.
-type Event struct {
-	ID        uuid.UUID
-	Dates     model.DateRange
-	StartTime *model.TimeOfDay
-
-	endTime    *model.TimeOfDay
-	seriesID   *uuid.UUID
-	kind       model.EventKind
-	titleWords []wordID
-	isFree     bool
-}
-
 // isUsableOn reports whether the snapshot was loaded on today. One loaded a day later also serves a
 // request that arrived just before midnight.
 func (snapshot *Snapshot) isUsableOn(today model.Date) bool {
@@ -92,21 +72,6 @@ func (snapshot *Snapshot) iterateVenues(area *Area) iter.Seq2[*Venue, float64] {
 	}
 }
 
-// iterateEvents yields the venue's events that are on during any of dates.
-func (venue *Venue) iterateEvents(dates model.DateRange) iter.Seq[*Event] {
-	return func(yield func(*Event) bool) {
-		for index := range venue.events {
-			event := &venue.events[index]
-			if event.Dates.First.After(dates.Last) {
-				return
-			}
-			if !event.Dates.Last.Before(dates.First) && !yield(event) {
-				return
-			}
-		}
-	}
-}
-
 // ListIDs returns the IDs of every venue, and of every event that is on during any of dates.
 func (snapshot *Snapshot) ListIDs(dates model.DateRange) (venueIDs, eventIDs []uuid.UUID) {
 	for venue := range snapshot.iterateVenues(nil) {
@@ -116,12 +81,4 @@ func (snapshot *Snapshot) ListIDs(dates model.DateRange) (venueIDs, eventIDs []u
 		}
 	}
 	return venueIDs, eventIDs
-}
-
-// getStartMinute returns the minutes from midnight to the event's start, or -1 without a start time.
-func (event *Event) getStartMinute() int {
-	if event.StartTime == nil {
-		return -1
-	}
-	return event.StartTime.Compare(model.NewTimeOfDay(0, 0))
 }

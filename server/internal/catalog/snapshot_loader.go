@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"encoding/json"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -34,7 +36,7 @@ func loadSnapshot(ctx context.Context, db *store.Store, previous *Snapshot, toda
 	if err := db.ReadCatalog(ctx, sinceVersion, minEndDate, addChanges, loader.addEvent); err != nil {
 		return nil, err
 	}
-	return loader.buildSnapshot(), nil
+	return loader.buildSnapshot()
 }
 
 func (loader *snapshotLoader) addChanges(previous *Snapshot, changes store.CatalogChanges) {
@@ -48,11 +50,7 @@ func (loader *snapshotLoader) addChanges(previous *Snapshot, changes store.Catal
 
 	loader.loadedVenues = make(map[uuid.UUID]*Venue, len(changes.Venues))
 	for _, record := range changes.Venues {
-		venue := &Venue{Venue: record}
-		for _, name := range append([]string{record.Name}, record.OtherNames...) {
-			venue.names = append(venue.names, loader.snapshot.vocabulary.indexName(name))
-		}
-		loader.loadedVenues[record.ID] = venue
+		loader.loadedVenues[record.ID] = &Venue{Venue: record}
 	}
 }
 
@@ -69,43 +67,72 @@ func (loader *snapshotLoader) addEvent(event *model.Event) {
 	if !isActive {
 		return
 	}
+	titleOffset := len(venue.titleWords)
+	venue.titleWords = loader.snapshot.vocabulary.appendWordIDs(venue.titleWords, model.SplitName(event.Title))
 	venue.events = append(venue.events, Event{
-		ID:         event.ID,
-		Dates:      event.GetRunDates(),
-		StartTime:  event.StartTime,
-		endTime:    event.EndTime,
-		seriesID:   event.SeriesID,
-		kind:       model.EventKinds[slices.Index(model.EventKinds, event.Kind)], // Shares one string.
-		titleWords: loader.snapshot.vocabulary.indexWords(model.SplitName(event.Title)),
-		isFree:     event.PriceType == model.PriceFree,
+		ID:          event.ID,
+		Dates:       event.GetRunDates(),
+		seriesID:    event.SeriesID,
+		titleOffset: int32(titleOffset),
+		titleLength: int16(len(venue.titleWords) - titleOffset),
+		startMinute: toOptionalMinute(event.StartTime),
+		endMinute:   toOptionalMinute(event.EndTime),
+		kindIndex:   int8(slices.Index(model.EventKinds, event.Kind)),
+		isFree:      event.PriceType == model.PriceFree,
 	})
 }
 
-func (loader *snapshotLoader) buildSnapshot() *Snapshot {
+func (loader *snapshotLoader) buildSnapshot() (*Snapshot, error) {
 	entries := loader.keptEntries
-	for _, venue := range loader.loadedVenues {
-		venue.events = slices.Clone(venue.events) // Drops the spare capacity.
-		slices.SortFunc(venue.events, func(a, b Event) int { return compareByStart(&a, &b) })
+	// Allocating in order of latitude puts the data of neighbouring venues together in memory.
+	for _, loaded := range slices.SortedFunc(maps.Values(loader.loadedVenues), compareByLatitude) {
+		venue, err := loader.compactVenue(loaded)
+		if err != nil {
+			return nil, err
+		}
 		entries = append(entries, positionEntry{point: geo.Point{Lat: venue.Lat, Lon: venue.Lon}, venue: venue})
 	}
-	// The order is total, so every replica encodes the same bytes and sends the same ETag.
 	slices.SortFunc(entries, func(a, b positionEntry) int {
 		if order := cmp.Compare(a.point.Lat, b.point.Lat); order != 0 {
-			return order
+			return order // Most comparisons end here, without reading the venues.
 		}
-		return compareIDs(a.venue.ID, b.venue.ID)
+		return compareByLatitude(a.venue, b.venue)
 	})
 
 	snapshot := loader.snapshot
 	snapshot.venues, snapshot.words = entries, snapshot.vocabulary.words
-	return &snapshot
+	return &snapshot, nil
+}
+
+// compactVenue returns a complete copy of a loaded venue, without spare capacity.
+func (loader *snapshotLoader) compactVenue(loaded *Venue) (*Venue, error) {
+	venue := &Venue{Venue: loaded.Venue, events: slices.Clone(loaded.events), titleWords: slices.Clone(loaded.titleWords)}
+	slices.SortFunc(venue.events, func(a, b Event) int { return compareByStart(&a, &b) })
+	for _, name := range append([]string{venue.Name}, venue.OtherNames...) {
+		venue.names = append(venue.names, loader.snapshot.vocabulary.indexName(name))
+	}
+
+	pin, err := json.Marshal(struct {
+		ID       uuid.UUID           `json:"id"`
+		Name     string              `json:"name"`
+		Category model.VenueCategory `json:"category"`
+		Lat      float64             `json:"lat"`
+		Lon      float64             `json:"lon"`
+	}{venue.ID, venue.Name, venue.Category, venue.Lat, venue.Lon})
+	venue.PinJSON = bytes.Trim(pin, "{}")
+	return venue, err
+}
+
+// compareByLatitude is a total order, so every replica encodes the same bytes and sends the same ETag.
+func compareByLatitude(a, b *Venue) int {
+	return cmp.Or(cmp.Compare(a.Lat, b.Lat), compareIDs(a.ID, b.ID))
 }
 
 func compareByStart(a, b *Event) int {
 	if order := a.Dates.First.Compare(b.Dates.First); order != 0 {
 		return order
 	}
-	return cmp.Or(cmp.Compare(a.getStartMinute(), b.getStartMinute()), compareIDs(a.ID, b.ID))
+	return cmp.Or(cmp.Compare(a.startMinute, b.startMinute), compareIDs(a.ID, b.ID))
 }
 
 func compareIDs(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }

@@ -26,18 +26,17 @@ func newVocabulary() *vocabulary { return &vocabulary{idsByWord: map[string]word
 
 func (v *vocabulary) indexName(name string) indexedName {
 	words := model.SplitName(name)
-	return indexedName{words: v.indexWords(words), joined: strings.Join(words, "")}
+	return indexedName{words: v.appendWordIDs(nil, words), joined: strings.Join(words, "")}
 }
 
-func (v *vocabulary) indexWords(words []string) []wordID {
-	ids := make([]wordID, len(words))
-	for index, word := range words {
+func (v *vocabulary) appendWordIDs(ids []wordID, words []string) []wordID {
+	for _, word := range words {
 		id, isKnown := v.idsByWord[word]
 		if !isKnown {
 			id, word = wordID(len(v.words)), strings.Clone(word) // A substring would retain the whole title.
 			v.words, v.idsByWord[word] = append(v.words, word), id
 		}
-		ids[index] = id
+		ids = append(ids, id)
 	}
 	return ids
 }

@@ -1,6 +1,9 @@
 package geo
 
-import "sync"
+import (
+	"slices"
+	"sync"
+)
 
 const (
 	maxPostcodeDistanceMeters = 1500
@@ -23,6 +26,11 @@ var getPostcodeGrid = sync.OnceValue(func() *postcodeGrid {
 	for index, postcode := range getBundledPostcodes() {
 		row, column := locateCell(postcode.position.expand())
 		grid[row][column] = append(grid[row][column], int32(index))
+	}
+	for row := range grid {
+		for column, cell := range &grid[row] {
+			grid[row][column] = slices.Clone(cell) // Drops the spare capacity.
+		}
 	}
 	return grid
 })

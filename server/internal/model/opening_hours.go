@@ -49,20 +49,25 @@ func (hours *OpeningHours) ResolveDay(date Date) *DayHours {
 	if hours == nil {
 		return nil
 	}
-	day := DayHours{Date: date}
-	day.Periods, day.IsException = hours.listPeriods(date)
-
-	previousPeriods, _ := hours.listPeriods(date.AddDays(-1))
-	for _, period := range previousPeriods {
-		if period.closesNextDay() && period.Closes != NewTimeOfDay(0, 0) {
-			day.OvernightUntil = &period.Closes
-		}
-	}
-	return &day
+	day := &DayHours{Periods: []OpeningPeriod{}}
+	hours.ResolveDayInto(day, date)
+	return day
 }
 
-func (hours *OpeningHours) listPeriods(date Date) (periods []OpeningPeriod, isException bool) {
-	periods = []OpeningPeriod{}
+// ResolveDayInto overwrites day with the hours on date, reusing its Periods. hours must not be nil.
+func (hours *OpeningHours) ResolveDayInto(day *DayHours, date Date) {
+	day.Date, day.OvernightUntil = date, nil
+	previousPeriods, _ := hours.appendPeriods(day.Periods[:0], date.AddDays(-1))
+	for _, period := range previousPeriods {
+		if period.closesNextDay() && period.Closes != NewTimeOfDay(0, 0) {
+			day.OvernightUntil = new(period.Closes)
+		}
+	}
+	day.Periods, day.IsException = hours.appendPeriods(previousPeriods[:0], date)
+}
+
+// appendPeriods adds the periods that open on date, in order, to the empty slice periods.
+func (hours *OpeningHours) appendPeriods(periods []OpeningPeriod, date Date) (_ []OpeningPeriod, isException bool) {
 	for _, exception := range hours.Exceptions {
 		if exception.Date == date {
 			isException = true
@@ -79,7 +84,9 @@ func (hours *OpeningHours) listPeriods(date Date) (periods []OpeningPeriod, isEx
 			}
 		}
 	}
-	slices.SortFunc(periods, func(a, b OpeningPeriod) int { return a.Opens.Compare(b.Opens) })
+	if len(periods) > 1 {
+		slices.SortFunc(periods, func(a, b OpeningPeriod) int { return a.Opens.Compare(b.Opens) })
+	}
 	return periods, isException
 }
 
