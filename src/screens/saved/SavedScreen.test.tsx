@@ -1,0 +1,184 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createMemoryStorage } from '../../../dev/fakeDevice';
+import type { EnvironmentOptions } from '../../../test/environment';
+import { buildEvent, buildSavedEvent, buildUser, buildVenue } from '../../../test/factories';
+import { createProblem } from '../../../test/fakeServer';
+import { renderScreen } from '../../../test/renderScreen';
+import { createSavedServer } from '../../../test/savedServer';
+import { QUERY_CACHE_KEY } from '../../api/queryPersistence';
+import { SAVED_EVENTS_KEY } from '../../api/savedEventStorage';
+import type { Event, SavedEvent } from '../../api/types';
+import { enqueueSave, enqueueUnsave } from '../../stores/saveQueue';
+
+import { SavedScreen } from './SavedScreen';
+
+const OFFLINE = { isConnected: false };
+const member = buildUser();
+const eventA = buildEvent({ title: 'A' });
+const eventB = buildEvent({ title: 'B' });
+const eventC = buildEvent({ title: 'C' });
+const eventD = buildEvent({ title: 'D' });
+
+/** One member's phone and server. Launching again after `unmount` is a restart. */
+function createAccount(saves: (Partial<SavedEvent> & { event: Event })[]) {
+  const savedServer = createSavedServer([eventA, eventB, eventC, eventD], member);
+  saves.forEach((fields) => savedServer.addSave(member.id, buildSavedEvent(fields)));
+  const storage = createMemoryStorage();
+  function launch(options: EnvironmentOptions = {}) {
+    const routes = { ...savedServer.routes, ...options.routes };
+    return renderScreen(SavedScreen, { user: member, services: { storage }, ...options, routes });
+  }
+  return { launch, storage, getServerChoices: () => savedServer.getChoices(member.id) };
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+function listTitles() {
+  return screen.queryAllByText(/^[A-D]$/).map((title) => title.props.children);
+}
+
+test('a guest is invited to sign in', async () => {
+  const { user, navigations } = await renderScreen(SavedScreen);
+
+  await user.press(await findButton('Sign in'));
+
+  expect(navigations).toEqual([{ name: 'SignIn' }]);
+});
+
+test('an empty list says how to fill it', async () => {
+  await createAccount([]).launch();
+
+  expect(await screen.findByText('Save events with the star to see them here.')).toBeOnTheScreen();
+});
+
+test('a list that was never downloaded does not read as empty', async () => {
+  await createAccount([{ event: eventA }]).launch({ device: OFFLINE });
+
+  expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const { user, server } = await createAccount([]).launch({
+    routes: { 'GET /saved': createProblem(503, 'unavailable') },
+  });
+  const retryButton = await findButton('Retry');
+  server.setRoutes({ 'GET /saved': { items: [buildSavedEvent({ event: eventA })] } });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('A')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-06-19T23:30:00Z', 'Upcoming'],
+  ['2027-06-20T22:59:00Z', 'Upcoming'],
+  ['2027-06-20T23:00:00Z', 'Past'],
+])('at %s an exhibition ending on 20 June is under %s', async (now, heading) => {
+  await createAccount([{ event: buildEvent({ endDate: '2027-06-20' }) }]).launch({ now });
+
+  expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Cancelled', buildEvent({ status: 'cancelled' })],
+  ['No longer listed', buildEvent({ venue: buildVenue({ archived: true }) })],
+  ['Site', buildEvent({ kind: 'site' })],
+])('the tag "%s" replaces the reminder choice', async (label, event) => {
+  await createAccount([{ event }]).launch();
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Reminder for/ })).toBeNull();
+});
+
+test('a failed reminder is tagged', async () => {
+  await createAccount([{ event: eventA, startReminderState: 'failed' }]).launch();
+
+  expect(await screen.findByText('Email failed')).toBeOnTheScreen();
+});
+
+test('a new reminder choice shows on the row and reaches the server', async () => {
+  const { launch, getServerChoices } = createAccount([{ event: eventA }]);
+  const { user } = await launch();
+
+  await user.press(await findButton('Reminder for A: Both'));
+  await user.press(screen.getByRole('radio', { name: /At end/ }));
+
+  expect(await findButton('Reminder for A: At end')).toBeOnTheScreen();
+  await waitFor(() => expect(getServerChoices()).toEqual({ A: 'end' }));
+});
+
+test('Undo restores an unsaved event with its reminder choice', async () => {
+  const { launch, getServerChoices } = createAccount([{ event: eventA, reminder: 'start' }]);
+  const { user } = await launch();
+  await user.press(await findButton('Unsave A'));
+  await waitFor(() => expect(getServerChoices()).toEqual({}));
+
+  await user.press(await findButton('Undo'));
+
+  expect(await findButton('Reminder for A: At start')).toBeOnTheScreen();
+  await waitFor(() => expect(getServerChoices()).toEqual({ A: 'start' }));
+});
+
+test('the Offline banner counts the changes to send', async () => {
+  const { user, device } = await createAccount([{ event: eventA }]).launch();
+  const star = await findButton('Unsave A');
+  act(() => device.updateSettings(OFFLINE));
+
+  await user.press(star);
+
+  expect(await screen.findByText(/1 change to send/)).toBeOnTheScreen();
+});
+
+test('offline changes keep their order across a restart and reconnection', async () => {
+  const { launch, storage, getServerChoices } = createAccount([
+    { event: eventA },
+    { event: eventB },
+  ]);
+  const firstLaunch = await launch();
+  await screen.findByText('A');
+  await act(async () => {
+    firstLaunch.device.updateSettings(OFFLINE);
+    await enqueueUnsave(storage, member.id, eventA.id);
+    await enqueueSave(storage, member, eventC);
+    await enqueueSave(storage, member, eventD);
+    await enqueueUnsave(storage, member.id, eventD.id);
+  });
+  expect(listTitles()).toEqual(['B', 'C']);
+
+  firstLaunch.unmount();
+  const { device, queryClient } = await launch({ device: OFFLINE });
+  expect(listTitles()).toEqual(['B', 'C']);
+
+  act(() => device.updateSettings({ isConnected: true }));
+  await waitFor(() => {
+    expect(listTitles()).toEqual(['B', 'C']);
+    expect(getServerChoices()).toEqual({ B: 'both', C: 'both' });
+    expect(queryClient.isFetching()).toBe(0);
+  });
+});
+
+test('saved events outlast the bounded cache', async () => {
+  const { launch, storage } = createAccount([{ event: eventA }]);
+  const { unmount } = await launch();
+  await screen.findByText('A');
+  unmount();
+  await storage.removeItem(QUERY_CACHE_KEY);
+
+  await launch({ device: OFFLINE });
+
+  expect(listTitles()).toEqual(['A']);
+});
+
+test('an unreadable cache does not discard the queue', async () => {
+  const { launch, storage, getServerChoices } = createAccount([]);
+  await enqueueSave(storage, member, eventA);
+  await storage.setItem(QUERY_CACHE_KEY, '{"clientState":');
+  await storage.setItem(SAVED_EVENTS_KEY, '{"version":');
+
+  await launch();
+
+  await waitFor(() => expect(getServerChoices()).toEqual({ A: 'both' }));
+});
