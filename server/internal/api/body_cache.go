@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"sync/atomic"
 
 	"github.com/hashicorp/golang-lru/v2/expirable"
 	"golang.org/x/sync/semaphore"
@@ -10,10 +11,19 @@ import (
 	"hereabouts/server/internal/model"
 )
 
-// bodyCache holds the large responses that many clients request unchanged.
+const (
+	maxPinListCount            = 32
+	maxConcurrentPinListBuilds = 4
+)
+
+// bodyCache holds the large responses that many clients request unchanged. Each body records the
+// revision of its snapshot, so none needs invalidating. The semaphores bound the memory of building.
 type bodyCache struct {
-	pinLists      *bodyLRU[pinListKey]
-	offlineCopies *bodyLRU[offlineCopyKey]
+	pinLists      *expirable.LRU[pinListKey, *cachedJSON]
+	pinListBuilds *semaphore.Weighted
+
+	offlineCopy       atomic.Pointer[offlineCopy]
+	offlineCopyBuilds *semaphore.Weighted
 }
 
 type pinListKey struct {
@@ -23,49 +33,34 @@ type pinListKey struct {
 	now      catalog.Moment // Zero unless the pins depend on it.
 }
 
-type offlineCopyKey struct {
+type offlineCopy struct {
 	revision int
 	today    model.Date
+	body     *cachedJSON
 }
 
 func newBodyCache() *bodyCache {
-	const maxPinListCount, maxConcurrentPinListBuilds = 32, 4
-	return &bodyCache{
-		pinLists:      newBodyLRU[pinListKey](maxPinListCount, maxConcurrentPinListBuilds),
-		offlineCopies: newBodyLRU[offlineCopyKey](1, 1),
-	}
-}
-
-// bodyLRU keeps the most recently used response bodies. A key must hold everything that its
-// body depends on, including the snapshot's revision, so entries never need invalidating.
-type bodyLRU[Key comparable] struct {
-	bodies *expirable.LRU[Key, *cachedJSON]
-	builds *semaphore.Weighted // Bounds the memory that building takes.
-}
-
-func newBodyLRU[Key comparable](maxBodyCount int, maxConcurrentBuilds int64) *bodyLRU[Key] {
 	const noExpiry = 0
-	return &bodyLRU[Key]{
-		bodies: expirable.NewLRU[Key, *cachedJSON](maxBodyCount, nil, noExpiry),
-		builds: semaphore.NewWeighted(maxConcurrentBuilds),
+	return &bodyCache{
+		pinLists:          expirable.NewLRU[pinListKey, *cachedJSON](maxPinListCount, nil, noExpiry),
+		pinListBuilds:     semaphore.NewWeighted(maxConcurrentPinListBuilds),
+		offlineCopyBuilds: semaphore.NewWeighted(1),
 	}
 }
 
-func (cache *bodyLRU[Key]) getOrBuild(ctx context.Context, key Key, build func() (*cachedJSON, error)) (*cachedJSON, error) {
-	if body, isCached := cache.bodies.Get(key); isCached {
+// getOrBuildBody returns the body that lookUp finds, or else waits for a permit from builds and calls build.
+func getOrBuildBody(
+	ctx context.Context, builds *semaphore.Weighted, lookUp func() (*cachedJSON, bool), build func() (*cachedJSON, error),
+) (*cachedJSON, error) {
+	if body, isCached := lookUp(); isCached {
 		return body, nil
 	}
-	if err := cache.builds.Acquire(ctx, 1); err != nil {
+	if err := builds.Acquire(ctx, 1); err != nil {
 		return nil, err
 	}
-	defer cache.builds.Release(1)
-	if body, isCached := cache.bodies.Get(key); isCached {
+	defer builds.Release(1)
+	if body, isCached := lookUp(); isCached {
 		return body, nil // Another request built it while this one waited.
 	}
-
-	body, err := build()
-	if err == nil {
-		cache.bodies.Add(key, body)
-	}
-	return body, err
+	return build()
 }

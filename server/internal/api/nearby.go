@@ -29,4 +29,3 @@ func (s *Server) ListNearbyVenues(
 		isInsideCoverage: geo.IsInsideCoverage(area.Center),
 	}, nil
 }
-

@@ -4,12 +4,16 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"time"
 
 	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/model"
 )
 
-const offlineDaysAhead = 7
+const (
+	offlineDaysAhead        = 7
+	offlineCopyBuildTimeout = time.Minute
+)
 
 func (body *cachedJSON) VisitGetOfflineListingsResponse(writer http.ResponseWriter) error {
 	return body.visit(writer)
@@ -24,10 +28,30 @@ func (s *Server) GetOfflineListings(
 	if err != nil {
 		return nil, err
 	}
-	key := offlineCopyKey{revision: snapshot.Revision, today: today}
-	return s.bodies.offlineCopies.getOrBuild(ctx, key, func() (*cachedJSON, error) {
-		return buildCachedJSON(func(writer io.Writer) error { return s.writeOfflineCopy(ctx, writer, snapshot, today) })
-	})
+	lookUp := func() (*cachedJSON, bool) {
+		if cached := s.bodies.offlineCopy.Load(); cached != nil && cached.revision >= snapshot.Revision && cached.today == today {
+			return cached.body, true
+		}
+		return nil, false
+	}
+	build := func() (*cachedJSON, error) { return s.buildOfflineCopy(ctx, today) }
+	return getOrBuildBody(ctx, s.bodies.offlineCopyBuilds, lookUp, build)
+}
+
+// buildOfflineCopy caches a copy of the latest snapshot, which also serves every request that is
+// waiting. It may outlast the request's deadline, so that a slow build is not wasted.
+func (s *Server) buildOfflineCopy(ctx context.Context, today model.Date) (*cachedJSON, error) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), offlineCopyBuildTimeout)
+	defer cancel()
+	snapshot, err := s.catalog.GetSnapshot(ctx, today)
+	if err != nil {
+		return nil, err
+	}
+	body, err := buildCachedJSON(func(writer io.Writer) error { return s.writeOfflineCopy(ctx, writer, snapshot, today) })
+	if err == nil {
+		s.bodies.offlineCopy.Store(&offlineCopy{revision: snapshot.Revision, today: today, body: body})
+	}
+	return body, err
 }
 
 // writeOfflineCopy writes an OfflineListings. It reads and encodes the records in batches, since

@@ -29,7 +29,12 @@ func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (L
 	if filter.DependsOnTimeOfDay(query.Date, query.Now) {
 		key.now = query.Now
 	}
-	return s.bodies.pinLists.getOrBuild(ctx, key, func() (*cachedJSON, error) {
-		return buildCachedJSON(func(writer io.Writer) error { return writePinList(writer, snapshot.ListPins(query)) })
+	lookUp := func() (*cachedJSON, bool) { return s.bodies.pinLists.Get(key) }
+	return getOrBuildBody(ctx, s.bodies.pinListBuilds, lookUp, func() (*cachedJSON, error) {
+		body, err := buildCachedJSON(func(writer io.Writer) error { return writePinList(writer, snapshot.ListPins(query)) })
+		if err == nil {
+			s.bodies.pinLists.Add(key, body)
+		}
+		return body, err
 	})
 }

@@ -57,7 +57,7 @@ func writeMatches(
 	buffer := jsonChunkPool.Get().(*[2 * jsonChunkBytes]byte)
 	defer jsonChunkPool.Put(buffer)
 
-	chunk := append(buffer[:0], prefix...)
+	chunk := buffer[:copy(buffer[:], prefix)]
 	for index, match := range matches {
 		if index > 0 {
 			chunk = append(chunk, ',')

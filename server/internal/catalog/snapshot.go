@@ -13,7 +13,7 @@ import (
 // Snapshot is an immutable index of the venues that are not archived and of their published events
 // that have not ended. Successive snapshots share the venues that did not change.
 type Snapshot struct {
-	// Revision differs between any two snapshots of one Cache.
+	// Revision increases with each snapshot of one Cache, even after the database is restored.
 	Revision int
 
 	version    int64
