@@ -12,7 +12,7 @@ export const sizes = {
   icon: { xs: 14, sm: 18, md: 22, lg: 28, xl: 44 },
   tile: { sm: 36, md: 48 },
   thumbnail: 76,
-  cover: 216,
+  cover: 244,
   illustration: 104,
   multilineInput: 120,
   pickerWheel: 112,
@@ -63,7 +63,6 @@ const lightColors = {
   inverseSurface: '#1B2529',
   onInverseSurface: '#F3F0EA',
   inversePrimary: '#7DCBE3',
-  switchThumb: '#FFFFFF',
   backdrop: 'rgba(18, 25, 28, 0.5)',
 };
 
@@ -91,7 +90,6 @@ const darkColors: Record<ColorName, string> = {
   inverseSurface: '#F3F0EA',
   onInverseSurface: '#1B2529',
   inversePrimary: '#17708A',
-  switchThumb: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -5,6 +5,7 @@ import type { DayHours } from '../api/types';
 import {
   getHoursStatus,
   getMissedClosingTime,
+  isOpenAtOrAfter,
   listHoursExceptions,
   listWeeklyHours,
 } from './openingHours';
@@ -98,6 +99,14 @@ describe('getMissedClosingTime', () => {
     const hours = buildHours({ periods: [DAYTIME, { opens: '18:00', closes: '22:00' }] });
     expect(getMissedClosingTime(hours, { date: MONDAY, time: '17:30' }, 40)).toBeUndefined();
   });
+});
+
+it.each([
+  ['08:00', true],
+  ['17:44', true],
+  ['17:45', false],
+])('is open at %s or later: %s', (time, expected) => {
+  expect(isOpenAtOrAfter(buildHours(), time)).toBe(expected);
 });
 
 describe('timetable', () => {

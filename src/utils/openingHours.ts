@@ -38,6 +38,11 @@ function listIntervals({ periods, overnightUntil }: DayHours): Interval[] {
   return intervals;
 }
 
+/** Reports whether the venue is open at `time` or later on the day of `hours`. */
+export function isOpenAtOrAfter(hours: DayHours, time: string): boolean {
+  return listIntervals(hours).some(({ end }) => getMinuteOfDay(time) < end);
+}
+
 function isAllDay({ opens, closes }: OpeningPeriod): boolean {
   return opens === '00:00' && closes === '00:00';
 }

@@ -16,7 +16,7 @@ export const CoverArt = memo(function CoverArt({ category, id }: CoverArtProps) 
   const gradientId = useId();
   const { Scene, palette, isMirrored, offset } = getCoverVariant(category, id);
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 260" preserveAspectRatio="xMidYMid slice">
+    <Svg width="100%" height="100%" viewBox="0 0 390 260" preserveAspectRatio="xMidYMax slice">
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={palette.top} />

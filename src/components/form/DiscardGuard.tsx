@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
@@ -9,7 +10,10 @@ export function DiscardGuard({ enabled }: { enabled: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(enabled, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(enabled, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   function discardChanges() {
     setBlockedAction(undefined);

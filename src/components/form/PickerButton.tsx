@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { IconButton } from '../controls/IconButton';
@@ -38,7 +38,10 @@ export function PickerButton({
     <View style={styles.row}>
       <Touchable
         aria-label={`${label}: ${text || placeholder}`}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[inputStyles.box, invalid && inputStyles.invalid, styles.row, styles.fill]}
       >
         <Text color={text ? 'text' : 'textSecondary'} style={styles.fill}>

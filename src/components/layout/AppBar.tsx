@@ -31,7 +31,12 @@ export function AppBar({ title, children, actions, showBack = true, onBack }: Ap
       {showBack && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         {children ?? (
-          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          <Text
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles/theme';
@@ -14,8 +14,8 @@ import { Text } from '../primitives/Text';
 import { BackButton, MAX_TITLE_SCALE } from './AppBar';
 import { usePageStyle } from './usePageStyle';
 
-/** The scroll offsets between which the app bar fades in, as the panel reaches it. */
-const BAR_FADE_RANGE = [sizes.cover / 3, sizes.cover - sizes.touchTarget - radii.sheet];
+/** Keeps the title and the first facts in view on a short phone. */
+const MAX_COVER_FRACTION = 0.32;
 
 interface DetailScreenProps {
   /** Shown in the app bar once the cover has scrolled away. */
@@ -47,8 +47,10 @@ export function DetailScreen({
   const { top } = useSafeAreaInsets();
   const pageStyle = usePageStyle();
   const [scrollOffset] = useState(() => new Animated.Value(0));
+  const coverHeight = Math.min(sizes.cover, useWindowDimensions().height * MAX_COVER_FRACTION);
+  // The bar is opaque by the time the panel reaches it.
   const opacity = scrollOffset.interpolate({
-    inputRange: BAR_FADE_RANGE,
+    inputRange: [coverHeight / 3, coverHeight - sizes.touchTarget - radii.sheet],
     outputRange: [0, 1],
     extrapolate: 'clamp',
   });
@@ -83,7 +85,7 @@ export function DetailScreen({
           onRefresh && <PullToRefresh onRefresh={onRefresh} progressViewOffset={top} />
         }
       >
-        <ListingImage picture={picture} size="cover" style={{ height: sizes.cover + top }} />
+        <ListingImage picture={picture} size="cover" style={{ height: coverHeight + top }} />
         <View style={styles.panel}>
           <OfflineBanner updatedAt={updatedAt} />
           <View style={pageStyle}>

@@ -1,5 +1,5 @@
 export const about = {
-  tagline: 'What’s on in London, wherever you’re standing.',
+  tagline: 'What’s on in London, near you.',
   version: 'Version {{version}}',
   newsHint: 'The latest from Hereabouts',
   privacy: {
@@ -14,7 +14,7 @@ export const about = {
     crashes:
       'If the app crashes, a technical report goes to Sentry, without your email address or location.',
     deletion:
-      'Deleting your account from Profile removes all of this. Your messages stay, no longer linked to you.',
+      'Deleting your account from Profile removes your details and saved events. Your messages stay, no longer linked to you.',
   },
   credits: {
     title: 'Data credits',
@@ -26,7 +26,7 @@ export const about = {
   },
   feedback: {
     title: 'Send us a message',
-    intro: 'Got an idea, or know somewhere we’ve missed?',
+    intro: 'Got an idea, or a venue we’ve missed?',
     type: 'What’s it about?',
     types: { improvement: 'Improvement', missing_venue: 'Missing venue' },
     venueName: 'Venue name',

@@ -5,7 +5,7 @@ export const directions = {
   openInMaps: 'Open in maps app',
   mapsFailed: 'No maps app could be opened on this phone.',
   locating: 'Finding your location…',
-  estimate: 'An estimate in a straight line. Your maps app has the streets.',
+  estimate: 'A straight-line estimate. Streets may take longer.',
   farTitle: 'Best used when nearby',
   farMessage: 'You’re {{distance}} away. The Tube or a bus may be quicker.',
   closingTitle: 'Closes at {{time}}',

@@ -58,6 +58,8 @@ export function FeedbackForm({ missingVenueName }: { missingVenueName?: string }
   const { dirtyFields } = formState;
 
   async function submitFeedback({ type, message, venueName, replyEmail }: FeedbackValues) {
+    // A blur that followed the reset would validate the emptied field.
+    Keyboard.dismiss();
     try {
       await sendFeedback({
         type,
@@ -65,7 +67,6 @@ export function FeedbackForm({ missingVenueName }: { missingVenueName?: string }
         venueName: venueName || undefined,
         replyEmail: replyEmail || undefined,
       });
-      Keyboard.dismiss();
       form.reset(EMPTY_VALUES);
       showToast({ message: t('about.feedback.sent') });
     } catch (error) {

@@ -5,11 +5,14 @@ import type { Event, VenueDetail } from '../../api/types';
 import { Button } from '../../components/controls/Button';
 import { SegmentedTabs } from '../../components/controls/SegmentedTabs';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SeriesRow } from '../../components/listings/SeriesRow';
 import { TagList } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
 import { useLondonNow } from '../../components/useLondonNow';
+import { useIsOnline } from '../../stores/connectivity';
 import { formatDay } from '../../utils/dates';
 import { getHoursStatus } from '../../utils/openingHours';
 import { collapseSeries } from '../../utils/series';
@@ -55,15 +58,26 @@ export function SearchDateEvents({ venue, date }: { venue: VenueDetail; date: st
   );
 }
 
+interface VenueEventTabsProps {
+  venue: VenueDetail;
+  /** The offline copy holds only the coming week, so its `upcomingEvents` may be incomplete. */
+  isFromOfflineCopy: boolean;
+}
+
 /** The "On now" and "Coming up" tabs, which are always relative to today. */
-export function VenueEventTabs({ venue }: { venue: VenueDetail }) {
+export function VenueEventTabs({ venue, isFromOfflineCopy }: VenueEventTabsProps) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [tab, setTab] = useState<'onNow' | 'comingUp'>('onNow');
   const comingUp = useMemo(() => collapseSeries(venue.upcomingEvents), [venue.upcomingEvents]);
   const eventsByTab = { onNow: venue.currentEvents, comingUp };
+  const isComplete = { onNow: true, comingUp: !isFromOfflineCopy };
   const tabs = (['onNow', 'comingUp'] as const).map((value) => ({
     value,
-    label: joinDetails([t(`venue.${value}`), String(eventsByTab[value].length)]),
+    label: joinDetails([
+      t(`venue.${value}`),
+      isComplete[value] && String(eventsByTab[value].length),
+    ]),
   }));
   const upcomingAction = { label: t('venue.seeUpcoming'), onPress: () => setTab('comingUp') };
 
@@ -71,7 +85,11 @@ export function VenueEventTabs({ venue }: { venue: VenueDetail }) {
     <>
       <SegmentedTabs tabs={tabs} value={tab} onChange={setTab} />
       <EventList key={tab} events={eventsByTab[tab]} />
-      {eventsByTab[tab].length === 0 && (
+      {!isComplete[tab] && isOnline && <ListSkeleton rowCount={2} />}
+      {!isComplete[tab] && !isOnline && (
+        <Notice icon="cloud-offline-outline" message={t('venue.offlineWeekOnly')} />
+      )}
+      {isComplete[tab] && eventsByTab[tab].length === 0 && (
         <EmptyState
           icon="calendar-outline"
           message={t(tab === 'onNow' ? 'venue.nothingNow' : 'venue.nothingUpcoming')}

@@ -58,7 +58,7 @@ export function VenueFacts({ venue }: { venue: Venue }) {
           role="link"
           icon="globe-outline"
           title={t('venue.website')}
-          subtitle={new URL(websiteUrl).hostname}
+          subtitle={websiteUrl.split('/')[2]}
           onPress={() => openUrl(websiteUrl)}
         />
       )}

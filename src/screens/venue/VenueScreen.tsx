@@ -5,6 +5,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { getVisibleData } from '../../components/feedback/QueryView';
 import { DetailFallback } from '../../components/layout/DetailFallback';
 import { DetailScreen } from '../../components/layout/DetailScreen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { TagList } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
 import { useLondonNow } from '../../components/useLondonNow';
@@ -14,6 +15,9 @@ import { getHoursStatus } from '../../utils/openingHours';
 
 import { SearchDateEvents, VenueEventTabs } from './VenueEvents';
 import { VenueFacts } from './VenueFacts';
+
+/** A longer description goes below the events, so that it does not push them out of view. */
+const MAX_INTRODUCTION_LENGTH = 200;
 
 export function VenueScreen({ route }: ScreenProps<'Venue'>) {
   const { t } = useTranslation();
@@ -29,6 +33,12 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
     { label: t(`catalog.categories.${venue.category}`), tone: venue.category },
     venue.archived ? undefined : getHoursStatus(venue.hours, now),
   ].filter((tag) => tag !== undefined);
+  const isDescriptionLong = venue.description.length > MAX_INTRODUCTION_LENGTH;
+  const description = venue.description !== '' && (
+    <Text selectable color="textSecondary">
+      {venue.description}
+    </Text>
+  );
 
   return (
     <DetailScreen
@@ -39,17 +49,15 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
     >
       <TagList tags={tags} />
       <Text variant="display">{venue.name}</Text>
-      {venue.description !== '' && (
-        <Text selectable color="textSecondary">
-          {venue.description}
-        </Text>
-      )}
+      {!isDescriptionLong && description}
       {venue.archived && <Notice tone="warning" message={t('venue.archived')} />}
       <VenueFacts venue={venue} />
       {!venue.archived && searchDate !== now.date && (
         <SearchDateEvents venue={venue} date={searchDate} />
       )}
-      {!venue.archived && <VenueEventTabs venue={venue} />}
+      {!venue.archived && <VenueEventTabs venue={venue} isFromOfflineCopy={false} />}
+      {isDescriptionLong && <SectionHeader title={t('venue.about')} />}
+      {isDescriptionLong && description}
     </DetailScreen>
   );
 }
