@@ -1,5 +1,43 @@
+import type { Event, EventStatus, Schemas, VenueSummary } from '../api/types';
+import { EventFormScreen } from '../screens/editor/events/EventFormScreen';
+import { EventListScreen } from '../screens/editor/events/EventListScreen';
+import { EventPreviewScreen } from '../screens/editor/events/EventPreviewScreen';
+import { FeedbackInboxScreen } from '../screens/editor/feedback/FeedbackInboxScreen';
+import { EditorHomeScreen } from '../screens/editor/home/EditorHomeScreen';
+import { NewsFormScreen } from '../screens/editor/news/NewsFormScreen';
+import { NewsListScreen } from '../screens/editor/news/NewsListScreen';
+import { VenueFormScreen } from '../screens/editor/venues/VenueFormScreen';
+import { VenueListScreen } from '../screens/editor/venues/VenueListScreen';
+
+import { Stack } from './navigators';
+
+/** A form route without an id creates a record, and its other parameters are initial values. */
 export type EditorParamList = {
   EditorHome: undefined;
+  EditorVenues: { state?: Schemas['VenueState'] } | undefined;
+  EditorVenue: { venueId?: string; name?: string } | undefined;
+  EditorEvents: { status?: EventStatus; venue?: VenueSummary } | undefined;
+  EditorEvent: { eventId?: string; venue?: VenueSummary; original?: Event } | undefined;
+  EditorEventPreview: { event: Event };
+  EditorNews: undefined;
+  EditorNewsItem: { newsItemId?: string } | undefined;
+  EditorFeedback: undefined;
 };
 
-export const editorRoutes = <></>;
+export const editorRoutes = (
+  <>
+    <Stack.Screen name="EditorHome" component={EditorHomeScreen} />
+    <Stack.Screen name="EditorVenues" component={VenueListScreen} />
+    <Stack.Screen
+      name="EditorVenue"
+      component={VenueFormScreen}
+      getId={({ params }) => params?.venueId}
+    />
+    <Stack.Screen name="EditorEvents" component={EventListScreen} />
+    <Stack.Screen name="EditorEvent" component={EventFormScreen} />
+    <Stack.Screen name="EditorEventPreview" component={EventPreviewScreen} />
+    <Stack.Screen name="EditorNews" component={NewsListScreen} />
+    <Stack.Screen name="EditorNewsItem" component={NewsFormScreen} />
+    <Stack.Screen name="EditorFeedback" component={FeedbackInboxScreen} />
+  </>
+);

@@ -1,0 +1,90 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useIsMutating,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+
+import { useApi } from './ApiContext';
+import { createUploadOptions, readData } from './client';
+import { EDITOR_KEY } from './queryClient';
+
+const PAGE_LIMIT = 50;
+const PHOTO_UPLOAD_KEY = [...EDITOR_KEY, 'photoUpload'];
+
+/** Editors share records, so a screen never starts from a copy that another screen fetched. */
+const UNCACHED = { staleTime: 0, gcTime: 0 };
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export function useEditorQuery<Data>(
+  key: QueryKey,
+  fetchData: (signal: AbortSignal) => Promise<Data>,
+  { enabled = true } = {},
+) {
+  return useQuery({
+    ...UNCACHED,
+    queryKey: [...EDITOR_KEY, ...key],
+    queryFn: ({ signal }) => fetchData(signal),
+    enabled,
+  });
+}
+
+/** An item can change position between the requests for two pages, and so arrive twice. */
+function listUniqueItems<Item extends { id: string }>({ pages }: { pages: Page<Item>[] }) {
+  return [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()];
+}
+
+/** A paged list whose `data` is every loaded item. It keeps its items while a new `key` loads. */
+export function useEditorList<Item extends { id: string }>(
+  key: QueryKey,
+  fetchPage: (page: { cursor?: string; limit: number }, signal: AbortSignal) => Promise<Page<Item>>,
+) {
+  return useInfiniteQuery({
+    ...UNCACHED,
+    queryKey: [...EDITOR_KEY, ...key],
+    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam, limit: PAGE_LIMIT }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    select: listUniqueItems<Item>,
+  });
+}
+
+export type EditorList<Item extends { id: string }> = ReturnType<typeof useEditorList<Item>>;
+
+/**
+ * Returns `write` wrapped so that it invalidates every query, since an edit can change any public
+ * screen. It does so after a failure too: a conflict means that the cached data is out of date.
+ */
+export function useEditorWrite<Input, Result>(write: (input: Input) => Promise<Result>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: write,
+    onSettled: () => void queryClient.invalidateQueries(),
+  }).mutateAsync;
+}
+
+export function useEditorSummary() {
+  const api = useApi();
+  return useEditorQuery(['summary'], (signal) => readData(api.GET('/editor/summary', { signal })));
+}
+
+export function usePhotoUpload() {
+  const api = useApi();
+  return useMutation({
+    mutationKey: PHOTO_UPLOAD_KEY,
+    mutationFn: async (file: { readBytes(): Promise<Uint8Array<ArrayBuffer>> }) =>
+      readData(api.POST('/editor/photos', createUploadOptions(await file.readBytes()))),
+  });
+}
+
+export function useIsUploadingPhoto(): boolean {
+  return useIsMutating({ mutationKey: PHOTO_UPLOAD_KEY }) > 0;
+}

@@ -1,0 +1,32 @@
+import { useApi } from './ApiContext';
+import { readData } from './client';
+import { useEditorList, useEditorQuery, useEditorWrite } from './editor';
+import type { Schemas } from './types';
+
+export function useEditorNews() {
+  const api = useApi();
+  return useEditorList(['news'], (query, signal) =>
+    readData(api.GET('/editor/news', { params: { query }, signal })),
+  );
+}
+
+export function useEditorNewsItem(id: string) {
+  const api = useApi();
+  return useEditorQuery(['newsItem', id], (signal) =>
+    readData(api.GET('/editor/news/{id}', { params: { path: { id } }, signal })),
+  );
+}
+
+export function useNewsActions() {
+  const api = useApi();
+  return {
+    createNewsItem: useEditorWrite((body: Schemas['NewsCreate']) =>
+      readData(api.POST('/editor/news', { body })),
+    ),
+    updateNewsItem: useEditorWrite(({ id, ...body }: Schemas['NewsUpdate'] & { id: string }) =>
+      readData(api.PATCH('/editor/news/{id}', { params: { path: { id } }, body })),
+    ),
+    fetchNewsItem: (id: string) =>
+      readData(api.GET('/editor/news/{id}', { params: { path: { id } } })),
+  };
+}

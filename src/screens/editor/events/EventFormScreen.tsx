@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEditorEvent, useEventActions } from '../../../api/editorEvents';
+import type { Event } from '../../../api/types';
+import { IconButton } from '../../../components/controls/IconButton';
+import { TagList } from '../../../components/primitives/Tag';
+import type { ScreenProps } from '../../../navigation/types';
+import { FormFallback, FormScreen } from '../shared/FormScreen';
+import { useRecordForm } from '../shared/useRecordForm';
+
+import { EventFields } from './EventFields';
+import { StoredEventActions } from './StoredEventActions';
+import { listEditorTags } from './editorTags';
+import { createEventSchema, toEventValues, toPreviewEvent } from './eventValues';
+import { useEventSaving } from './useEventSaving';
+
+export function EventFormScreen({ route: { params } }: ScreenProps<'EditorEvent'>) {
+  if (params?.eventId) return <StoredEventForm id={params.eventId} />;
+  return <EventForm template={params?.original ?? { venue: params?.venue }} />;
+}
+
+function StoredEventForm({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const query = useEditorEvent(id);
+  if (!query.data) return <FormFallback title={t('editor.events.editTitle')} query={query} />;
+  return <EventForm event={query.data} />;
+}
+
+/** Edits `event` or, without one, creates an event that starts from `template`. */
+function EventForm({ event, template = {} }: { event?: Event; template?: Partial<Event> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { fetchEvent, deleteEvent } = useEventActions();
+  const recordForm = useRecordForm({
+    schema: useMemo(() => createEventSchema(), []),
+    record: event,
+    newValues: toEventValues(template),
+    toValues: toEventValues,
+    fetchRecord: fetchEvent,
+  });
+  const { form, stored, submit, discard, finish } = recordForm;
+  const { startAction, prompts } = useEventSaving(recordForm);
+  const isDraft = !stored || stored.status === 'draft';
+
+  function openPreview() {
+    return submit((values) => {
+      if (values.venue) {
+        navigation.navigate('EditorEventPreview', {
+          event: toPreviewEvent(values, values.venue, stored),
+        });
+      }
+    });
+  }
+
+  function deleteDraft(id: string) {
+    return discard(async () => {
+      await deleteEvent(id);
+      finish({ message: t('editor.events.deleted', { count: 1 }) });
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(stored ? 'editor.events.editTitle' : 'editor.events.newTitle')}
+      recordForm={recordForm}
+      headerActions={
+        <IconButton
+          variant="header"
+          icon="eye-outline"
+          label={t('editor.events.preview')}
+          onPress={openPreview}
+        />
+      }
+      buttons={
+        isDraft
+          ? [
+              {
+                label: t('editor.events.saveDraft'),
+                variant: 'secondary',
+                onPress: () => startAction('saveDraft'),
+              },
+              { label: t('editor.events.publish'), onPress: () => startAction('publish') },
+            ]
+          : [{ label: t('editor.form.saveChanges'), onPress: () => startAction('save') }]
+      }
+    >
+      {stored && <TagList tags={listEditorTags(stored)} />}
+      <EventFields form={form} canRepeat={!stored} />
+      {stored && (
+        <StoredEventActions
+          event={stored}
+          onAction={startAction}
+          onDelete={() => deleteDraft(stored.id)}
+        />
+      )}
+      {prompts}
+    </FormScreen>
+  );
+}

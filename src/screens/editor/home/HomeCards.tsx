@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListSkeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { Card, PressableCard } from '../../../components/layout/Card';
+import { Icon, type IconName } from '../../../components/primitives/Icon';
+import { IconTile } from '../../../components/primitives/IconTile';
+import { Tag } from '../../../components/primitives/Tag';
+import { Text } from '../../../components/primitives/Text';
+import { spacing, typography } from '../../../styles/theme';
+import { FieldRow } from '../shared/FieldRow';
+import { RowText } from '../shared/RowText';
+
+interface CountCardProps {
+  icon: IconName;
+  label: string;
+  count: number;
+  onPress: () => void;
+}
+
+/** A count that opens the list behind it. */
+export function CountCard({ icon, label, count, onPress }: CountCardProps) {
+  const { t } = useTranslation();
+  return (
+    <PressableCard
+      aria-label={t('editor.home.count', { label, count })}
+      onPress={onPress}
+      contentStyle={styles.countContent}
+    >
+      <View style={styles.countText}>
+        <Text variant="meta" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="display" role="none">
+          {count.toLocaleString('en-GB')}
+        </Text>
+      </View>
+      <Icon name={icon} size="sm" color="primary" />
+    </PressableCard>
+  );
+}
+
+interface MenuCardProps {
+  icon: IconName;
+  title: string;
+  details: string;
+  badge?: string;
+  onPress: () => void;
+}
+
+export function MenuCard({ icon, title, details, badge, onPress }: MenuCardProps) {
+  return (
+    <PressableCard onPress={onPress}>
+      <IconTile icon={icon} size="md" />
+      <RowText title={title} details={details} />
+      {badge ? <Tag tone="warning" label={badge} /> : null}
+      <Icon name="chevron-forward" size="sm" color="textSecondary" />
+    </PressableCard>
+  );
+}
+
+export function HomeSkeleton() {
+  return (
+    <>
+      <FieldRow>
+        {[1, 2, 3, 4].map((key) => (
+          <Card key={key} style={styles.countSkeleton}>
+            <SkeletonBlock width="50%" height={spacing.md} />
+            <SkeletonBlock width="35%" height={typography.display.fontSize} />
+          </Card>
+        ))}
+      </FieldRow>
+      <ListSkeleton leading="tile" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countContent: { alignItems: 'flex-start' },
+  countText: { flex: 1 },
+  countSkeleton: { gap: spacing.sm },
+});

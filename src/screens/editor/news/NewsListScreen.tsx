@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEditorNews } from '../../../api/editorNews';
+import { IconButton } from '../../../components/controls/IconButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { AppBar } from '../../../components/layout/AppBar';
+import { PressableCard } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { Icon } from '../../../components/primitives/Icon';
+import { IconTile } from '../../../components/primitives/IconTile';
+import { useLondonNow } from '../../../components/useLondonNow';
+import type { ScreenProps } from '../../../navigation/types';
+import { formatShortDate, getLondonDateTime } from '../../../utils/dates';
+import { PagedList } from '../shared/PagedList';
+import { RowText } from '../shared/RowText';
+
+const STATE_TONES = { scheduled: 'primary', showing: 'success', ended: 'neutral' } as const;
+
+function formatInstant(instant: string, today: string): string {
+  const { date, time } = getLondonDateTime(instant);
+  return `${formatShortDate(date, today)}, ${time}`;
+}
+
+export function NewsListScreen({ navigation }: ScreenProps<'EditorNews'>) {
+  const { t } = useTranslation();
+  const list = useEditorNews();
+  const today = useLondonNow().date;
+  const addAction = {
+    label: t('editor.news.add'),
+    onPress: () => navigation.navigate('EditorNewsItem'),
+  };
+
+  return (
+    <Screen
+      header={
+        <AppBar
+          title={t('editor.news.title')}
+          actions={<IconButton variant="header" icon="add" {...addAction} />}
+        />
+      }
+    >
+      <PagedList
+        list={list}
+        skeletonLeading="tile"
+        renderItem={({ id, title, state, activeFrom, activeTo }) => (
+          <PressableCard onPress={() => navigation.navigate('EditorNewsItem', { newsItemId: id })}>
+            <IconTile icon="newspaper-outline" size="md" tone={STATE_TONES[state]} />
+            <RowText
+              title={title}
+              details={t('editor.news.window', {
+                start: formatInstant(activeFrom, today),
+                end: formatInstant(activeTo, today),
+              })}
+              tags={[{ label: t(`editor.news.states.${state}`), tone: STATE_TONES[state] }]}
+            />
+            <Icon name="chevron-forward" size="sm" color="textSecondary" />
+          </PressableCard>
+        )}
+        emptyState={
+          <EmptyState
+            icon="newspaper-outline"
+            title={t('editor.news.emptyTitle')}
+            message={t('editor.news.emptyMessage')}
+            action={addAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type Joi from 'joi';
+import { useState } from 'react';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { hasStatus } from '../../../api/errors';
+import { showToast, type ToastOptions } from '../../../components/feedback/toast';
+import { showServerErrors } from '../../../components/form/serverErrors';
+import { useValidatedForm } from '../../../components/form/useValidatedForm';
+
+import { mergeChanges, pickKeys } from './changes';
+
+interface RecordFormOptions<Stored, Values extends FieldValues> {
+  schema: Joi.ObjectSchema<Values>;
+  /** The record to edit, or undefined to create one. Only its first value is read. */
+  record: Stored | undefined;
+  newValues: Values;
+  toValues: (record: Stored) => Values;
+  fetchRecord: (id: string) => Promise<Stored>;
+}
+
+export interface RecordForm<Stored, Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** The version that the form's values are based on, whose `updatedAt` an update carries. */
+  stored: Stored | undefined;
+  /** After a conflict, the fields that both editors changed. Otherwise undefined. */
+  conflictingKeys: string[] | undefined;
+  acceptRemoteValues: () => void;
+  /** Validates the form and runs `action`. A failure shows in the form, which keeps its values. */
+  submit: (action: (values: Values) => unknown) => Promise<void>;
+  /** Like `submit`, for an action that needs no valid values, such as deleting the record. */
+  discard: (action: () => unknown) => Promise<void>;
+  /** Leaves the screen. Call it inside `submit` or `discard`, where the discard guard is off. */
+  finish: (toast: ToastOptions) => void;
+}
+
+/** A form for a shared record. After a conflict it merges the other editor's changes in. */
+export function useRecordForm<Stored extends { id: string }, Values extends FieldValues>({
+  schema,
+  record,
+  newValues,
+  toValues,
+  fetchRecord,
+}: RecordFormOptions<Stored, Values>): RecordForm<Stored, Values> {
+  const navigation = useNavigation();
+  const [stored, setStored] = useState(record);
+  const [conflictingKeys, setConflictingKeys] = useState<string[]>();
+  const initialValues = stored ? toValues(stored) : newValues;
+  const form = useValidatedForm(schema, initialValues as DefaultValues<Values>);
+
+  function replaceValues(values: Values) {
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  async function mergeLatestVersion(base: Stored) {
+    const latest = await fetchRecord(base.id);
+    const merge = mergeChanges(toValues(base), form.getValues(), toValues(latest));
+    form.reset(toValues(latest));
+    replaceValues(merge.values);
+    setStored(latest);
+    setConflictingKeys(merge.conflictingKeys);
+  }
+
+  async function runAction(action: () => unknown) {
+    const showError = (error: unknown) => showServerErrors(form, error);
+    setConflictingKeys(undefined);
+    try {
+      await action();
+    } catch (error) {
+      if (stored && hasStatus(error, 409)) await mergeLatestVersion(stored).catch(showError);
+      else showError(error);
+    }
+  }
+
+  return {
+    form,
+    stored,
+    conflictingKeys,
+    acceptRemoteValues() {
+      replaceValues({ ...form.getValues(), ...pickKeys(initialValues, conflictingKeys ?? []) });
+      setConflictingKeys([]);
+    },
+    submit: (action) => form.handleSubmit((values) => runAction(() => action(values)))(),
+    discard(action) {
+      const run = () => runAction(action);
+      return form.handleSubmit(run, run)();
+    },
+    finish(toast) {
+      showToast(toast);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEditorVenue, useVenueActions } from '../../../api/editorVenues';
+import type { Schemas, Venue } from '../../../api/types';
+import { Notice } from '../../../components/feedback/Notice';
+import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import type { ScreenProps } from '../../../navigation/types';
+import { FormFallback, FormScreen } from '../shared/FormScreen';
+import { useRecordForm } from '../shared/useRecordForm';
+
+import { VenueFields } from './VenueFields';
+import { createVenueSchema, toVenueInput, toVenueValues } from './venueValues';
+
+export function VenueFormScreen({ route: { params } }: ScreenProps<'EditorVenue'>) {
+  return params?.venueId ? (
+    <StoredVenueForm id={params.venueId} />
+  ) : (
+    <VenueForm name={params?.name} />
+  );
+}
+
+function StoredVenueForm({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const query = useEditorVenue(id);
+  if (!query.data) return <FormFallback title={t('editor.venues.editTitle')} query={query} />;
+  return <VenueForm venue={query.data} />;
+}
+
+function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createVenue, updateVenue, fetchVenue, fetchVenueImpact } = useVenueActions();
+  const [archiveImpact, setArchiveImpact] = useState<Schemas['Impact']>();
+  const recordForm = useRecordForm({
+    schema: useMemo(() => createVenueSchema(), []),
+    record: venue,
+    newValues: toVenueValues({ name }),
+    toValues: toVenueValues,
+    fetchRecord: fetchVenue,
+  });
+  const { form, stored, submit, finish } = recordForm;
+
+  function addVenue() {
+    return submit(async (values) => {
+      const publishSiteListing = values.category === 'site' && values.publishSiteListing;
+      const created = await createVenue({ ...toVenueInput(values), publishSiteListing });
+      const addEvent = {
+        label: t('editor.events.add'),
+        onPress: () => navigation.navigate('EditorEvent', { venue: created }),
+      };
+      finish({
+        message: t('editor.venues.created'),
+        action: publishSiteListing ? undefined : addEvent,
+      });
+    });
+  }
+
+  /** Archiving and restoring save the form too, so that neither discards what was typed. */
+  function saveVenue({ id, updatedAt }: Venue, message: string, archived?: boolean) {
+    return submit(async (values) => {
+      await updateVenue({ ...toVenueInput(values), archived, id, updatedAt });
+      finish({ message });
+    });
+  }
+
+  if (!stored) {
+    return (
+      <FormScreen
+        title={t('editor.venues.newTitle')}
+        recordForm={recordForm}
+        buttons={[{ label: t('editor.venues.create'), onPress: addVenue }]}
+      >
+        <VenueFields form={form} />
+      </FormScreen>
+    );
+  }
+
+  return (
+    <FormScreen
+      title={t('editor.venues.editTitle')}
+      recordForm={recordForm}
+      buttons={[
+        {
+          label: t('editor.form.saveChanges'),
+          onPress: () => saveVenue(stored, t('editor.form.saved')),
+        },
+      ]}
+    >
+      {stored.archived && (
+        <Notice
+          tone="warning"
+          icon="archive-outline"
+          message={t('editor.venues.archivedNotice')}
+          action={{
+            label: t('editor.venues.restore'),
+            onPress: () => void saveVenue(stored, t('editor.venues.restored'), false),
+          }}
+        />
+      )}
+      <RowGroup>
+        <Row
+          icon="calendar-outline"
+          title={t('editor.venues.events')}
+          onPress={() => navigation.navigate('EditorEvents', { venue: stored })}
+        />
+      </RowGroup>
+      <VenueFields form={form} venueId={stored.id} />
+      {!stored.archived && (
+        <RowGroup>
+          <Row
+            tone="error"
+            icon="archive-outline"
+            title={t('editor.venues.archive')}
+            onPress={() => void submit(() => fetchVenueImpact(stored.id).then(setArchiveImpact))}
+          />
+        </RowGroup>
+      )}
+      {archiveImpact && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('editor.venues.archiveTitle')}
+          message={[
+            t('editor.venues.archiveEvents', { count: archiveImpact.eventCount }),
+            t('editor.impact.members', { count: archiveImpact.memberCount }),
+          ].join(' ')}
+          confirmLabel={t('editor.venues.archive')}
+          onConfirm={() =>
+            saveVenue(stored, t('editor.venues.archived'), true).finally(() =>
+              setArchiveImpact(undefined),
+            )
+          }
+          onCancel={() => setArchiveImpact(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+}
