@@ -37,6 +37,14 @@ func (snapshot *Snapshot) ListPins(query VenueQuery) []VenueMatch {
 	return snapshot.matchVenues(query, nil)
 }
 
+// CountEvents returns how many events are on at all venues on date.
+func (snapshot *Snapshot) CountEvents(date model.Date) (eventCount int) {
+	for venue := range snapshot.iterateVenues(nil) {
+		eventCount += venue.countEvents(VenueQuery{Date: date}).EventCount
+	}
+	return eventCount
+}
+
 // ListNearbyVenues returns the matching venues inside area, by distance and then by name.
 func (snapshot *Snapshot) ListNearbyVenues(query VenueQuery, area Area) []VenueMatch {
 	matches := snapshot.matchVenues(query, &area)
