@@ -20,6 +20,8 @@ type EmailClaim struct {
 	ID               uuid.UUID
 	SavedEventID     uuid.UUID
 	UnsubscribeToken uuid.UUID
+
+	encodedSchedule string // As it was when claimed.
 }
 
 // ClaimDueEmail claims the saved event whose next attempt is earliest and not after now. It is
@@ -32,37 +34,41 @@ func (s *Store) ClaimDueEmail(ctx context.Context, now time.Time, leaseDuration 
 			SELECT id FROM saved_events
 			WHERE next_attempt_at <= ? AND (lease_expires_at IS NULL OR lease_expires_at <= ?)
 			ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-		RETURNING id, (SELECT unsubscribe_token FROM users WHERE users.id = user_id)`,
+		RETURNING id, (SELECT unsubscribe_token FROM users WHERE users.id = user_id), schedule`,
 		claim.ID, now.Add(leaseDuration), now, now,
-	).Row().Scan(&claim.SavedEventID, &claim.UnsubscribeToken)
+	).Row().Scan(&claim.SavedEventID, &claim.UnsubscribeToken, &claim.encodedSchedule)
 	return claim, translateError(err)
 }
 
 // CompleteClaim applies update to the saved event's current schedule and releases the claim. It is
 // not_found, and changes nothing, when the row was deleted or another worker has claimed it since.
+// The write is a compare-and-swap, so update runs again when an edit has changed the schedule.
 func (s *Store) CompleteClaim(ctx context.Context, claim EmailClaim, update func(*model.EmailSchedule)) error {
-	return s.Transaction(ctx, func(tx *Store) error {
-		var encodedSchedule []byte
-		err := tx.db.WithContext(ctx).
-			Raw("SELECT schedule FROM saved_events WHERE id = ? AND claim_id = ? FOR UPDATE", claim.SavedEventID, claim.ID).
-			Row().Scan(&encodedSchedule)
-		if err != nil {
-			return translateError(err)
-		}
+	for {
 		var schedule model.EmailSchedule
-		if err := json.Unmarshal(encodedSchedule, &schedule); err != nil {
+		if err := json.Unmarshal([]byte(claim.encodedSchedule), &schedule); err != nil {
 			return err
 		}
 		update(&schedule)
-		if encodedSchedule, err = json.Marshal(schedule); err != nil {
+		updatedSchedule, err := json.Marshal(schedule)
+		if err != nil {
 			return err
 		}
 		row := newScheduleRow(claim.SavedEventID, schedule)
-		return translateError(tx.db.WithContext(ctx).Exec(`
+		result := s.db.WithContext(ctx).Exec(`
 			UPDATE saved_events
 			SET schedule = ?, next_attempt_at = ?, next_due_at = ?, last_failed_at = ?, claim_id = NULL, lease_expires_at = NULL
-			WHERE id = ?`, string(encodedSchedule), row.NextAttemptAt, row.NextDueAt, row.LastFailedAt, row.ID).Error)
-	})
+			WHERE id = ? AND claim_id = ? AND schedule = ?`,
+			string(updatedSchedule), row.NextAttemptAt, row.NextDueAt, row.LastFailedAt, row.ID, claim.ID, claim.encodedSchedule)
+		if result.Error != nil || result.RowsAffected == 1 {
+			return translateError(result.Error)
+		}
+		err = s.db.WithContext(ctx).Raw("SELECT schedule FROM saved_events WHERE id = ? AND claim_id = ?", row.ID, claim.ID).
+			Row().Scan(&claim.encodedSchedule)
+		if err != nil {
+			return translateError(err)
+		}
+	}
 }
 
 // ReminderProblemCounts counts the saved events whose emails need an operator's attention.
