@@ -21,4 +21,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -13,6 +13,16 @@ function createBrowserStorage(prefix: string): KeyValueStorage {
   };
 }
 
+/** Uses the Cache API, which exists only on `localhost` and HTTPS pages. */
+function createCacheStorage(): KeyValueStorage {
+  const openCache = async () => caches.open('files');
+  return {
+    getItem: async (key) => (await (await openCache()).match(`/${key}`))?.text() ?? null,
+    setItem: async (key, value) => (await openCache()).put(`/${key}`, new Response(value)),
+    removeItem: async (key) => void (await (await openCache()).delete(`/${key}`)),
+  };
+}
+
 function toPickedFile(file: File): PickedFile {
   return {
     name: file.name,
@@ -51,6 +61,7 @@ export function createBrowserServices(): Services {
     crashReporter: { reportError: (error) => reportError(error) },
     DateTimePicker: BrowserDateTimePicker,
     filePicker: { pickDocument: () => pickFile(''), pickPhoto: () => pickFile('image/*') },
+    fileStorage: createCacheStorage(),
     MapView: FakeMapView,
     secureStorage: createBrowserStorage(SECURE_KEY_PREFIX),
     storage: createBrowserStorage(''),

@@ -107,8 +107,12 @@ test('shows the last results after a restart with no connection', async ({ app, 
 test.describe('with the sample catalogue', () => {
   test.use({ catalog: 'sample' });
 
-  test('reaches directions to a museum from a tap on South Kensington', async ({ app, page }) => {
+  test.beforeEach(async ({ app, page }) => {
     await app.launch();
+    await page.getByRole('button', { name: 'Continue to map' }).click();
+  });
+
+  test('reaches directions to a museum from a tap on South Kensington', async ({ app, page }) => {
     await app.tapMap(TAPPED_POINT);
 
     await page
@@ -121,7 +125,6 @@ test.describe('with the sample catalogue', () => {
   });
 
   test('has no accessibility violations on the Map or the Venue list', async ({ app, page }) => {
-    await app.launch();
     await expect(page.getByText(/things on today/)).toBeVisible();
     await app.expectAccessible();
 

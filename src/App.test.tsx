@@ -1,10 +1,99 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createMemoryStorage } from '../dev/fakeDevice';
+import { buildEvent, buildNewsItem, buildVenueDetail } from '../test/factories';
+import { createProblem, neverRespond } from '../test/fakeServer';
 import { renderApp } from '../test/renderApp';
+import { TestMapView } from '../test/TestViews';
 
-test('opens the map when there is no news', async () => {
-  const { server } = await renderApp();
+import type { MapViewProps } from './services/mapTypes';
 
-  expect(screen.getByTestId('map')).toBeOnTheScreen();
-  expect(server.getRequests('GET /news/active')).toHaveLength(1);
+const ACTIVE_NEWS = { 'GET /news/active': { items: [buildNewsItem()] } };
+
+function queryContinueButton() {
+  return screen.queryByRole('button', { name: 'Continue to map' });
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers().restoreAllMocks());
+
+describe('the launch gate', () => {
+  test('opens News when an item is active', async () => {
+    await renderApp({ routes: ACTIVE_NEWS });
+
+    expect(queryContinueButton()).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['no news is active', { routes: { 'GET /news/active': { items: [] } } }],
+    [
+      'the news request is refused',
+      { routes: { 'GET /news/active': createProblem(503, 'unavailable') } },
+    ],
+    ['the news request takes over 3 seconds', { routes: { 'GET /news/active': neverRespond } }],
+    ['the device is offline', { routes: ACTIVE_NEWS, device: { isConnected: false } }],
+  ])('opens the Map when %s', async (_description, options) => {
+    await renderApp(options);
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+    expect(queryContinueButton()).toBeNull();
+  });
+
+  test('does not wait for a stored cache that never loads', async () => {
+    const storage = createMemoryStorage();
+    const getItem = (key: string) =>
+      key === 'query-cache' ? neverRespond() : storage.getItem(key);
+
+    await renderApp({ services: { storage: { ...storage, getItem } } });
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+});
+
+describe('a deep link', () => {
+  const event = buildEvent();
+  const venue = buildVenueDetail();
+  const routes = { ...ACTIVE_NEWS, 'GET /events/{id}': event, 'GET /venues/{id}': venue };
+
+  test.each([
+    [`events/${event.id}`, event.title],
+    [`venues/${venue.id}`, venue.name],
+    [`venues/${venue.id}/directions`, 'Walking directions'],
+  ])('to %s opens its screen from a cold start, ahead of News', async (path, heading) => {
+    await renderApp({ routes, device: { initialUrl: `hereabouts://${path}` } });
+
+    expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+    expect(queryContinueButton()).toBeNull();
+  });
+
+  test('opens its screen while the app is running', async () => {
+    const { device } = await renderApp({ routes });
+
+    act(() => device.receiveUrl(`hereabouts://events/${event.id}`));
+
+    expect(await screen.findByRole('heading', { name: event.title })).toBeOnTheScreen();
+  });
+
+  test('to an unknown screen launches the app as usual', async () => {
+    await renderApp({ routes, device: { initialUrl: 'hereabouts://unknown' } });
+
+    expect(queryContinueButton()).toBeOnTheScreen();
+  });
+});
+
+test('reports a render error and recovers on "Start again"', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const error = new Error('render failed');
+  let shouldFail = true;
+  function MapView(props: MapViewProps) {
+    if (shouldFail) throw error;
+    return <TestMapView {...props} />;
+  }
+  const { device, user } = await renderApp({ services: { MapView } });
+  expect(device.log.reportedErrors).toEqual([error]);
+
+  shouldFail = false;
+  await user.press(screen.getByRole('button', { name: 'Start again' }));
+
+  expect(await screen.findByTestId('map')).toBeOnTheScreen();
 });

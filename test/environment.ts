@@ -36,6 +36,7 @@ export function createTestEnvironment(options: EnvironmentOptions = {}) {
     clock: { now: () => new Date(now) },
     DateTimePicker: TestDateTimePicker,
     filePicker: { pickDocument: async () => null, pickPhoto: async () => null },
+    fileStorage: createMemoryStorage(),
     MapView: TestMapView,
     secureStorage: createMemoryStorage(secureItems),
     storage: createMemoryStorage(),

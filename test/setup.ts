@@ -1,6 +1,10 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import '../src/i18n';
+
+// React Native loads its modules during the first render, which outlasts the default of a second.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Marks a real timer as one that the process need not wait for. A fake timer may be a number. */
 function unrefTimer(timer: NodeJS.Timeout) {

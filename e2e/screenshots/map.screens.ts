@@ -5,8 +5,12 @@ import { expect, test } from '../support/fixtures';
 test.describe('with the sample catalogue', () => {
   test.use({ catalog: 'sample' });
 
-  test('captures the Map and the Venue list', async ({ app, page }) => {
+  test.beforeEach(async ({ app, page }) => {
     await app.launch();
+    await page.getByRole('button', { name: 'Continue to map' }).click();
+  });
+
+  test('captures the Map and the Venue list', async ({ app, page }) => {
     await expect(page.getByText(/things on today/)).toBeVisible();
     await app.captureScreen('map');
 

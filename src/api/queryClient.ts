@@ -6,8 +6,8 @@ import { isTransientError } from './errors';
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
-      /** `priority` is evicted from the stored cache last, and `none` is never stored. */
-      persistence?: 'priority' | 'none';
+      /** Keeps the query out of the stored cache. */
+      persistence?: 'none';
     };
   }
 }
@@ -26,7 +26,7 @@ export function getMemberKey(userId: string | undefined) {
   return [MEMBER_SCOPE, userId] as const;
 }
 
-export function isMemberKey(queryKey: QueryKey): boolean {
+function isMemberKey(queryKey: QueryKey): boolean {
   return queryKey[0] === MEMBER_SCOPE;
 }
 

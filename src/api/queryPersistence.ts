@@ -5,7 +5,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '../services/types';
 
-import { isEditorKey, isMemberKey } from './queryClient';
+import { isEditorKey } from './queryClient';
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -33,13 +33,6 @@ function getDataSize(data: unknown): number {
   return size;
 }
 
-function getPriority({ queryKey, meta }: StoredQuery): number {
-  if (isMemberKey(queryKey)) {
-    return 2;
-  }
-  return meta?.persistence === 'priority' ? 1 : 0;
-}
-
 /** Keeps the data of a query whose last refetch failed or is in flight, as a plain success. */
 function toSettledQuery({ state, ...query }: StoredQuery): StoredQuery {
   return {
@@ -55,10 +48,10 @@ function toSettledQuery({ state, ...query }: StoredQuery): StoredQuery {
   };
 }
 
-/** Serialises the queries that fit in `MAX_CACHE_BYTES`, by priority and then by recency. */
+/** Serialises the queries that fit in `MAX_CACHE_BYTES`, most recent first. */
 function serializeCache(client: PersistedClient): string {
   const rankedQueries = [...client.clientState.queries].sort(
-    (a, b) => getPriority(b) - getPriority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   const queries: StoredQuery[] = [];
   let freeBytes = MAX_CACHE_BYTES - QUERY_OVERHEAD_BYTES;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
-import { createThemedStyles, radii, sizes, spacing } from '../styles/theme';
+import { createThemedStyles, radii, sizes, spacing, typography } from '../styles/theme';
 
 interface PickerDialogProps {
   title: string;
@@ -25,7 +25,7 @@ export function PickerDialog({
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <Dialog.Title>{title}</Dialog.Title>
+        <Dialog.Title style={typography.heading}>{title}</Dialog.Title>
         <Dialog.Content style={styles.content}>{children}</Dialog.Content>
         <Dialog.Actions>
           <Button contentStyle={styles.button} onPress={onDismiss}>

@@ -113,6 +113,8 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   fetch: (request: Request, init?: RequestInit) => Promise<Response>;
   filePicker: FilePickerService;
+  /** For downloaded values too large for `storage`. The system may evict them. */
+  fileStorage: KeyValueStorage;
   haptics: HapticsService;
   linking: LinkingService;
   location: LocationService;

@@ -16,10 +16,10 @@ const LIGHT_PALETTE: MapPalette = {
 };
 
 const DARK_PALETTE: MapPalette = {
-  land: '#1B2529',
-  park: '#1E3429',
-  water: '#123F4E',
-  road: '#2B383D',
+  land: '#2B383D',
+  park: '#2A4636',
+  water: '#14566A',
+  road: '#3D4C52',
   label: '#A9B4B8',
 };
 

@@ -41,6 +41,12 @@ export function MapScreen() {
   const [summaryHeight, onSummaryLayout] = useLayoutHeight();
 
   const sheetHeight = Math.max(contentHeight * SHEET_HEIGHT_RATIO, MIN_SHEET_HEIGHT);
+  // The date and filters stay in view over the expanded sheet, unless large text leaves no room.
+  const hasRoomForBar = contentHeight - searchBarHeight > sheetHeight;
+  const sheetLayout = {
+    collapsedHeight: sheetHeight,
+    topInset: hasRoomForBar ? searchBarHeight : 0,
+  };
   const hasSharedPosition = sharedPosition.pins.length > 0;
   const isSheetOpen = center !== null || hasSharedPosition;
   const coveredHeight = isSheetOpen ? sheetHeight : summaryHeight;
@@ -81,16 +87,12 @@ export function MapScreen() {
           <VenueSheet
             title={t('map.list.sharedPosition', { count: sharedPosition.pins.length })}
             venues={sharedPosition.pins}
-            collapsedHeight={sheetHeight}
+            layout={sheetLayout}
             onClose={sharedPosition.clearSelection}
           />
         )}
         {center && !hasSharedPosition && (
-          <NearbySheet
-            query={nearbyQuery}
-            collapsedHeight={sheetHeight}
-            onChangeDate={openDatePicker}
-          />
+          <NearbySheet query={nearbyQuery} layout={sheetLayout} onChangeDate={openDatePicker} />
         )}
       </View>
       {isPickingDate && <SearchDatePicker onClose={() => setIsPickingDate(false)} />}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../api/errors';
 import type { useNearbyVenues } from '../../api/nearbyVenues';
 import { Chip } from '../../components/controls/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { QueryFallback } from '../../components/feedback/QueryView';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { useIsOnline } from '../../stores/connectivity';
 import {
   DEFAULT_RADIUS_KM,
   hasActiveFilter,
@@ -15,7 +16,7 @@ import {
 import { CENTRAL_LONDON } from '../../utils/mapRegion';
 import { joinDetails } from '../../utils/text';
 
-import { VenueSheet } from './VenueSheet';
+import { VenueSheet, type SheetLayout } from './VenueSheet';
 
 interface NoVenuesProps {
   insideCoverage: boolean;
@@ -47,6 +48,24 @@ function NoVenues({ insideCoverage, onChangeDate }: NoVenuesProps) {
   );
 }
 
+/** The states of `QueryFallback` without its illustration, which would fill the collapsed sheet. */
+function PendingVenues({ query }: Pick<NearbySheetProps, 'query'>) {
+  const { t } = useTranslation();
+  if (!useIsOnline()) {
+    return (
+      <EmptyState
+        title={t('common.offline.notDownloadedTitle')}
+        message={t('common.offline.notDownloadedMessage')}
+      />
+    );
+  }
+  if (query.error) {
+    const action = { label: t('common.retry'), onPress: () => query.refetch() };
+    return <EmptyState message={getErrorMessage(query.error)} action={action} />;
+  }
+  return <ListSkeleton leading="tile" rowCount={3} />;
+}
+
 function RadiusChip() {
   const { t } = useTranslation();
   const isWide = useSearchStore((state) => state.radiusKm === WIDE_RADIUS_KM);
@@ -62,12 +81,12 @@ function RadiusChip() {
 
 interface NearbySheetProps {
   query: ReturnType<typeof useNearbyVenues>;
-  collapsedHeight: number;
+  layout: SheetLayout;
   onChangeDate: () => void;
 }
 
 /** The Venue list: what is on within the radius of the search centre. */
-export function NearbySheet({ query, collapsedHeight, onChangeDate }: NearbySheetProps) {
+export function NearbySheet({ query, layout, onChangeDate }: NearbySheetProps) {
   const { t } = useTranslation();
   const { origin, postcode, radiusKm: radius, clearCenter } = useSearchStore();
   const { data } = query;
@@ -89,10 +108,10 @@ export function NearbySheet({ query, collapsedHeight, onChangeDate }: NearbyShee
         data ? (
           <NoVenues insideCoverage={data.insideCoverage} onChangeDate={onChangeDate} />
         ) : (
-          <QueryFallback query={query} skeleton={<ListSkeleton leading="tile" rowCount={3} />} />
+          <PendingVenues query={query} />
         )
       }
-      collapsedHeight={collapsedHeight}
+      layout={layout}
       onClose={clearCenter}
     />
   );

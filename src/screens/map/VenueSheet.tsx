@@ -15,6 +15,12 @@ import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 /** Below this width for the title, the header's action wraps to a line of its own. */
 const MIN_TITLE_WIDTH = 160;
 
+export interface SheetLayout {
+  collapsedHeight: number;
+  /** The height that stays uncovered when the sheet is expanded. */
+  topInset: number;
+}
+
 interface VenueSheetProps {
   title: string;
   subtitle?: string;
@@ -23,7 +29,7 @@ interface VenueSheetProps {
   isFromUser?: boolean;
   /** Shown when `venues` is undefined or empty. */
   fallback?: ReactNode;
-  collapsedHeight: number;
+  layout: SheetLayout;
   onClose: () => void;
 }
 
@@ -34,7 +40,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 
 /** A list of venues over the map. Android's back button and a downward swipe both close it. */
 export function VenueSheet(props: VenueSheetProps) {
-  const { title, subtitle, action, venues, isFromUser, fallback, collapsedHeight, onClose } = props;
+  const { title, subtitle, action, venues, isFromUser, fallback, onClose } = props;
+  const { collapsedHeight, topInset } = props.layout;
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
@@ -55,6 +62,7 @@ export function VenueSheet(props: VenueSheetProps) {
     <BottomSheet
       ref={sheetRef}
       snapPoints={snapPoints}
+      topInset={topInset}
       enableDynamicSizing={false}
       enablePanDownToClose
       // By default the sheet is one accessibility element, which hides its rows from VoiceOver.

@@ -8,8 +8,8 @@ import type { MapRegion } from '../../utils/mapRegion';
 export const MAX_MARKER_COUNT = 149;
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS_POINTS = 44;
-/** Venues that are still clustered at this zoom level, within about 16 m, are shown as a list. */
+const CLUSTER_RADIUS_POINTS = 38;
+/** Venues that are still clustered at this zoom level, within about 14 m, are shown as a list. */
 const MAX_ZOOM = 18;
 /** Lands inside the target zoom level, whatever rounding the native map applies. */
 const ZOOM_OVERSHOOT = 0.3;

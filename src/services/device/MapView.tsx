@@ -2,21 +2,23 @@ import Constants from 'expo-constants';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import type { LatLng, MapPressEvent, Region } from 'react-native-maps';
+import type { EdgePadding, LatLng, MapPressEvent, Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getMapPalette } from '../../styles/mapPalette';
 import { useTheme } from '../../styles/theme';
 import type { Coordinates } from '../../utils/distance';
 import type { MapRegion } from '../../utils/mapRegion';
-import type { MapViewProps } from '../mapTypes';
+import type { MapPadding, MapViewProps } from '../mapTypes';
 
 import { MapMarkerView } from './MapMarkerView';
 import { createMapStyle } from './mapStyle';
 
 const CAMERA_ANIMATION_MS = 400;
-/** Android throws on a duration of zero. */
-const REDUCED_CAMERA_ANIMATION_MS = 1;
+/** On Android a change of padding cancels a camera animation, so the padding must land first. */
+const CAMERA_DELAY_MS = 50;
+/** Google Maps throws when it must fit a region into a map that padding covers entirely. */
+const MIN_VISIBLE_HEIGHT = 60;
 const CIRCLE_FILL_ALPHA = '1F';
 
 /** An iOS build without a key lacks the Google Maps SDK, and falls back to Apple Maps. */
@@ -31,6 +33,11 @@ function toLatLng({ lat, lon }: Coordinates): LatLng {
 
 function toNativeRegion(region: MapRegion): Region {
   return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lonDelta };
+}
+
+function toNativePadding({ top, bottom }: MapPadding, mapHeight: number): EdgePadding {
+  const maxTop = Math.max(mapHeight - bottom - MIN_VISIBLE_HEIGHT, 0);
+  return { top: Math.min(top, maxTop), bottom, left: 0, right: 0 };
 }
 
 export function MapView({
@@ -52,21 +59,30 @@ export function MapView({
   const mapStyle = useMemo(() => createMapStyle(getMapPalette(theme.isDark)), [theme.isDark]);
   const nativeMapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const [height, setHeight] = useState(0);
   const [targetRegion, setTargetRegion] = useState<MapRegion>();
 
   // The native map drops a camera command until it is ready, so the command waits in state.
   useImperativeHandle(ref, () => ({ animateToRegion: (next) => setTargetRegion({ ...next }) }), []);
   useEffect(() => {
-    if (isReady && targetRegion) {
-      const durationMs = isMotionReduced ? REDUCED_CAMERA_ANIMATION_MS : CAMERA_ANIMATION_MS;
-      nativeMapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
+    if (!isReady || !targetRegion) {
+      return undefined;
     }
+    const timer = setTimeout(() => {
+      const durationMs = isMotionReduced ? 0 : CAMERA_ANIMATION_MS;
+      nativeMapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
+    }, CAMERA_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isReady, targetRegion, isMotionReduced]);
 
+  function reportPress({ latitude, longitude }: LatLng) {
+    onPress?.({ lat: latitude, lon: longitude });
+  }
+
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent) {
-    // Android also reports a marker press as a map press.
+    // A marker press can also arrive as a map press.
     if (action !== 'marker-press') {
-      onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+      reportPress(coordinate);
     }
   }
 
@@ -81,7 +97,8 @@ export function MapView({
       userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
       initialRegion={toNativeRegion(initialRegion)}
       // Android throws when padding is set before the map is ready.
-      mapPadding={isReady && padding ? { ...padding, left: 0, right: 0 } : undefined}
+      mapPadding={isReady && padding ? toNativePadding(padding, height) : undefined}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       showsUserLocation={showsUserLocation}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
@@ -94,9 +111,7 @@ export function MapView({
       onMapReady={() => setIsReady(true)}
       onPress={handlePress}
       // A press on a park's or station's label arrives here and not in `onPress`.
-      onPoiClick={({ nativeEvent: { coordinate } }) =>
-        onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
-      }
+      onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
       onRegionChangeComplete={({ latitude, longitude, latitudeDelta, longitudeDelta }) =>
         onRegionChange?.({
           lat: latitude,

@@ -8,6 +8,7 @@ import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
+import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { location } from './location';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     DateTimePicker,
     fetch: (request, init) => fetch(request, init),
     filePicker,
+    fileStorage,
     haptics,
     linking,
     location,

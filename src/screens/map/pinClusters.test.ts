@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import { buildPin } from '../../../test/factories';
+import { CENTRAL_LONDON, getRegionAround } from '../../utils/mapRegion';
+
+import { createPinIndex, getExpansionRegion, listMapItems, MAX_MARKER_COUNT } from './pinClusters';
+import type { Cluster } from './pinClusters';
+
+const WIDTH = 390;
+const londonPosition = fc.record({
+  lat: fc.integer({ min: 51_287_000, max: 51_691_000 }).map((value) => value / 1e6),
+  lon: fc.integer({ min: -510_000, max: 334_000 }).map((value) => value / 1e6),
+});
+
+describe('with 30,000 venues', () => {
+  const positions = fc.sample(londonPosition, { seed: 1, numRuns: 30_000, unbiased: true });
+  const index = createPinIndex(positions.map((position) => buildPin(position)));
+
+  test('no region has more markers than the limit, on a phone or a tablet', () => {
+    const radiusMeters = fc.integer({ min: 20, max: 60_000 });
+    const width = fc.constantFrom(320, WIDTH, 1200);
+    const property = fc.property(
+      londonPosition,
+      radiusMeters,
+      width,
+      (center, radius, mapWidth) => {
+        const items = listMapItems(index, getRegionAround(center, radius), mapWidth);
+        expect(items.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
+      },
+    );
+
+    fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
+  test('the markers of all London account for every venue', () => {
+    const items = listMapItems(index, getRegionAround(CENTRAL_LONDON, 40_000), WIDTH);
+
+    const venueCounts = items.map((item) => ('venueCount' in item ? item.venueCount : 1));
+    expect(venueCounts.reduce((total, count) => total + count)).toBe(30_000);
+  });
+});
+
+test('a cluster splits in its expansion region', () => {
+  const index = createPinIndex([buildPin({ lon: -0.1722 }), buildPin({ lon: -0.1712 })]);
+  const region = getRegionAround(buildPin(), 3000);
+  const [cluster] = listMapItems(index, region, WIDTH);
+
+  const expansionRegion = getExpansionRegion(index, cluster as Cluster, region, WIDTH);
+
+  expect(listMapItems(index, expansionRegion ?? region, WIDTH)).toHaveLength(2);
+});
+
+test('venues at one point stay one cluster at any zoom', () => {
+  const index = createPinIndex([buildPin(), buildPin(), buildPin()]);
+
+  expect(listMapItems(index, getRegionAround(buildPin(), 5), WIDTH)).toMatchObject([
+    { venueCount: 3 },
+  ]);
+});
