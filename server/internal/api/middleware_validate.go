@@ -52,6 +52,9 @@ func validateRequest(c *gin.Context) {
 	for _, parameter := range operation.parameters {
 		fieldErrors = append(fieldErrors, validateParameter(input, parameter.Value)...)
 	}
+	if operation.hasBinaryBody && c.Request.ContentLength == 0 {
+		fieldErrors = append(fieldErrors, model.FieldError{Field: "body", Message: "is required"})
+	}
 	if operation.jsonBody != nil {
 		body, err := io.ReadAll(c.Request.Body)
 		if err != nil {

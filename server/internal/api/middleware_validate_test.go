@@ -75,3 +75,8 @@ func TestABodyThatIsNotAJSONObjectIsRefused(t *testing.T) {
 		guest.Post("/auth/request", body).RequireFieldError("body")
 	}
 }
+
+func TestAnUploadWithoutABodyIsRefused(t *testing.T) {
+	t.Parallel()
+	apitest.New(t).Editor().Post("/editor/imports?subject=venues&fileName=venues.csv", nil).RequireFieldError("body")
+}

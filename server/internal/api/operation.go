@@ -36,13 +36,14 @@ const (
 
 // operation holds what the middleware needs from one operation of openapi.yaml.
 type operation struct {
-	parameters   openapi3.Parameters
-	jsonBody     *openapi3.RequestBody // nil when the operation takes no body or a binary one.
-	access       accessLevel
-	timeout      time.Duration
-	maxBodyBytes int64
-	isPublicRead bool
-	isStreamed   bool // The response is too large to buffer.
+	parameters    openapi3.Parameters
+	jsonBody      *openapi3.RequestBody // nil when the operation takes no body or a binary one.
+	hasBinaryBody bool
+	access        accessLevel
+	timeout       time.Duration
+	maxBodyBytes  int64
+	isPublicRead  bool
+	isStreamed    bool // The response is too large to buffer.
 }
 
 type route struct{ method, ginPath string }
@@ -72,8 +73,11 @@ func newOperation(method, path string, definition *openapi3.Operation) *operatio
 		maxBodyBytes: defaultMaxBodyBytes,
 	}
 	result.isPublicRead = method == http.MethodGet && result.access == accessPublic
-	if body := definition.RequestBody; body != nil && body.Value.Content[gin.MIMEJSON] != nil {
-		result.jsonBody = body.Value
+	if body := definition.RequestBody; body != nil {
+		result.hasBinaryBody = body.Value.Content[gin.MIMEJSON] == nil
+		if !result.hasBinaryBody {
+			result.jsonBody = body.Value
+		}
 	}
 	if response := definition.Responses.Status(http.StatusOK); response != nil {
 		result.isStreamed = response.Value.Content["text/csv"] != nil
