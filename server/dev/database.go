@@ -9,6 +9,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (
@@ -20,10 +21,11 @@ const connectionAdvice = `Start PostgreSQL 15 or later, or set DATABASE_URL to a
   DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/hereabouts_dev npm run dev`
 
 func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
-	config, err := pgx.ParseConfig(databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("DATABASE_URL is not a PostgreSQL URL.\n%s", connectionAdvice)
 	}
+	config := poolConfig.ConnConfig
 	config.ConnectTimeout = connectTimeout
 
 	err = executeStatement(ctx, config, "SELECT")

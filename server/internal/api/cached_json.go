@@ -3,7 +3,6 @@ package api
 import (
 	"bytes"
 	"crypto/sha256"
-	"encoding/json"
 	"io"
 	"net/http"
 
@@ -16,10 +15,6 @@ import (
 type cachedJSON struct {
 	compressed []byte
 	etag       string
-}
-
-func newCachedJSON(value any) (*cachedJSON, error) {
-	return buildCachedJSON(func(writer io.Writer) error { return json.NewEncoder(writer).Encode(value) })
 }
 
 // buildCachedJSON caches what writeJSON writes, without holding the uncompressed body in memory.

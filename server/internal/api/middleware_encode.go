@@ -16,8 +16,8 @@ import (
 )
 
 const (
-	minCompressedBytes   = 1400 // A shorter body fits in one packet either way.
-	maxPooledBufferBytes = 256 << 10
+	minCompressedBytes   = 1400    // A shorter body fits in one packet either way.
+	maxPooledBufferBytes = 4 << 20 // Holds the largest nearby search.
 )
 
 var (

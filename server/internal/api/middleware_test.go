@@ -3,7 +3,9 @@ package api
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
+	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -121,7 +123,7 @@ func TestRequestsBeyondTheConcurrencyLimitGet503UntilOneEnds(t *testing.T) {
 }
 
 func TestACachedBodyIsDecompressedForAClientWithoutGzip(t *testing.T) {
-	body, err := newCachedJSON(strings.Repeat("a", 5000))
+	body, err := buildCachedJSON(func(writer io.Writer) error { return json.NewEncoder(writer).Encode(strings.Repeat("a", 5000)) })
 	require.NoError(t, err)
 	router, _ := newStubRouter(&operation{isPublicRead: true}, func(c *gin.Context) { require.NoError(t, body.visit(c.Writer)) })
 

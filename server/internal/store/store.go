@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -18,16 +19,17 @@ import (
 )
 
 const (
-	maxConnectionCount    = 20
 	maxConnectionLifetime = time.Hour
+	poolSizeParameter     = "pool_max_conns" // The name that pgxpool uses.
 	connectTimeout        = 5 * time.Second
 )
 
-// sessionDefaults apply to each connection unless the database URL sets the same parameter.
-var sessionDefaults = map[string]string{
+// defaultParameters apply unless the database URL sets the same parameter.
+var defaultParameters = map[string]string{
 	"application_name":  "hereabouts",
 	"statement_timeout": "60s",
 	"timezone":          "UTC",
+	poolSizeParameter:   "20",
 	"jit":               "off", // Compiling a query takes longer than running any of ours.
 
 	// Releases the locks of a replica whose host disappeared during a transaction.
@@ -47,6 +49,12 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	if err != nil {
 		return nil, err
 	}
+	maxConnectionCount, err := strconv.Atoi(config.RuntimeParams[poolSizeParameter])
+	if err != nil || maxConnectionCount < 1 {
+		return nil, fmt.Errorf("%s must be a positive integer", poolSizeParameter)
+	}
+	delete(config.RuntimeParams, poolSizeParameter) // PostgreSQL would refuse it as an unknown setting.
+
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanInstantsAsUTC))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
@@ -75,7 +83,7 @@ func parseDatabaseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = connectTimeout
 	}
-	for name, value := range sessionDefaults {
+	for name, value := range defaultParameters {
 		if _, isSet := config.RuntimeParams[name]; !isSet {
 			config.RuntimeParams[name] = value
 		}

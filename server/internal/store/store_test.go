@@ -77,12 +77,18 @@ func TestAStatementPastItsTimeoutIsUnavailable(t *testing.T) {
 	}))
 }
 
+func TestOpenRefusesAnUnboundedPool(t *testing.T) {
+	_, err := store.Open(t.Context(), "postgres://localhost/unused?pool_max_conns=0")
+
+	assert.EqualError(t, err, "pool_max_conns must be a positive integer")
+}
+
 func TestThePoolIsBounded(t *testing.T) {
 	t.Parallel()
 	db := testdb.New(t)
 	holdContext, release := context.WithCancel(t.Context())
 	var holders errgroup.Group
-	for range 20 {
+	for range testdb.PoolSize {
 		started := make(chan struct{})
 		holders.Go(func() error {
 			return db.Store.Transaction(t.Context(), func(*store.Store) error {

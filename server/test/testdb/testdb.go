@@ -8,10 +8,13 @@ import (
 	"database/sql"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"sync"
 	"testing"
 
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/stretchr/testify/require"
 
 	"hereabouts/server/internal/store"
@@ -19,6 +22,9 @@ import (
 
 // DefaultURL is the database that development uses when DATABASE_URL is not set.
 const DefaultURL = "postgres://postgres:postgres@localhost:5432/hereabouts_dev?sslmode=disable"
+
+// PoolSize keeps parallel tests within PostgreSQL's default limit of 100 connections.
+const PoolSize = 5
 
 // Database is one test's database. It is dropped when the test ends.
 type Database struct {
@@ -34,7 +40,7 @@ func New(t testing.TB) *Database {
 	require.NoError(t, err, "create the template database; set DATABASE_URL to a running PostgreSQL server")
 
 	databaseURL := createDatabase(t, templateName)
-	pool, err := sql.Open("pgx", databaseURL)
+	pool, err := openPool(databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, pool.Close()) })
 	return &Database{URL: databaseURL, Store: OpenStore(t, databaseURL), SQL: pool}
@@ -108,8 +114,18 @@ var getAdminPool = sync.OnceValues(func() (*sql.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	return sql.Open("pgx", adminURL)
+	return openPool(adminURL)
 })
+
+func openPool(databaseURL string) (*sql.DB, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	pool := stdlib.OpenDB(*config.ConnConfig)
+	pool.SetMaxOpenConns(int(config.MaxConns))
+	return pool, nil
+}
 
 func buildDatabaseURL(databaseName string) (string, error) {
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), DefaultURL))
@@ -118,6 +134,7 @@ func buildDatabaseURL(databaseName string) (string, error) {
 	}
 	databaseURL.Path = "/" + databaseName
 	query := databaseURL.Query()
+	query.Set("pool_max_conns", strconv.Itoa(PoolSize))
 	query.Set("synchronous_commit", "off")
 	databaseURL.RawQuery = query.Encode()
 	return databaseURL.String(), nil
