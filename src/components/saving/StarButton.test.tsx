@@ -14,7 +14,7 @@ import { useSessionStore } from '../../stores/session';
 import { StarButton } from './StarButton';
 
 const PUT = 'PUT /saved/{eventId}';
-const OFFER = /Get a Last chance email/;
+const OFFER = /Want a Last chance email/;
 const member = buildUser();
 const talk = buildEvent({ title: 'Talk', startDate: '2027-02-01', endDate: '2027-02-01' });
 const run = buildEvent({ title: 'Run', startDate: '2027-02-01', endDate: '2027-02-14' });

@@ -12,11 +12,12 @@ import { StarButton } from '../../components/saving/StarButton';
 import { canHaveReminders, hasFailedReminder } from '../../components/saving/reminderText';
 import { useSaveActions } from '../../components/saving/useSaveActions';
 import { useLondonNow } from '../../components/useLondonNow';
-import { radii, sizes, spacing } from '../../styles/theme';
+import { radii, sizes, spacing, typography } from '../../styles/theme';
 import { formatEventSchedule, getEventStatusLabel } from '../../utils/eventLabels';
 import { joinDetails } from '../../utils/text';
 
 import { ReminderChip } from './ReminderChip';
+import { isPastEvent } from './savedSections';
 import { SwipeToUnsave } from './SwipeToUnsave';
 
 export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
@@ -26,13 +27,15 @@ export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
   const { unsaveEvent } = useSaveActions();
   const { event } = item;
   const status = getEventStatusLabel(event, now);
+  // "Finished" would only repeat the Past heading.
+  const showStatus = !canHaveReminders(event) || !isPastEvent(event, now.date);
 
   const controls = (
     <>
       <View style={styles.tags}>
         {canHaveReminders(event) && <ReminderChip item={item} />}
         {event.kind === 'site' && !status && <Tag tone="site" label={t('catalog.kinds.site')} />}
-        {status && <Tag {...status} />}
+        {status && showStatus && <Tag {...status} />}
         {hasFailedReminder(item) && <Tag tone="error" label={t('saved.emailFailed')} />}
       </View>
       <View style={styles.star}>
@@ -63,14 +66,15 @@ export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
 
 const THUMBNAIL_COLUMN_WIDTH = sizes.thumbnail + 2 * spacing.md;
 const STAR_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
+const TAG_ROW_HEIGHT = typography.tag.lineHeight + 2 * spacing.xs + spacing.md;
 
-// The reminder chip cannot nest in the card's button, so the thumbnail and star span both parts.
+// The chip and star cannot nest in the card's button, so they overlap space that it leaves free.
 const styles = StyleSheet.create({
   card: { minHeight: THUMBNAIL_COLUMN_WIDTH },
   content: {
     paddingLeft: THUMBNAIL_COLUMN_WIDTH,
     paddingRight: STAR_COLUMN_WIDTH,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xs + TAG_ROW_HEIGHT,
   },
   thumbnail: {
     position: 'absolute',
@@ -89,7 +93,16 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginLeft: THUMBNAIL_COLUMN_WIDTH,
     marginRight: STAR_COLUMN_WIDTH,
+    marginTop: -TAG_ROW_HEIGHT,
     marginBottom: spacing.md,
+    pointerEvents: 'box-none',
   },
-  star: { position: 'absolute', top: 0, bottom: 0, right: spacing.xs, justifyContent: 'center' },
+  star: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.xs,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });

@@ -8,6 +8,10 @@ export interface SavedSection {
   data: SavedItem[];
 }
 
+export function isPastEvent({ kind, endDate }: Event, today: string): boolean {
+  return kind !== 'site' && endDate < today;
+}
+
 /** Orders by the next date that matters: a running event's last day, or else its first. */
 function getUpcomingSortKey({ kind, startDate, endDate, startTime }: Event, today: string): string {
   if (kind === 'site') return LAST_DATE;
@@ -23,16 +27,15 @@ function compareTitles(a: SavedItem, b: SavedItem): number {
  * sites last, and Past runs latest first.
  */
 export function groupSavedItems(items: SavedItem[], today: string): SavedSection[] {
-  const isPast = ({ event }: SavedItem) => event.kind !== 'site' && event.endDate < today;
   const upcoming = items
-    .filter((item) => !isPast(item))
+    .filter(({ event }) => !isPastEvent(event, today))
     .sort(
       (a, b) =>
         getUpcomingSortKey(a.event, today).localeCompare(getUpcomingSortKey(b.event, today)) ||
         compareTitles(a, b),
     );
   const past = items
-    .filter(isPast)
+    .filter(({ event }) => isPastEvent(event, today))
     .sort((a, b) => b.event.endDate.localeCompare(a.event.endDate) || compareTitles(a, b));
   const sections: SavedSection[] = [
     { key: 'upcoming', data: upcoming },
