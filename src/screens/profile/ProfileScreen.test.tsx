@@ -27,8 +27,14 @@ function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
+// Testing Library's role query and `toBeChecked` do not recognise Android's native switch.
 function getSwitch(name: string) {
-  return screen.getByRole('switch', { name });
+  return screen.getByLabelText(name);
+}
+
+function isSwitchOn(name: string): boolean {
+  const { props } = getSwitch(name);
+  return props.on ?? props.value;
 }
 
 test('shows the name and email, and no Editor area to a member', async () => {
@@ -68,7 +74,7 @@ test.each([
 
   fireEvent(getSwitch(name), 'valueChange', value);
 
-  await waitFor(() => expect(getSwitch(name)).toHaveProp('value', value));
+  await waitFor(() => expect(isSwitchOn(name)).toBe(value));
   expect(server.getRequests('PATCH /me')[0]?.body).toEqual(expectedBody);
   await act(async () => respond({ ...member, ...expectedBody }));
 });
@@ -79,7 +85,7 @@ test('a switch moves back when its change fails', async () => {
   fireEvent(getSwitch('Reminder emails'), 'valueChange', false);
 
   expect(await screen.findByText(/isn’t available just now/)).toBeOnTheScreen();
-  await waitFor(() => expect(getSwitch('Reminder emails')).toHaveProp('value', true));
+  await waitFor(() => expect(isSwitchOn('Reminder emails')).toBe(true));
 });
 
 test('saves a trimmed display name', async () => {

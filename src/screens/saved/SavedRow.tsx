@@ -17,8 +17,8 @@ import { formatEventSchedule, getEventStatusLabel } from '../../utils/eventLabel
 import { joinDetails } from '../../utils/text';
 
 import { ReminderChip } from './ReminderChip';
-import { isPastEvent } from './savedSections';
 import { SwipeToUnsave } from './SwipeToUnsave';
+import { isPastEvent } from './savedSections';
 
 export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
   const { t } = useTranslation();
