@@ -160,7 +160,7 @@ func (p *eventPlanner) recordEvent(r *row, stored *model.Event, event model.Even
 	outcome := OutcomeUnchanged
 	if stored == nil {
 		outcome = OutcomeCreated
-		p.createdEvents = append(p.createdEvents, event)
+		p.createdEvents = append(p.createdEvents, &event)
 		p.events.addEvent(&event)
 	} else if !reflect.DeepEqual(*stored, event) {
 		outcome = OutcomeUpdated

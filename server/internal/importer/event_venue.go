@@ -64,7 +64,7 @@ func (p *eventPlanner) findVenue(r *row) *model.Venue {
 		r.addError(column.Venue, "%s Add its postcode or its ID.", describeAmbiguity(cmp.Or(name, id), matches))
 	case name == "":
 		r.addError(column.VenueID, "No venue has the ID %s. Correct it, or give the venue's name.", cell.Quote(id))
-	case p.source.Format == table.FormatICS && p.defaultVenue != nil && (where.point == nil || where.isNear(p.defaultVenue)):
+	case p.source.Format == table.FormatICS && p.defaultVenue != nil && (where.isEmpty() || where.isNear(p.defaultVenue)):
 		// A venue's own calendar names its rooms as locations.
 		r.addWarning(column.Venue, "No venue is called %s, so the event is at %s.", cell.Quote(name), cell.Quote(p.defaultVenue.Name))
 		return p.defaultVenue

@@ -1,12 +1,15 @@
 package importer_test
 
 import (
+	"errors"
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 	"golang.org/x/text/encoding/charmap"
 
 	"hereabouts/server/internal/importer"
@@ -49,6 +52,27 @@ func TestAnEndOnTheNextMorningKeepsTheEventOnOneDate(t *testing.T) {
 	c := newCatalogWithVenue(t)
 	c.importEvents("title,start,end\nLate,12/06/2027 22:00,13/06/2027 03:00\n")
 	assert.Equal(t, []string{"2027-06-12 2027-06-12 22:00 03:00 draft"}, c.listSchedules())
+}
+
+func TestStartAndEndColumnsThatHoldTimesAreReadAsTimes(t *testing.T) {
+	c := newCatalogWithVenue(t)
+	c.importEvents("title,Date,Start,End\nTalk,3/4/27,7.30pm,21:00\n")
+	assert.Equal(t, []string{"2027-04-03 2027-04-03 19:30 21:00 draft"}, c.listSchedules())
+}
+
+func TestAWorkbooksDatesTimesAndHyperlinksAreImported(t *testing.T) {
+	c := newCatalogWithVenue(t)
+	workbook := excelize.NewFile()
+	require.NoError(t, errors.Join(
+		workbook.SetSheetRow("Sheet1", "A1", &[]any{"Title", "Date", "Time", "Tickets"}),
+		workbook.SetSheetRow("Sheet1", "A2", &[]any{"Talk", time.Date(2027, 4, 3, 0, 0, 0, 0, time.UTC), 0.8125, "Book now"}),
+		workbook.SetCellHyperLink("Sheet1", "D2", "https://example.com/talk", "External")))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	c.importEvents(content.String())
+	assert.Equal(t, []string{"2027-04-03 2027-04-03 19:30 <nil> draft"}, c.listSchedules())
+	assert.Equal(t, "https://example.com/talk", c.listEvents()[0].BookingURL)
 }
 
 func TestMidnightInADateColumnIsNoTime(t *testing.T) {

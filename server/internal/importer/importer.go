@@ -50,7 +50,7 @@ type plan struct {
 	report        *reportBuilder
 	createdVenues []model.Venue
 	venueChanges  []model.VenueChange
-	createdEvents []model.Event
+	createdEvents []*model.Event // Shared with the event index, so that a large file holds each once.
 	eventChanges  []model.EventChange
 }
 
@@ -131,7 +131,11 @@ func (p *plan) write(ctx context.Context, tx *store.Store, now time.Time, onProg
 		return editing.WriteEvents(ctx, tx, now, created, changes)
 	}
 	for batch := range slices.Chunk(p.createdEvents, writeBatchSize) {
-		if err := writeEvents(batch, nil); err != nil {
+		created := make([]model.Event, len(batch))
+		for index, event := range batch {
+			created[index] = *event
+		}
+		if err := writeEvents(created, nil); err != nil {
 			return err
 		}
 	}

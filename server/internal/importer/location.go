@@ -93,7 +93,7 @@ func (r *row) readLocation() location {
 	return result
 }
 
-// readCoordinates returns nil when the row has none, and refuses the row when they are invalid.
+// readCoordinates returns nil when the row has no pair of them, and refuses the row when they are invalid.
 func (r *row) readCoordinates() *geo.Point {
 	field, latText, lonText := column.Lat, r.getText(column.Lat), r.getText(column.Lon)
 	if pair := r.getText(column.Coordinates); pair != "" && latText == "" && lonText == "" {
@@ -106,7 +106,8 @@ func (r *row) readCoordinates() *geo.Point {
 		return nil
 	}
 	if latText == "" || lonText == "" {
-		r.addError(field, "%s is only half of a position. Give both latitude and longitude, or neither.", cell.Quote(latText+lonText))
+		r.addWarning(field, "%s is only half of a position, so it was left out. Give both latitude and longitude.",
+			cell.Quote(latText+lonText))
 		return nil
 	}
 
@@ -136,7 +137,7 @@ func (r *row) refuseMissingPosition(name string, where location) {
 		r.addError(column.Postcode, "%s is not a London postcode. Correct it, or add latitude and longitude.", cell.Quote(text))
 		return
 	}
-	r.addError(column.Postcode, "%s has no position. Add a postcode, or latitude and longitude.", cell.Quote(name))
+	r.addError(column.Postcode, "%s has no position. Add a postcode, or both latitude and longitude.", cell.Quote(name))
 }
 
 // assignLocation moves venue for coordinates or a changed postcode, so a pin placed by hand survives.

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -40,7 +41,7 @@ const (
 	SeverityWarning Severity = "warning"
 )
 
-// Report says what an import does. Its JSON is the ImportReport schema of openapi.yaml.
+// Report says what an import does. It is stored as JSON with an applied upload.
 type Report struct {
 	Format       table.Format   `json:"format"`
 	Fields       []column.Field `json:"fields"`
@@ -185,17 +186,11 @@ func (b *reportBuilder) build() *Report {
 
 // findExample returns a column's first value or, with a chosen encoding, its first non-ASCII value.
 func (b *reportBuilder) findExample(columnIndex int) string {
-	example := ""
-	for _, row := range b.source.Rows {
-		text := cell.Read(row.GetCell(columnIndex))
-		if text != "" && (b.source.options.Encoding == "" || hasNonASCII(text)) {
-			return cell.Abbreviate(text, maxExampleLength)
-		}
-		if example == "" {
-			example = cell.Abbreviate(text, maxExampleLength)
-		}
+	example := b.source.findValue(columnIndex, isAnyText)
+	if b.source.options.Encoding != "" {
+		example = cmp.Or(b.source.findValue(columnIndex, hasNonASCII), example)
 	}
-	return example
+	return cell.Abbreviate(example, maxExampleLength)
 }
 
 func hasNonASCII(text string) bool {

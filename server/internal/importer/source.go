@@ -3,6 +3,7 @@ package importer
 import (
 	"maps"
 	"slices"
+	"strings"
 
 	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/importer/calendar"
@@ -69,7 +70,7 @@ func (s *source) readTable(content []byte) (err error) {
 
 // matchColumns matches the headers, then applies the editor's choices over them.
 func (s *source) matchColumns() error {
-	s.fields = s.schema.MatchHeaders(s.Header.Cells)
+	s.fields = s.schema.MatchHeaders(s.disambiguateHeaders())
 	for _, index := range slices.Sorted(maps.Keys(s.options.Columns)) {
 		field := s.options.Columns[index]
 		if index < 0 || index >= len(s.fields) {
@@ -94,6 +95,36 @@ func (s *source) matchColumns() error {
 	s.schema.SortAddressColumns(s.indexesByField[column.Address], s.Header.Cells)
 	return nil
 }
+
+// disambiguateHeaders respells each header such as "Start" or "End" whose first value is a time, not a date.
+func (s *source) disambiguateHeaders() []string {
+	timeHeaders := map[column.Field]string{column.StartDate: "time from", column.EndDate: "time to"}
+	headers := slices.Clone(s.Header.Cells)
+	for index, header := range headers {
+		timeHeader, isDateHeader := timeHeaders[s.schema.FindField(header)]
+		if !isDateHeader || strings.Contains(cell.ToKeyword(header), "date") {
+			continue
+		}
+		example := s.findValue(index, isAnyText)
+		_, dateErr := cell.ParseDateTime(example, s.Dialect)
+		if _, timeErr := cell.ParseEndTime(example, nil, s.Dialect); dateErr != nil && timeErr == nil {
+			headers[index] = timeHeader
+		}
+	}
+	return headers
+}
+
+// findValue returns the first value in a column that satisfies isMatch, or "".
+func (s *source) findValue(columnIndex int, isMatch func(string) bool) string {
+	for _, row := range s.Rows {
+		if text := cell.Read(row.GetCell(columnIndex)); text != "" && isMatch(text) {
+			return text
+		}
+	}
+	return ""
+}
+
+func isAnyText(string) bool { return true }
 
 func (s *source) hasAnyField(fields ...column.Field) bool {
 	return slices.ContainsFunc(fields, func(field column.Field) bool { return len(s.indexesByField[field]) > 0 })

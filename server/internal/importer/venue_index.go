@@ -67,12 +67,12 @@ func (index *venueIndex) findByAnyID(text string) []*model.Venue {
 	return index.byExternalID[text]
 }
 
-// findByName returns the venues called name at where, or anywhere when where has no position.
+// findByName returns the venues called name at where, or anywhere when where is empty.
 // Main names take precedence over other names.
 func (index *venueIndex) findByName(name string, where location) []*model.Venue {
 	key := toNameKey(name)
 	for _, namesakes := range [][]*model.Venue{index.byName[key], index.byOtherName[key]} {
-		matches := filterRecords(namesakes, func(venue *model.Venue) bool { return where.point == nil || where.isNear(venue) })
+		matches := filterRecords(namesakes, func(venue *model.Venue) bool { return where.isEmpty() || where.isNear(venue) })
 		if len(matches) > 1 {
 			matches = preferRecords(matches, func(venue *model.Venue) bool {
 				return where.point != nil && geo.MeasureDistance(*where.point, getPoint(venue)) < minMoveMeters
@@ -88,9 +88,11 @@ func (index *venueIndex) findByName(name string, where location) []*model.Venue 
 
 // isNear reports whether where is at venue. The centre of a large site's postcode can be far from its pin.
 func (where location) isNear(venue *model.Venue) bool {
-	return where.point != nil && (geo.MeasureDistance(*where.point, getPoint(venue)) <= maxMatchDistanceMeters ||
-		(!where.hasCoordinates && where.postcode == venue.Postcode))
+	hasSamePostcode := !where.hasCoordinates && where.postcode != "" && where.postcode == venue.Postcode
+	return hasSamePostcode || (where.point != nil && geo.MeasureDistance(*where.point, getPoint(venue)) <= maxMatchDistanceMeters)
 }
+
+func (where location) isEmpty() bool { return where.point == nil && where.postcode == "" }
 
 // describeNamesake returns a warning when a stored or planned venue has the name of the new venue, or "".
 func (index *venueIndex) describeNamesake(venue *model.Venue) string {

@@ -96,7 +96,7 @@ func (p *venuePlanner) findVenue(r *row, name, externalID string, where location
 	idHolders := p.index.byExternalID[externalID]
 	hasName := func(venue *model.Venue) bool { return toNameKey(venue.Name) == toNameKey(name) }
 	matches := filterRecords(idHolders, func(venue *model.Venue) bool {
-		return name == "" || where.point == nil || hasName(venue) || where.isNear(venue)
+		return name == "" || where.isEmpty() || hasName(venue) || where.isNear(venue)
 	})
 	if matches = preferRecords(matches, hasName); len(matches) == 0 {
 		matches = p.index.findByName(name, where)
@@ -157,7 +157,7 @@ func (p *venuePlanner) planSiteListings(ctx context.Context, db *store.Store) er
 		switch {
 		case !isUnlisted || venue.Archived:
 		case p.source.options.SiteListings && !hasSite:
-			p.createdEvents = append(p.createdEvents, editing.NewSiteListing(venue, p.source.today))
+			p.createdEvents = append(p.createdEvents, new(editing.NewSiteListing(venue, p.source.today)))
 			p.report.counts.SiteListings++
 		default:
 			p.report.counts.UnlistedVenues++

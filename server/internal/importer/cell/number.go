@@ -9,13 +9,14 @@ import (
 )
 
 var (
-	numberPattern     = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)([eE][+-]?\d+)?$`)
-	numberReplacer    = strings.NewReplacer(",", ".", "−", "-", "–", "-")
-	coordinatePattern = regexp.MustCompile(`^(.*?)\s*°?\s*([NEWnew])?$`)
-	roundedIDPattern  = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
-	amountPattern     = regexp.MustCompile(`^\d+([.,](\d{1,2}|\d{4,}))?$`)
-	freePricePattern  = regexp.MustCompile(`(?i)^(£0(\.00)?|(entry |admission )?free( entry| admission| of charge)?[.!]?)$`)
-	paidPricePattern  = regexp.MustCompile(`(?i)^(from |tickets |adults? )*£\s?[1-9]`)
+	numberPattern        = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)([eE][+-]?\d+)?$`)
+	numberReplacer       = strings.NewReplacer(",", ".", "−", "-", "–", "-")
+	coordinatePattern    = regexp.MustCompile(`^(.*?)\s*°?\s*([NEWnew])?$`)
+	roundedIDPattern     = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
+	amountPattern        = regexp.MustCompile(`^\d+([.,](\d{1,2}|\d{4,}))?$`)
+	groupedAmountPattern = regexp.MustCompile(`^[1-9]\d{0,2}(,\d{3})+(\.\d\d)?$`)
+	freePricePattern     = regexp.MustCompile(`(?i)^(£0(\.00)?|(entry |admission )?free( entry| admission| of charge)?[.!]?)$`)
+	paidPricePattern     = regexp.MustCompile(`(?i)^(from |tickets |adults? )*£\s?[1-9]`)
 )
 
 // ParseNumber parses a decimal number with a decimal point or a decimal comma.
@@ -60,10 +61,16 @@ func ParseLink(text string) (string, error) {
 // ParsePriceNote formats a bare amount in pounds, and returns the price type when the note leaves no doubt.
 func ParsePriceNote(text string) (note string, priceType model.PriceType) {
 	note = text
-	if amount, err := ParseNumber(text); err == nil && amountPattern.MatchString(text) {
+	digits := text
+	if groupedAmountPattern.MatchString(text) {
+		digits = strings.ReplaceAll(text, ",", "")
+	}
+	if amount, err := ParseNumber(digits); err == nil && amountPattern.MatchString(digits) {
 		note = "£" + strings.TrimSuffix(strconv.FormatFloat(amount, 'f', 2, 64), ".00")
 	}
 	switch {
+	case note == "£0":
+		return "Free", model.PriceFree
 	case freePricePattern.MatchString(note):
 		return note, model.PriceFree
 	case paidPricePattern.MatchString(note):

@@ -162,5 +162,9 @@ func FormatHoursExceptions(exceptions []model.HoursException) string {
 }
 
 func formatPeriod(opens, closes model.TimeOfDay) string {
-	return opens.String() + "-" + FormatEndTime(&opens, closes)
+	closesText := FormatEndTime(&opens, closes)
+	if strings.HasSuffix(closesText, "am") && opens.Hour() < 12 {
+		return opens.String() + "am-" + closesText
+	}
+	return opens.String() + "-" + closesText
 }

@@ -20,6 +20,7 @@ func TestParseWeeklyHoursReadsEachSpelling(t *testing.T) {
 		"Daily 10am-6pm. Closed on Mondays":                 "Mon closed; Tue-Sun 10:00-18:00",
 		"Weekdays 10am-1pm, 2pm-5pm\nWeekends closed":       "Mon-Fri 10:00-13:00, 14:00-17:00; Sat-Sun closed",
 		"Sat-Mon 8pm-3am":                                   "Mon 20:00-03:00; Tue-Fri closed; Sat-Sun 20:00-03:00",
+		"Daily 10.30am-10am":                                "Mon-Sun 10:30am-10:00am",
 		"24/7":                                              "Mon-Sun 00:00-00:00",
 	} {
 		weekly, err := cell.ParseWeeklyHours(text)

@@ -18,8 +18,10 @@ const (
 )
 
 var (
-	missingValueMarkers = []string{"na", "n/a", "#n/a", "null", "nan", `\n`, "-", "--", "–", "—"}
-	textReplacer        = strings.NewReplacer(
+	missingValueMarkers = []string{
+		"na", "n/a", "null", "nan", `\n`, "-", "--", "–", "—", "#n/a", "#ref!", "#value!", "#div/0!", "#name?",
+	}
+	textReplacer = strings.NewReplacer(
 		"\r\n", "\n", "\r", "\n", "\u00a0", " ", "\u202f", " ", "\u200b", "", "\ufeff", "")
 )
 
@@ -28,7 +30,7 @@ func Clean(text string) string {
 	return norm.NFC.String(strings.TrimSpace(textReplacer.Replace(text)))
 }
 
-// Read returns the cleaned value of a cell, or "" for a missing-value marker such as NA.
+// Read returns the cleaned value of a cell, or "" for a missing-value marker such as NA or #REF!.
 // It is the inverse of Escape.
 func Read(rawText string) string {
 	text := Clean(rawText)

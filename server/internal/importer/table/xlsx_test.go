@@ -121,7 +121,7 @@ func TestReadXLSXReadsTheSheetWithHeadersAndNamesTheOthers(t *testing.T) {
 func TestReadXLSXRefusesADamagedWorkbook(t *testing.T) {
 	content := buildWorkbook(t, keepWorkbook)
 	for name, damaged := range map[string][]byte{
-		"truncated sheet":   rewriteSheet(t, content, func(text string) string { return text[:strings.Index(text, `<row r="3"`)] }),
+		"truncated sheet":   rewriteSheet(t, content, func(text string) string { return strings.Split(text, `<row r="3"`)[0] }),
 		"truncated archive": content[:len(content)/2],
 		"legacy .xls":       []byte("\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"),
 	} {
