@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildUser } from '../../../../test/factories';
+import { createProblem, type Routes } from '../../../../test/fakeServer';
+import { renderScreen } from '../../../../test/renderScreen';
+import { MAX_IMPORT_BYTES } from '../../../api/imports';
+
+import { ImportScreen } from './ImportScreen';
+
+const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x61]);
+
+function renderImport({
+  sizeBytes = CONTENT.length,
+  routes = {} as Routes,
+  isConnected = true,
+} = {}) {
+  const file = { name: 'spring.csv', uri: '', sizeBytes, readBytes: async () => CONTENT };
+  return renderScreen(ImportScreen, {
+    user: buildUser({ isEditor: true }),
+    device: { isConnected },
+    services: { filePicker: { pickDocument: async () => file, pickPhoto: async () => null } },
+    routes: { 'POST /editor/imports': { id: 'upload-1' }, ...routes },
+  });
+}
+
+const getChooseButton = () => screen.getByRole('button', { name: 'Choose a file' });
+
+it('uploads the picked file as the chosen subject and opens its preview', async () => {
+  const { user, server, navigations } = await renderImport();
+  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await user.press(getChooseButton());
+
+  const params = { uploadId: 'upload-1', subject: 'events', fileName: 'spring.csv' };
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'ImportUpload', params }]));
+  expect(server.getRequests('POST /editor/imports')).toMatchObject([
+    { query: { subject: 'events', fileName: 'spring.csv' }, body: CONTENT },
+  ]);
+});
+
+it.each([
+  [MAX_IMPORT_BYTES + 1, /“spring.csv” is larger than 20 MB/],
+  [0, /“spring.csv” is empty/],
+])('refuses a file of %d bytes without uploading it', async (sizeBytes, expectedMessage) => {
+  const { user, server } = await renderImport({ sizeBytes });
+  await user.press(getChooseButton());
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(server.getRequests('POST /editor/imports')).toHaveLength(0);
+});
+
+it('shows why an upload failed', async () => {
+  const routes = { 'POST /editor/imports': createProblem(403, 'forbidden') };
+  const { user } = await renderImport({ routes });
+  await user.press(getChooseButton());
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+it('disables importing and exporting while offline', async () => {
+  await renderImport({ isConnected: false });
+
+  expect(getChooseButton()).toBeDisabled();
+  expect(screen.getByRole('button', { name: /Export venues/ })).toBeDisabled();
+});
+
+it('shares an export with its byte order mark', async () => {
+  const routes = { 'GET /editor/exports/{subject}': () => new Response(CONTENT) };
+  const { user, device } = await renderImport({ routes });
+  await user.press(screen.getByRole('button', { name: /Export events/ }));
+
+  await waitFor(() =>
+    expect(device.log.sharedFiles).toEqual([
+      { name: 'hereabouts-events-2027-01-10.csv', mimeType: 'text/csv', bytes: CONTENT },
+    ]),
+  );
+});
+
+it('reports a failed export', async () => {
+  const routes = { 'GET /editor/exports/{subject}': createProblem(503, 'unavailable') };
+  const { user } = await renderImport({ routes });
+  await user.press(screen.getByRole('button', { name: /Export venues/ }));
+
+  expect(await screen.findByText(/isn’t available just now/)).toBeOnTheScreen();
+});
