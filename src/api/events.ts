@@ -1,20 +1,25 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+
+import { useSearchStore } from '../stores/searchState';
 
 import { useApi } from './ApiContext';
 import { findCachedRecord } from './cachedRecords';
 import { readData } from './client';
+import { getOfflineEvent } from './offline/offlineDetails';
+import { useOfflineFallback } from './offline/useOfflineFallback';
 import type { Event } from './types';
 
 /** Returns an event at once from any cached list that holds it, and refreshes it. */
 export function useEvent(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const today = useSearchStore((state) => state.today);
   const cached = useMemo(
     () => findCachedRecord<Event>(queryClient, id, 'venue'),
     [queryClient, id],
   );
-  return useQuery({
+  const query = useQuery({
     queryKey: ['events', 'detail', id],
     queryFn: ({ signal }) =>
       readData(api.GET('/events/{id}', { params: { path: { id } }, signal })),
@@ -22,4 +27,8 @@ export function useEvent(id: string) {
     initialDataUpdatedAt: cached?.updatedAt,
     staleTime: 0,
   });
+  return useOfflineFallback(
+    query,
+    useCallback((copy) => getOfflineEvent(copy, id, today), [id, today]),
+  );
 }

@@ -1,20 +1,32 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Coordinates } from '../utils/distance';
 
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { useSearchCriteria } from './searchCriteria';
+import { listOfflineNearbyVenues } from './offline/offlineVenues';
+import { useOfflineFallback } from './offline/useOfflineFallback';
+import { useOpenFilterTime, useSearchCriteria } from './searchCriteria';
 
 /** Returns the venues with something on within `radiusKm` of `center`, nearest first. */
 export function useNearbyVenues(center: Coordinates | null, radiusKm: number) {
   const api = useApi();
   const criteria = useSearchCriteria();
-  const query = center && { ...criteria, ...center, radius: radiusKm };
-  return useQuery({
-    queryKey: ['nearbyVenues', query],
-    queryFn: query
-      ? ({ signal }) => readData(api.GET('/venues', { params: { query }, signal }))
-      : skipToken,
+  const currentTime = useOpenFilterTime();
+  const params = center && { query: { ...criteria, ...center, radius: radiusKm } };
+  const query = useQuery({
+    queryKey: ['nearbyVenues', params],
+    queryFn: params ? ({ signal }) => readData(api.GET('/venues', { params, signal })) : skipToken,
   });
+  return useOfflineFallback(
+    query,
+    useCallback(
+      (copy) =>
+        center
+          ? listOfflineNearbyVenues(copy, { ...criteria, currentTime }, center, radiusKm)
+          : undefined,
+      [center, criteria, currentTime, radiusKm],
+    ),
+  );
 }

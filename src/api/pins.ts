@@ -1,16 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { useSearchCriteria } from './searchCriteria';
+import { listOfflinePins } from './offline/offlineVenues';
+import { useOfflineFallback } from './offline/useOfflineFallback';
+import { useOpenFilterTime, useSearchCriteria } from './searchCriteria';
 
 /** Returns a pin for every venue in London with something on for the current search. */
 export function usePins() {
   const api = useApi();
-  const query = useSearchCriteria();
-  return useQuery({
-    queryKey: ['pins', query],
+  const criteria = useSearchCriteria();
+  const currentTime = useOpenFilterTime();
+  const query = useQuery({
+    queryKey: ['pins', criteria],
     queryFn: async ({ signal }) =>
-      (await readData(api.GET('/pins', { params: { query }, signal }))).pins,
+      (await readData(api.GET('/pins', { params: { query: criteria }, signal }))).pins,
   });
+  return useOfflineFallback(
+    query,
+    useCallback(
+      (copy) => listOfflinePins(copy, { ...criteria, currentTime }),
+      [criteria, currentTime],
+    ),
+  );
 }

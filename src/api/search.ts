@@ -1,21 +1,31 @@
 import { keepPreviousData, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useIsOnline } from '../stores/connectivity';
+import { useSearchStore } from '../stores/searchState';
 
 import { useApi } from './ApiContext';
 import { readData, type ApiClient } from './client';
 import { hasStatus } from './errors';
+import { searchOfflineVenues } from './offline/offlineSearch';
+import { useOfflineFallback } from './offline/useOfflineFallback';
 
 /** Finds venues and events by `text`. While online, the previous results stay until these arrive. */
 export function useCatalogSearch(text: string) {
   const api = useApi();
   const isOnline = useIsOnline();
-  return useQuery({
+  const today = useSearchStore((state) => state.today);
+  const query = useQuery({
     queryKey: ['search', text],
     queryFn: ({ signal }) =>
       readData(api.GET('/search', { params: { query: { q: text } }, signal })),
+    enabled: text !== '',
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
+  return useOfflineFallback(
+    query,
+    useCallback((copy) => searchOfflineVenues(copy, text, today), [text, today]),
+  );
 }
 
 async function fetchPostcode(api: ApiClient, code: string) {

@@ -1,10 +1,24 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useSearchStore } from '../stores/searchState';
+import { useSearchStore, type SearchFilters } from '../stores/searchState';
+
+import type { SearchKind } from './types';
+
+export interface SearchCriteria extends SearchFilters {
+  date: string;
+  kind: SearchKind;
+}
 
 /** Returns the search date, option and filters as the query parameters of the API. */
-export function useSearchCriteria() {
+export function useSearchCriteria(): SearchCriteria {
   return useSearchStore(
     useShallow(({ date, option, filters }) => ({ date, kind: option, ...filters })),
+  );
+}
+
+/** Returns London's time while the results depend on it, which is for today's Open filter. */
+export function useOpenFilterTime(): string | undefined {
+  return useSearchStore(({ date, filters, time, today }) =>
+    filters.open && date === today ? time : undefined,
   );
 }

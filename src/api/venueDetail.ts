@@ -1,11 +1,15 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { useSearchStore } from '../stores/searchState';
 import { getDistanceMeters, getWalkingMinutes, type Coordinates } from '../utils/distance';
 
 import { useApi } from './ApiContext';
 import { findCachedRecord } from './cachedRecords';
 import { readData } from './client';
+import { useOfflineCopyStore } from './offline/offlineCopyStore';
+import { getOfflineVenue, getOfflineVenueDetail } from './offline/offlineDetails';
+import { useOfflineFallback } from './offline/useOfflineFallback';
 import type { VenueSummary, WalkingRoute } from './types';
 
 /** The fields that every form of a venue has, down to a map pin. */
@@ -15,19 +19,28 @@ export type VenueLocation = Pick<VenueSummary, 'id' | 'name' | 'category' | 'lat
 /** Returns a venue with its events, including those on the search `date`. */
 export function useVenue(id: string, date: string) {
   const api = useApi();
-  return useQuery({
+  const today = useSearchStore((state) => state.today);
+  const query = useQuery({
     queryKey: ['venues', 'detail', id, date],
     queryFn: ({ signal }) =>
       readData(api.GET('/venues/{id}', { params: { path: { id }, query: { date } }, signal })),
   });
+  return useOfflineFallback(
+    query,
+    useCallback((copy) => getOfflineVenueDetail(copy, id, today, date), [id, today, date]),
+  );
 }
 
-/** Returns a venue's name and position from any cached response, without a request. */
+/** Returns a venue's name and position from the offline copy or any cached response, without a request. */
 export function useCachedVenue(id: string): VenueLocation | undefined {
   const queryClient = useQueryClient();
+  const today = useSearchStore((state) => state.today);
+  const copy = useOfflineCopyStore((state) => state.copy);
   return useMemo(
-    () => findCachedRecord<VenueLocation>(queryClient, id, 'lat')?.record,
-    [queryClient, id],
+    () =>
+      (copy && getOfflineVenue(copy, id, today)) ??
+      findCachedRecord<VenueLocation>(queryClient, id, 'lat')?.record,
+    [copy, id, queryClient, today],
   );
 }
 

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { ApiClient } from '../api/client';
 import { monitorConnectivity } from '../api/connectivityMonitor';
+import { syncOfflineCopy } from '../api/offline/offlineCopySync';
 import { removeOtherAccountsQueries } from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
 import type { Services } from '../services/types';
@@ -42,6 +43,7 @@ export function startRuntime(services: Services, api: ApiClient, queryClient: Qu
     queryCache.unsubscribe,
     persistSession(services),
     monitorConnectivity(api, services.network),
+    syncOfflineCopy(services, api),
     trackAccount(queryClient),
     trackFocus(),
     trackLondonTime(services.clock),

@@ -1,0 +1,79 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { Services } from '../../services/types';
+import type { ApiClient } from '../client';
+import type { Schemas } from '../types';
+
+import { indexListings } from './offlineCopy';
+import { useOfflineCopyStore } from './offlineCopyStore';
+
+/**
+ * Names the body in file storage, since it exceeds AsyncStorage's limits, and its ETag and age in
+ * AsyncStorage. Change the version when `OfflineListings` changes shape.
+ */
+export const OFFLINE_COPY_KEY = 'offline-listings-v1';
+/** Any edit changes the copy, so a shorter interval would cost mobile data. */
+const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+
+type SyncServices = Pick<Services, 'clock' | 'fileStorage' | 'storage'>;
+
+function parseCopy(body: string) {
+  return indexListings(JSON.parse(body) as Schemas['OfflineListings']);
+}
+
+async function restoreCopy({ fileStorage, storage }: SyncServices) {
+  const [body, metadata] = await Promise.all([
+    fileStorage.getItem(OFFLINE_COPY_KEY),
+    storage.getItem(OFFLINE_COPY_KEY),
+  ]);
+  if (body && metadata) {
+    const { etag, checkedAt } = JSON.parse(metadata) as { etag?: string; checkedAt: number };
+    useOfflineCopyStore.setState({ copy: parseCopy(body), etag, checkedAt });
+  }
+}
+
+async function downloadCopy({ clock, fileStorage, storage }: SyncServices, api: ApiClient) {
+  const { data: body, response } = await api.GET('/offline-listings', {
+    headers: { 'If-None-Match': useOfflineCopyStore.getState().etag },
+    parseAs: 'text',
+  });
+  if (body) {
+    useOfflineCopyStore.setState({ copy: parseCopy(body), checkedAt: clock.now().getTime() });
+    await fileStorage.setItem(OFFLINE_COPY_KEY, body);
+    // Only a stored body's ETag is sent, so a failed write is repeated by the next download.
+    useOfflineCopyStore.setState({ etag: response.headers.get('ETag') ?? undefined });
+  } else if (response.status === 304) {
+    useOfflineCopyStore.setState({ checkedAt: clock.now().getTime() });
+  } else {
+    return;
+  }
+  const { etag, checkedAt } = useOfflineCopyStore.getState();
+  await storage.setItem(OFFLINE_COPY_KEY, JSON.stringify({ etag, checkedAt }));
+}
+
+/**
+ * Restores the offline copy, then refreshes it when it is an hour old: at launch, on reconnection
+ * and on each return to the foreground. A failure keeps the previous copy. Returns the function
+ * that stops it.
+ */
+export function syncOfflineCopy(services: SyncServices, api: ApiClient): () => void {
+  let lastTask = restoreCopy(services).catch(() => undefined);
+
+  async function refreshStaleCopy() {
+    const age = services.clock.now().getTime() - useOfflineCopyStore.getState().checkedAt;
+    if (Math.abs(age) >= REFRESH_INTERVAL_MS && onlineManager.isOnline()) {
+      await downloadCopy(services, api);
+    }
+  }
+
+  function queueRefresh() {
+    lastTask = lastTask.then(refreshStaleCopy).catch(() => undefined);
+  }
+
+  queueRefresh();
+  const unsubscribeFunctions = [
+    onlineManager.subscribe(queueRefresh),
+    focusManager.subscribe((isFocused) => isFocused && queueRefresh()),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,50 @@
+import type { Event, Venue, VenueDetail } from '../types';
+
+import type { EventFields, OfflineCopy } from './offlineCopy';
+
+/** Returns a venue with its hours on `today`. */
+export function getOfflineVenue(copy: OfflineCopy, id: string, today: string): Venue | undefined {
+  const venue = copy.venuesById.get(id);
+  return venue && { ...venue, hours: copy.daysByDate.get(today)?.hoursByVenueId.get(id) };
+}
+
+export function getOfflineEvent(copy: OfflineCopy, id: string, today: string): Event | undefined {
+  const event = copy.eventsById.get(id);
+  const venue = event && getOfflineVenue(copy, event.venueId, today);
+  return event && venue && { ...event, venue };
+}
+
+function getStartKey({ startDate, startTime = '', title }: EventFields): string {
+  return `${startDate} ${startTime} ${title}`;
+}
+
+/**
+ * Returns a venue whose `upcomingEvents` stop at the copy's last day, or undefined when the copy
+ * lacks the venue, `today` or `searchDate`.
+ */
+export function getOfflineVenueDetail(
+  copy: OfflineCopy,
+  id: string,
+  today: string,
+  searchDate: string,
+): VenueDetail | undefined {
+  const venue = getOfflineVenue(copy, id, today);
+  const currentDay = copy.daysByDate.get(today);
+  const searchDay = copy.daysByDate.get(searchDate);
+  if (!venue || !currentDay || !searchDay) return undefined;
+
+  const toSortedEvents = (events: EventFields[] = []): Event[] =>
+    events
+      .map((event) => ({ ...event, venue }))
+      .sort((a, b) => getStartKey(a).localeCompare(getStartKey(b)));
+  const upcomingEvents = [...copy.eventsById.values()].filter(
+    ({ venueId, kind, startDate }) => venueId === id && kind !== 'site' && startDate > today,
+  );
+  return {
+    ...venue,
+    currentEvents: toSortedEvents(currentDay.eventsByVenueId.get(id)),
+    upcomingEvents: toSortedEvents(upcomingEvents),
+    searchDateEvents: toSortedEvents(searchDay.eventsByVenueId.get(id)),
+    searchDateHours: searchDay.hoursByVenueId.get(id),
+  };
+}
