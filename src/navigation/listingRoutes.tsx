@@ -1,9 +1,15 @@
-import type { Schemas } from '../api/types';
+import type { ListingSection } from '../api/listings';
+import { ListingSectionScreen } from '../screens/listings/ListingSectionScreen';
+import { ListingsScreen } from '../screens/listings/ListingsScreen';
+
+import { Stack, Tab } from './navigators';
 
 export type ListingParamList = {
-  ListingSection: { section: Schemas['ListingSection'] };
+  ListingSection: { section: ListingSection };
 };
 
-export const listingsTab = <></>;
+export const listingsTab = <Tab.Screen name="Listings" component={ListingsScreen} />;
 
-export const listingRoutes = <></>;
+export const listingRoutes = (
+  <Stack.Screen name="ListingSection" component={ListingSectionScreen} />
+);

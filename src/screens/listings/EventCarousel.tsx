@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { Event } from '../../api/types';
+import { PressableCard } from '../../components/layout/Card';
+import { listEventTags } from '../../components/listings/eventTags';
+import { getEventPicture, ListingImage } from '../../components/listings/ListingImage';
+import { TagList } from '../../components/primitives/Tag';
+import { Text } from '../../components/primitives/Text';
+import { StarButton } from '../../components/saving/StarButton';
+import { useLondonNow } from '../../components/useLondonNow';
+import { createThemedStyles, radii, spacing } from '../../styles/theme';
+import { formatEventSchedule } from '../../utils/eventLabels';
+import { joinDetails } from '../../utils/text';
+
+const CARD_WIDTH = 248;
+export const CAROUSEL_COVER_HEIGHT = 136;
+
+function EventCard({ event }: { event: Event }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const now = useLondonNow();
+  return (
+    <View style={styles.frame}>
+      <PressableCard
+        onPress={() => navigation.navigate('Event', { eventId: event.id })}
+        style={styles.card}
+        contentStyle={styles.content}
+      >
+        <ListingImage picture={getEventPicture(event)} size="cover" style={styles.cover} />
+        <View style={styles.text}>
+          <View>
+            <Text variant="rowTitle" numberOfLines={3}>
+              {event.title}
+            </Text>
+            <Text variant="meta" color="textSecondary" numberOfLines={3}>
+              {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
+            </Text>
+          </View>
+          <TagList tags={listEventTags(event, now)} />
+        </View>
+      </PressableCard>
+      <View style={styles.star}>
+        <StarButton event={event} />
+      </View>
+    </View>
+  );
+}
+
+/** Large cards that scroll sideways, out to the edges of the page. */
+export function EventCarousel({ events }: { events: Event[] }) {
+  return (
+    <FlatList
+      horizontal
+      data={events}
+      renderItem={({ item }) => <EventCard event={item} />}
+      initialNumToRender={3}
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={CARD_WIDTH + spacing.md}
+      decelerationRate="fast"
+      style={listStyles.list}
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}
+
+const listStyles = StyleSheet.create({
+  // The bottom padding leaves room for the cards' shadows.
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { flexGrow: 1, width: CARD_WIDTH },
+  card: { flexGrow: 1 },
+  content: { flexDirection: 'column', alignItems: 'stretch', gap: 0, padding: 0 },
+  cover: {
+    height: CAROUSEL_COVER_HEIGHT,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  text: { gap: spacing.xs, padding: spacing.md },
+  star: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));
