@@ -9,12 +9,13 @@ import { TagList } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
 import { StarButton } from '../../components/saving/StarButton';
 import { useLondonNow } from '../../components/useLondonNow';
-import { createThemedStyles, radii, spacing } from '../../styles/theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 import { formatEventSchedule } from '../../utils/eventLabels';
 import { joinDetails } from '../../utils/text';
 
-const CARD_WIDTH = 248;
-export const CAROUSEL_COVER_HEIGHT = 136;
+const CARD_WIDTH = 272;
+const MAX_TAG_COUNT = 2;
+export const CAROUSEL_COVER_HEIGHT = 148;
 
 function EventCard({ event }: { event: Event }) {
   const styles = useStyles();
@@ -24,20 +25,17 @@ function EventCard({ event }: { event: Event }) {
     <View style={styles.frame}>
       <PressableCard
         onPress={() => navigation.navigate('Event', { eventId: event.id })}
-        style={styles.card}
         contentStyle={styles.content}
       >
         <ListingImage picture={getEventPicture(event)} size="cover" style={styles.cover} />
         <View style={styles.text}>
-          <View>
-            <Text variant="rowTitle" numberOfLines={3}>
-              {event.title}
-            </Text>
-            <Text variant="meta" color="textSecondary" numberOfLines={3}>
-              {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
-            </Text>
-          </View>
-          <TagList tags={listEventTags(event, now)} />
+          <Text variant="rowTitle">{event.title}</Text>
+          <Text variant="meta" color="textSecondary">
+            {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
+          </Text>
+        </View>
+        <View style={styles.tags}>
+          <TagList tags={listEventTags(event, now).slice(0, MAX_TAG_COUNT)} />
         </View>
       </PressableCard>
       <View style={styles.star}>
@@ -71,15 +69,20 @@ const listStyles = StyleSheet.create({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flexGrow: 1, width: CARD_WIDTH },
-  card: { flexGrow: 1 },
+  frame: { width: CARD_WIDTH },
   content: { flexDirection: 'column', alignItems: 'stretch', gap: 0, padding: 0 },
   cover: {
     height: CAROUSEL_COVER_HEIGHT,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  text: { gap: spacing.xs, padding: spacing.md },
+  text: { padding: spacing.md },
+  tags: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: sizes.touchTarget + spacing.md,
+  },
   star: {
     position: 'absolute',
     top: spacing.sm,
