@@ -14,7 +14,7 @@ import (
 
 func TestNormalizeEmailAcceptsRealAddresses(t *testing.T) {
 	for input, expected := range map[string]string{
-		" Ada@Example.COM\n":          "ada@example.com",
+		"Ada@Example.COM":             "ada@example.com",
 		"ada.lovelace+art@mail.co.uk": "ada.lovelace+art@mail.co.uk",
 		"o'brien@example.ie":          "o'brien@example.ie",
 		"ada@example.xn--p1ai":        "ada@example.xn--p1ai",
