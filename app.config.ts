@@ -3,16 +3,14 @@ import { withDangerousMod } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
-const {
-  APP_IDENTIFIER = 'app.hereabouts',
-  EAS_BUILD_PROFILE,
-  EAS_PROJECT_ID,
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_MAPS_ANDROID_API_KEY,
-  GOOGLE_MAPS_IOS_API_KEY,
-  SENTRY_ORG,
-  SENTRY_PROJECT,
-} = process.env;
+const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.hereabouts';
+const EAS_BUILD_PROFILE = process.env.EAS_BUILD_PROFILE;
+const EAS_PROJECT_ID = process.env.EAS_PROJECT_ID;
+const EXPO_PUBLIC_API_URL = process.env.EXPO_PUBLIC_API_URL;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const SENTRY_ORG = process.env.SENTRY_ORG;
+const SENTRY_PROJECT = process.env.SENTRY_PROJECT;
 
 const LIGHT_BACKGROUND = '#F5F3F0';
 const DARK_BACKGROUND = '#12191C';

@@ -133,3 +133,16 @@ test.describe('with the sample catalogue', () => {
     await app.expectAccessible();
   });
 });
+
+test('closes the Venue list on a downward swipe', async ({ app, page }) => {
+  await app.launch();
+  await app.tapMap(TAPPED_POINT);
+  await expect(page.getByText(EMPTY_MESSAGE)).toBeInViewport();
+
+  await page.getByRole('heading', { name: 'Nearby' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 840, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByTestId('map-circle')).toBeHidden();
+});

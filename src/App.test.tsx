@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../dev/fakeDevice';
+import { TestMapView } from '../test/TestViews';
 import { buildEvent, buildNewsItem, buildVenueDetail } from '../test/factories';
 import { createProblem, neverRespond } from '../test/fakeServer';
 import { renderApp } from '../test/renderApp';
-import { TestMapView } from '../test/TestViews';
 
 import type { MapViewProps } from './services/mapTypes';
 

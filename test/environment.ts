@@ -3,9 +3,9 @@ import type { User } from '../src/api/types';
 import type { Services } from '../src/services/types';
 import { SESSION_KEY } from '../src/stores/session';
 
+import { TestDateTimePicker, TestMapView } from './TestViews';
 import { NOW } from './factories';
 import { API_BASE_URL, createFakeServer, type Routes } from './fakeServer';
-import { TestDateTimePicker, TestMapView } from './TestViews';
 
 export const TEST_TOKEN = 'test-token';
 

@@ -7,19 +7,19 @@ import { createQueryClient, EDITOR_KEY } from './queryClient';
 import { MAX_CACHE_BYTES, persistQueries, QUERY_CACHE_KEY } from './queryPersistence';
 
 /** Runs one launch of the app against `items`, and returns its query client. */
-async function runLaunch(items: Map<string, string>, useCache?: (client: QueryClient) => unknown) {
+async function runLaunch(items: Map<string, string>, fillCache?: (client: QueryClient) => unknown) {
   const queryClient = createQueryClient();
   const { restored, unsubscribe } = persistQueries(queryClient, createMemoryStorage(items));
   await restored;
-  await useCache?.(queryClient);
+  await fillCache?.(queryClient);
   await jest.advanceTimersByTimeAsync(5000);
   unsubscribe();
   return queryClient;
 }
 
-async function listKeysAfterRestart(useCache: (client: QueryClient) => unknown) {
+async function listKeysAfterRestart(fillCache: (client: QueryClient) => unknown) {
   const items = new Map<string, string>();
-  await runLaunch(items, useCache);
+  await runLaunch(items, fillCache);
   const queries = (await runLaunch(items)).getQueryCache().getAll();
   return queries.map(({ queryKey }) => queryKey[0]).sort();
 }

@@ -5,6 +5,7 @@ import { useServices } from '../services/ServicesContext';
 import { getNavigationTheme } from '../styles/libraryThemes';
 import { useTheme } from '../styles/theme';
 
+import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from './accountRoutes';
 import { createLinkingOptions } from './deepLinks';
 import { discoveryRoutes } from './discoveryRoutes';
@@ -12,7 +13,6 @@ import { editorRoutes } from './editorRoutes';
 import { importRoutes } from './importRoutes';
 import { listingRoutes } from './listingRoutes';
 import { Stack } from './navigators';
-import { TabNavigator } from './TabNavigator';
 import { useLaunchGate } from './useLaunchGate';
 
 /** The Map mounts under the News panel, so it is loaded by the time the panel closes. */

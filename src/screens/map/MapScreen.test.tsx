@@ -2,10 +2,10 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { confirmPicker, getMapProps, getPickerProps, tapMap } from '../../../test/TestViews';
 import { buildPin } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/renderScreen';
-import { confirmPicker, getMapProps, getPickerProps, tapMap } from '../../../test/TestViews';
 import { CENTRAL_LONDON } from '../../utils/mapRegion';
 
 import { MapScreen } from './MapScreen';

@@ -11,15 +11,15 @@ import { spacing } from '../../styles/theme';
 
 import { LocationDeniedDialog } from './LocationDeniedDialog';
 import { MapSummary } from './MapSummary';
-import { NearbySheet } from './NearbySheet';
 import { NearMeButton } from './NearMeButton';
+import { NearbySheet } from './NearbySheet';
 import { SearchBar } from './SearchBar';
 import { SearchDatePicker } from './SearchDatePicker';
+import { INITIAL_REGION, VenueMap } from './VenueMap';
+import { VenueSheet } from './VenueSheet';
 import { useLayoutHeight } from './useLayoutHeight';
 import { useNearMe } from './useNearMe';
 import { useSharedPosition } from './useSharedPosition';
-import { INITIAL_REGION, VenueMap } from './VenueMap';
-import { VenueSheet } from './VenueSheet';
 
 const SHEET_HEIGHT_RATIO = 0.5;
 /** Fits the sheet's header with the empty state's message and first action. */

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { SOUTH_KENSINGTON } from '../../../dev/fakeDevice';
+import { getMapProps, tapMap } from '../../../test/TestViews';
 import { buildNearbyVenue, TODAY } from '../../../test/factories';
 import { createProblem, type Routes } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/renderScreen';
-import { getMapProps, tapMap } from '../../../test/TestViews';
 import type { NearbyVenue } from '../../api/types';
 import { CENTRAL_LONDON } from '../../utils/mapRegion';
 

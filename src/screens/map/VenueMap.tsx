@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Pin } from '../../api/types';
 import { Icon } from '../../components/primitives/Icon';
-import type { MapHandle, MapMarker, MapPadding } from '../../services/mapTypes';
 import { useServices } from '../../services/ServicesContext';
+import type { MapHandle, MapMarker, MapPadding } from '../../services/mapTypes';
 import { useSearchStore } from '../../stores/searchState';
 import { CENTRAL_LONDON, getRegionAround, type MapRegion } from '../../utils/mapRegion';
 

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SOUTH_KENSINGTON } from '../../../dev/fakeDevice';
+import { getMapProps, tapMap } from '../../../test/TestViews';
 import type { EnvironmentOptions } from '../../../test/environment';
 import { buildNearbyVenue } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
-import { getMapProps, tapMap } from '../../../test/TestViews';
 import type { LocationResult } from '../../services/types';
 import { CENTRAL_LONDON } from '../../utils/mapRegion';
 

@@ -3,16 +3,16 @@ import Constants from 'expo-constants';
 
 import type { Services } from '../types';
 
+import { DateTimePicker } from './DateTimePicker';
+import { MapView } from './MapView';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
-import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { location } from './location';
-import { MapView } from './MapView';
 import { createNetworkService } from './network';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
