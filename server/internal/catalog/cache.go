@@ -52,15 +52,15 @@ func (cache *Cache) Preload(ctx context.Context, now time.Time) error {
 func (cache *Cache) GetSnapshot(ctx context.Context, today model.Date) (*Snapshot, error) {
 	arrivalTime := time.Now() // Leases use the monotonic clock, not the service's calendar clock.
 	for {
-		if current := cache.lease.Load(); arrivalTime.Before(current.expiresAt) && current.snapshot.isUsableOn(today) {
+		current := cache.lease.Load()
+		if remaining := current.expiresAt.Sub(arrivalTime); remaining > 0 && current.snapshot.isUsableOn(today) {
+			if remaining < store.CatalogVersionLease/2 {
+				cache.startRefresh(today) // Renewing early keeps a busy replica from waiting for the database.
+			}
 			return current.snapshot, nil
 		}
-		// Concurrent callers share one refresh, so it must outlive the caller that starts it.
-		results := cache.refreshGroup.DoChan("", func() (any, error) {
-			return nil, cache.refresh(context.WithoutCancel(ctx), today)
-		})
 		select {
-		case result := <-results:
+		case result := <-cache.startRefresh(today):
 			if result.Err != nil {
 				return nil, result.Err
 			}
@@ -68,6 +68,11 @@ func (cache *Cache) GetSnapshot(ctx context.Context, today model.Date) (*Snapsho
 			return nil, fmt.Errorf("%w: %w", model.NewError(model.CodeUnavailable, "the catalogue is loading"), ctx.Err())
 		}
 	}
+}
+
+// startRefresh joins the refresh in progress, or starts one. Callers share it, so it has no caller's context.
+func (cache *Cache) startRefresh(today model.Date) <-chan singleflight.Result {
+	return cache.refreshGroup.DoChan("", func() (any, error) { return nil, cache.refresh(context.Background(), today) })
 }
 
 // refresh renews the lease, after loading whatever has changed.

@@ -32,7 +32,7 @@ func (match VenueMatch) GetFirstStartTime() *model.TimeOfDay {
 	return match.firstStartMinute.toTimeOfDay()
 }
 
-// ListPins returns every matching venue, from south to north.
+// ListPins returns every matching venue.
 func (snapshot *Snapshot) ListPins(query VenueQuery) []VenueMatch {
 	return snapshot.matchVenues(query, nil)
 }

@@ -1,7 +1,9 @@
 package catalog
 
 import (
+	"cmp"
 	"iter"
+	"math"
 	"sort"
 
 	"github.com/google/uuid"
@@ -18,7 +20,7 @@ type Snapshot struct {
 
 	version    int64
 	loadDate   model.Date      // The day of the last full load.
-	venues     []positionEntry // Sorted by latitude.
+	venues     []positionEntry // Sorted by comparePositions.
 	vocabulary *vocabulary     // Only loadSnapshot uses it. Readers use words.
 	words      []string        // Indexed by wordID.
 }
@@ -27,6 +29,29 @@ type Snapshot struct {
 type positionEntry struct {
 	point geo.Point
 	venue *Venue
+}
+
+// getRow returns the index of the band of latitudes, about 330 m high, that contains lat.
+func getRow(lat float64) int {
+	const rowHeightDegrees = 0.003
+	return int(math.Floor(lat / rowHeightDegrees))
+}
+
+// comparePositions orders points by row and then from west to east, which keeps neighbours together.
+func comparePositions(a, b geo.Point) int {
+	return cmp.Or(cmp.Compare(getRow(a.Lat), getRow(b.Lat)), cmp.Compare(a.Lon, b.Lon))
+}
+
+// listRowEntries returns the entries of one row whose longitudes are inside box.
+func (snapshot *Snapshot) listRowEntries(row int, box geo.Box) []positionEntry {
+	entries := snapshot.venues
+	countEntriesUpTo := func(lon float64) int {
+		return sort.Search(len(entries), func(index int) bool {
+			entryRow := getRow(entries[index].point.Lat)
+			return entryRow > row || (entryRow == row && entries[index].point.Lon > lon)
+		})
+	}
+	return entries[countEntriesUpTo(box.West):countEntriesUpTo(box.East)]
 }
 
 // isUsableOn reports whether the snapshot was loaded on today. One loaded a day later also serves a
@@ -55,18 +80,12 @@ func (snapshot *Snapshot) iterateVenues(area *Area) iter.Seq2[*Venue, float64] {
 		}
 
 		box := geo.NewBoxAround(area.Center, area.RadiusMeters)
-		entries := snapshot.venues
-		firstIndex := sort.Search(len(entries), func(index int) bool { return entries[index].point.Lat >= box.South })
-		for _, entry := range entries[firstIndex:] {
-			if entry.point.Lat > box.North {
-				return
-			}
-			if entry.point.Lon < box.West || entry.point.Lon > box.East {
-				continue
-			}
-			distance := geo.MeasureDistance(area.Center, entry.point)
-			if distance <= area.RadiusMeters && !yield(entry.venue, distance) {
-				return
+		for row := getRow(box.South); row <= getRow(box.North); row++ {
+			for _, entry := range snapshot.listRowEntries(row, box) {
+				distance := geo.MeasureDistance(area.Center, entry.point)
+				if distance <= area.RadiusMeters && !yield(entry.venue, distance) {
+					return
+				}
 			}
 		}
 	}

@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/model"
 	"hereabouts/server/internal/store"
 )
@@ -84,19 +83,19 @@ func (loader *snapshotLoader) addEvent(event *model.Event) {
 
 func (loader *snapshotLoader) buildSnapshot() (*Snapshot, error) {
 	entries := loader.keptEntries
-	// Allocating in order of latitude puts the data of neighbouring venues together in memory.
-	for _, loaded := range slices.SortedFunc(maps.Values(loader.loadedVenues), compareByLatitude) {
+	// Allocating in order of position puts the data of neighbouring venues together in memory.
+	for _, loaded := range slices.SortedFunc(maps.Values(loader.loadedVenues), compareByPosition) {
 		venue, err := loader.compactVenue(loaded)
 		if err != nil {
 			return nil, err
 		}
-		entries = append(entries, positionEntry{point: geo.Point{Lat: venue.Lat, Lon: venue.Lon}, venue: venue})
+		entries = append(entries, positionEntry{point: venue.getPoint(), venue: venue})
 	}
 	slices.SortFunc(entries, func(a, b positionEntry) int {
-		if order := cmp.Compare(a.point.Lat, b.point.Lat); order != 0 {
+		if order := comparePositions(a.point, b.point); order != 0 {
 			return order // Most comparisons end here, without reading the venues.
 		}
-		return compareByLatitude(a.venue, b.venue)
+		return compareByPosition(a.venue, b.venue)
 	})
 
 	snapshot := loader.snapshot
@@ -108,6 +107,10 @@ func (loader *snapshotLoader) buildSnapshot() (*Snapshot, error) {
 func (loader *snapshotLoader) compactVenue(loaded *Venue) (*Venue, error) {
 	venue := &Venue{Venue: loaded.Venue, events: slices.Clone(loaded.events), titleWords: slices.Clone(loaded.titleWords)}
 	slices.SortFunc(venue.events, func(a, b Event) int { return compareByStart(&a, &b) })
+	if hours := loaded.OpeningHours; hours != nil {
+		venue.hours = model.OpeningHours{Weekly: slices.Clone(hours.Weekly), Exceptions: slices.Clone(hours.Exceptions)}
+		venue.OpeningHours = &venue.hours
+	}
 	for _, name := range append([]string{venue.Name}, venue.OtherNames...) {
 		venue.names = append(venue.names, loader.snapshot.vocabulary.indexName(name))
 	}
@@ -123,9 +126,9 @@ func (loader *snapshotLoader) compactVenue(loaded *Venue) (*Venue, error) {
 	return venue, err
 }
 
-// compareByLatitude is a total order, so every replica encodes the same bytes and sends the same ETag.
-func compareByLatitude(a, b *Venue) int {
-	return cmp.Or(cmp.Compare(a.Lat, b.Lat), compareIDs(a.ID, b.ID))
+// compareByPosition is a total order, so every replica encodes the same bytes and sends the same ETag.
+func compareByPosition(a, b *Venue) int {
+	return cmp.Or(comparePositions(a.getPoint(), b.getPoint()), compareIDs(a.ID, b.ID))
 }
 
 func compareByStart(a, b *Event) int {

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/model"
 )
 
@@ -14,8 +15,9 @@ type Venue struct {
 	// once saves most of the work of answering a nearby search.
 	PinJSON []byte
 
-	events     []Event  // Sorted by first date, and then by start time.
-	titleWords []wordID // The words of every event's title.
+	events     []Event            // Sorted by first date, and then by start time.
+	hours      model.OpeningHours // What OpeningHours points to, stored here to save a cache miss.
+	titleWords []wordID           // The words of every event's title.
 	names      []indexedName
 	model.Venue
 }
@@ -57,6 +59,8 @@ func (minute optionalMinute) toTimeOfDay() *model.TimeOfDay {
 func (event *Event) GetStartTime() *model.TimeOfDay { return event.startMinute.toTimeOfDay() }
 
 func (event *Event) getKind() model.EventKind { return model.EventKinds[event.kindIndex] }
+
+func (venue *Venue) getPoint() geo.Point { return geo.Point{Lat: venue.Lat, Lon: venue.Lon} }
 
 func (venue *Venue) getTitleWords(event *Event) []wordID {
 	return venue.titleWords[event.titleOffset:][:event.titleLength]

@@ -15,7 +15,7 @@ import (
 // CatalogVersionLease is how long a replica may trust the catalogue version, counted from the start
 // of the query that read it. EditCatalog waits this long after its commit, so every lease on the
 // previous version has expired before the edit is acknowledged.
-const CatalogVersionLease = 2 * time.Millisecond
+const CatalogVersionLease = 5 * time.Millisecond
 
 // EditCatalog runs edit in a transaction that first locks the catalogue version, so edits run one
 // at a time and cannot deadlock. Once it returns, every replica serves the edit. Every write to
