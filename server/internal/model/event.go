@@ -106,13 +106,12 @@ func NewEvent() Event {
 
 // IsOn reports whether the event is published and runs on date. A published site is always on.
 func (event *Event) IsOn(date Date) bool {
-	isWithinRun := !date.Before(event.StartDate) && !date.After(event.EndDate)
-	return event.Status == StatusPublished && (event.Kind == KindSite || isWithinRun)
+	return event.Status == StatusPublished && event.GetRunDates().Contains(date)
 }
 
 // HasEnded reports whether the event's last day is before today. A site never ends.
 func (event *Event) HasEnded(today Date) bool {
-	return event.Kind != KindSite && event.EndDate.Before(today)
+	return event.GetRunDates().Last.Before(today)
 }
 
 // CountDays returns the length of the run, including its first and last days.

@@ -1,0 +1,145 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildEvent } from '../../../../test/factories';
+import { createProblem, type Routes } from '../../../../test/fakeServer';
+import { renderScreen } from '../../../../test/renderScreen';
+import type { Event } from '../../../api/types';
+
+import { EventFormScreen } from './EventFormScreen';
+
+interface FormOptions {
+  params?: object;
+  routes?: Routes;
+  photoSizeBytes?: number;
+}
+
+async function renderForm(event: Event, { params, routes, photoSizeBytes = 3 }: FormOptions = {}) {
+  const photo = { name: 'photo.jpg', uri: 'file:///photo.jpg', sizeBytes: photoSizeBytes, readBytes: async () => new Uint8Array(3) };
+  const view = await renderScreen(EventFormScreen, {
+    params: params ?? { eventId: event.id },
+    services: { filePicker: { pickPhoto: async () => photo, pickDocument: async () => null } },
+    routes: {
+      'GET /editor/events/{id}': event,
+      'GET /editor/events/{id}/impact': { eventCount: 1, memberCount: 1 },
+      'POST /editor/events': event,
+      'PATCH /editor/events/{id}': event,
+      'DELETE /editor/events/{id}': null,
+      'POST /editor/photos': { id: 'uploaded' },
+      ...routes,
+    },
+  });
+  await screen.findByLabelText('Title');
+  return {
+    ...view,
+    pressButton: (name: string | RegExp) => view.user.press(screen.getByRole('button', { name })),
+    readUpdateBody: () => view.server.getRequests('PATCH /editor/events/{id}')[0]?.body,
+  };
+}
+
+const waitUntilClosed = () => waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+
+test('sends only the changed field to the later dates of a series', async () => {
+  const event = buildEvent({ seriesId: 'series' });
+  const { user, pressButton, readUpdateBody } = await renderForm(event);
+  fireEvent.changeText(screen.getByLabelText('Price note'), '£5');
+
+  await pressButton('Save changes');
+  await user.press(await screen.findByRole('radio', { name: 'This and all later dates' }));
+
+  await waitUntilClosed();
+  expect(readUpdateBody()).toEqual({ priceNote: '£5', scope: 'following', updatedAt: event.updatedAt });
+});
+
+test('cancels only after saying how many members are affected', async () => {
+  const { user, pressButton, readUpdateBody } = await renderForm(buildEvent());
+
+  await pressButton(/^Cancel event/);
+  await screen.findByText(/^1 member is affected/);
+  expect(readUpdateBody()).toBeUndefined();
+  await user.press(screen.getByLabelText('Cancel event'));
+
+  await waitUntilClosed();
+  expect(readUpdateBody()).toMatchObject({ status: 'cancelled' });
+});
+
+test('reinstates a cancelled event', async () => {
+  const { pressButton, readUpdateBody } = await renderForm(buildEvent({ status: 'cancelled' }));
+
+  await pressButton(/^Reinstate/);
+
+  await waitUntilClosed();
+  expect(readUpdateBody()).toMatchObject({ status: 'published' });
+});
+
+test('deletes a draft even while its form is invalid', async () => {
+  const { user, pressButton, server } = await renderForm(buildEvent({ status: 'draft' }));
+  fireEvent.changeText(screen.getByLabelText('Title'), '');
+
+  await pressButton('Delete draft');
+  await user.press(screen.getByLabelText('Delete'));
+
+  await waitUntilClosed();
+  expect(server.getRequests('DELETE /editor/events/{id}')).toHaveLength(1);
+});
+
+test('saves a duplicate as a new draft', async () => {
+  const original = buildEvent({ priceType: 'free' });
+  const { pressButton, server } = await renderForm(original, { params: { original } });
+
+  await pressButton('Save draft');
+
+  await waitUntilClosed();
+  const body = server.getRequests('POST /editor/events')[0]?.body;
+  expect(body).toMatchObject({ title: original.title, venueId: original.venueId, priceType: 'free' });
+  expect(body).not.toHaveProperty('status');
+});
+
+test('previews unsaved changes as published', async () => {
+  const { pressButton, navigations } = await renderForm(buildEvent({ status: 'draft' }));
+  fireEvent.changeText(screen.getByLabelText('Title'), 'New title');
+
+  await pressButton('Preview');
+
+  await waitFor(() =>
+    expect(navigations).toMatchObject([{ name: 'EditorEventPreview', params: { event: { title: 'New title', status: 'published' } } }]),
+  );
+});
+
+test('marks public data as stale after a save', async () => {
+  const { pressButton, queryClient } = await renderForm(buildEvent());
+  queryClient.setQueryData(['pins'], []);
+
+  await pressButton('Save changes');
+
+  await waitUntilClosed();
+  expect(queryClient.getQueryState(['pins'])?.isInvalidated).toBe(true);
+});
+
+test('asks for alt text once a photo is uploaded', async () => {
+  const { pressButton, readUpdateBody } = await renderForm(buildEvent());
+  await pressButton('Add a photo');
+  await screen.findByLabelText('What the photo shows');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Check these fields: Photo.')).toBeVisible();
+  expect(readUpdateBody()).toBeUndefined();
+});
+
+test('refuses a photo over 20 MB without uploading it', async () => {
+  const { pressButton, server } = await renderForm(buildEvent(), { photoSizeBytes: 21_000_000 });
+
+  await pressButton('Add a photo');
+
+  expect(await screen.findByText(/up to 20 MB/)).toBeVisible();
+  expect(server.getRequests('POST /editor/photos')).toEqual([]);
+});
+
+test('says why the server could not read a photo', async () => {
+  const detail = 'The photo is damaged or incomplete.';
+  const { pressButton } = await renderForm(buildEvent(), { routes: { 'POST /editor/photos': createProblem(400, 'unreadable_file', { detail }) } });
+
+  await pressButton('Add a photo');
+
+  expect(await screen.findByText(detail)).toBeVisible();
+});
