@@ -1,0 +1,138 @@
+import { getLondonDate } from './support/dates';
+import { addPhoto, getCard, getTextBox, openEditorArea, pickValue } from './support/editorArea';
+import { expect, test } from './support/fixtures';
+import { getButton } from './support/members';
+import { requireData } from './support/server';
+
+const EXHIBITION_ROAD = { lat: 51.4966, lon: -0.1744 };
+
+test('delivers a guest’s Missing venue message to the editor’s inbox', async ({ app, editor, page }) => {
+  await app.launch();
+  await getButton(page, 'About and contact').click();
+  await page.getByLabel('What’s it about?').selectOption({ label: 'Missing venue' });
+  await getTextBox(page, 'Venue name').fill('Leighton House');
+  await getTextBox(page, 'Message').fill('It has reopened.');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Thank you. Your message has been sent.')).toBeVisible();
+
+  await openEditorArea(app, page, editor);
+  await expect(getCard(page, 'Feedback inbox')).toContainText('1 new');
+  await getCard(page, 'Feedback inbox').click();
+
+  await expect(page.getByRole('article')).toContainText(/Missing venue.*Leighton House.*It has reopened\./);
+  await app.expectAccessible();
+  await getButton(page, 'Add this venue').click();
+  await expect(getTextBox(page, 'Name')).toHaveValue('Leighton House');
+});
+
+test('shows a guest the exhibition that an editor published in an empty catalogue', async ({ app, editor, page }) => {
+  await openEditorArea(app, page, editor);
+  await getButton(page, 'Add a venue').click();
+  await getTextBox(page, 'Name').fill('Science Museum');
+  await getTextBox(page, 'Postcode').fill('sw7 2dd');
+  await expect(page.getByLabel('The venue’s position')).toBeVisible();
+  await app.expectAccessible();
+  await getButton(page, 'Add venue').click();
+  await expect(getButton(page, 'Venues: 1')).toBeVisible();
+
+  await getCard(page, 'Events').click();
+  await getButton(page, 'Add an event').first().click();
+  await getTextBox(page, 'Title').fill('Engines of the Sky');
+  await page.getByRole('radio', { name: 'Exhibition' }).click();
+  await getCard(page, 'Science Museum').click();
+  await pickValue(app, page, 'Start date', getLondonDate(0));
+  await pickValue(app, page, 'End date', getLondonDate(30));
+  await addPhoto(page, 'A jet engine');
+  await app.expectAccessible();
+  await getButton(page, 'Publish').click();
+  await expect(getCard(page, 'Engines of the Sky')).toContainText('Published');
+
+  await page.evaluate(() => localStorage.clear());
+  await app.launch();
+  await app.tapMap(EXHIBITION_ROAD);
+  await page.getByTestId('venue-list').getByText('Science Museum').click();
+  await page.getByText('Engines of the Sky').click();
+
+  await expect(page.getByAltText('A jet engine')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('keeps both editors’ changes after a conflicting save', async ({ app, editor, page }) => {
+  const { id, name, updatedAt } = await editor.createVenue();
+  const params = { path: { id } };
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'Venues').click();
+  await getCard(page, name).click();
+  await getTextBox(page, 'Description').fill('Mine');
+  await requireData(editor.api.PATCH('/editor/venues/{id}', { params, body: { address: 'Theirs', updatedAt } }));
+
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText('someone else has just edited this')).toBeVisible();
+  await getButton(page, 'Save changes').click();
+
+  await expect(getCard(page, name)).toContainText('Theirs');
+  expect(await requireData(editor.api.GET('/editor/venues/{id}', { params }))).toMatchObject({ address: 'Theirs', description: 'Mine' });
+});
+
+test('cancels the later dates of a weekly series', async ({ app, editor, page }) => {
+  const venue = await editor.createVenue();
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'Events').click();
+  await getButton(page, 'Add an event').first().click();
+  await getTextBox(page, 'Title').fill('Late Jazz');
+  await getCard(page, venue.name).click();
+  await pickValue(app, page, 'Start date', getLondonDate(1));
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await pickValue(app, page, 'Repeat until', getLondonDate(15));
+  await getButton(page, 'Publish').click();
+
+  await getCard(page, 'Late Jazz').nth(1).click();
+  await getCard(page, 'Cancel event').click();
+  await page.getByRole('radio', { name: 'This and all later dates' }).click();
+  await page.getByRole('alertdialog', { name: 'Cancel 2 dates?' }).getByText('Cancel event').click();
+
+  await expect(getCard(page, 'Late Jazz')).toContainText(['Published', 'Cancelled', 'Cancelled']);
+});
+
+test('publishes a selection of drafts and updates the counts', async ({ app, editor, page }) => {
+  const venue = await editor.createVenue();
+  await editor.createEvent(venue.id, { title: 'First', status: 'draft' });
+  await editor.createEvent(venue.id, { title: 'Second', status: 'draft' });
+  await openEditorArea(app, page, editor);
+  await getButton(page, 'Drafts: 2').click();
+
+  await page.getByRole('checkbox', { name: 'Select First' }).click();
+  await getButton(page, 'Select all').click();
+  await app.expectAccessible();
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText('No events here')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'On today: 2')).toBeVisible();
+});
+
+test('opens the app on news that an editor has added', async ({ app, editor, page }) => {
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'News').click();
+  await getButton(page, 'Add news').first().click();
+  await getTextBox(page, 'Title').fill('Open House weekend');
+  await getButton(page, 'Add news item').click();
+  await expect(getCard(page, 'Open House weekend')).toContainText('Showing');
+
+  await app.launch();
+
+  await expect(page.getByText('Open House weekend')).toBeVisible();
+  await expect(getButton(page, 'Continue to map')).toBeVisible();
+});
+
+test('says Not allowed and keeps the form once the editor flag is revoked', async ({ app, editor, page, server }) => {
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'News').click();
+  await getButton(page, 'Add news').first().click();
+  await getTextBox(page, 'Title').fill('Open House weekend');
+  await server.runQuery('UPDATE users SET is_editor = false');
+
+  await getButton(page, 'Add news item').click();
+
+  await expect(page.getByRole('alert').getByText('Not allowed')).toBeVisible();
+  await expect(getTextBox(page, 'Title')).toHaveValue('Open House weekend');
+});
