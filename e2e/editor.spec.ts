@@ -6,7 +6,11 @@ import { requireData } from './support/server';
 
 const EXHIBITION_ROAD = { lat: 51.4966, lon: -0.1744 };
 
-test('delivers a guest’s Missing venue message to the editor’s inbox', async ({ app, editor, page }) => {
+test('delivers a guest’s Missing venue message to the editor’s inbox', async ({
+  app,
+  editor,
+  page,
+}) => {
   await app.launch();
   await getButton(page, 'About and contact').click();
   await page.getByLabel('What’s it about?').selectOption({ label: 'Missing venue' });
@@ -19,13 +23,19 @@ test('delivers a guest’s Missing venue message to the editor’s inbox', async
   await expect(getCard(page, 'Feedback inbox')).toContainText('1 new');
   await getCard(page, 'Feedback inbox').click();
 
-  await expect(page.getByRole('article')).toContainText(/Missing venue.*Leighton House.*It has reopened\./);
+  await expect(page.getByRole('article')).toContainText(
+    /Missing venue.*Leighton House.*It has reopened\./,
+  );
   await app.expectAccessible();
   await getButton(page, 'Add this venue').click();
   await expect(getTextBox(page, 'Name')).toHaveValue('Leighton House');
 });
 
-test('shows a guest the exhibition that an editor published in an empty catalogue', async ({ app, editor, page }) => {
+test('shows a guest the exhibition that an editor published in an empty catalogue', async ({
+  app,
+  editor,
+  page,
+}) => {
   await openEditorArea(app, page, editor);
   await getButton(page, 'Add a venue').click();
   await getTextBox(page, 'Name').fill('Science Museum');
@@ -63,14 +73,19 @@ test('keeps both editors’ changes after a conflicting save', async ({ app, edi
   await getCard(page, 'Venues').click();
   await getCard(page, name).click();
   await getTextBox(page, 'Description').fill('Mine');
-  await requireData(editor.api.PATCH('/editor/venues/{id}', { params, body: { address: 'Theirs', updatedAt } }));
+  await requireData(
+    editor.api.PATCH('/editor/venues/{id}', { params, body: { address: 'Theirs', updatedAt } }),
+  );
 
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('someone else has just edited this')).toBeVisible();
   await getButton(page, 'Save changes').click();
 
   await expect(getCard(page, name)).toContainText('Theirs');
-  expect(await requireData(editor.api.GET('/editor/venues/{id}', { params }))).toMatchObject({ address: 'Theirs', description: 'Mine' });
+  expect(await requireData(editor.api.GET('/editor/venues/{id}', { params }))).toMatchObject({
+    address: 'Theirs',
+    description: 'Mine',
+  });
 });
 
 test('cancels the later dates of a weekly series', async ({ app, editor, page }) => {
@@ -88,7 +103,10 @@ test('cancels the later dates of a weekly series', async ({ app, editor, page })
   await getCard(page, 'Late Jazz').nth(1).click();
   await getCard(page, 'Cancel event').click();
   await page.getByRole('radio', { name: 'This and all later dates' }).click();
-  await page.getByRole('alertdialog', { name: 'Cancel 2 dates?' }).getByText('Cancel event').click();
+  await page
+    .getByRole('alertdialog', { name: 'Cancel 2 dates?' })
+    .getByText('Cancel event')
+    .click();
 
   await expect(getCard(page, 'Late Jazz')).toContainText(['Published', 'Cancelled', 'Cancelled']);
 });
@@ -124,7 +142,12 @@ test('opens the app on news that an editor has added', async ({ app, editor, pag
   await expect(getButton(page, 'Continue to map')).toBeVisible();
 });
 
-test('says Not allowed and keeps the form once the editor flag is revoked', async ({ app, editor, page, server }) => {
+test('says Not allowed and keeps the form once the editor flag is revoked', async ({
+  app,
+  editor,
+  page,
+  server,
+}) => {
   await openEditorArea(app, page, editor);
   await getCard(page, 'News').click();
   await getButton(page, 'Add news').first().click();

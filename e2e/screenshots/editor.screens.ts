@@ -7,14 +7,20 @@ import { getButton } from '../support/members';
 import { requireData } from '../support/server';
 
 function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test.describe.configure({ timeout: 180_000 });
 
 test('Editor venues', async ({ app, editor, page }) => {
   await editor.createEvent((await editor.createVenue()).id);
-  await editor.createVenue({ name: 'Royal Albert Hall', category: 'music', address: 'Kensington Gore' });
+  await editor.createVenue({
+    name: 'Royal Albert Hall',
+    category: 'music',
+    address: 'Kensington Gore',
+  });
   await openEditorArea(app, page, editor);
   await getCard(page, 'Venues').click();
   await app.captureScreen('editor-venues');
@@ -49,9 +55,17 @@ test('Editor events', async ({ app, editor, page }) => {
   const venue = await editor.createVenue();
   const startDate = getLondonDate(2);
   const { id, updatedAt } = await editor.createEvent(venue.id);
-  await editor.createEvent(venue.id, { title: 'Fauré by Candlelight', status: 'draft', endDate: startDate });
   await editor.createEvent(venue.id, {
-    title: 'Late Jazz', kind: 'event', startDate, endDate: startDate, startTime: '19:30',
+    title: 'Fauré by Candlelight',
+    status: 'draft',
+    endDate: startDate,
+  });
+  await editor.createEvent(venue.id, {
+    title: 'Late Jazz',
+    kind: 'event',
+    startDate,
+    endDate: startDate,
+    startTime: '19:30',
     repeat: { weekdays: [5], until: getLondonDate(16) },
   });
   await openEditorArea(app, page, editor);
@@ -62,7 +76,12 @@ test('Editor events', async ({ app, editor, page }) => {
 
   await getCard(page, 'Patterns').click();
   await getTextBox(page, 'Title').fill('Patterns of Asia');
-  await requireData(editor.api.PATCH('/editor/events/{id}', { params: { path: { id } }, body: { title: 'Silk', updatedAt } }));
+  await requireData(
+    editor.api.PATCH('/editor/events/{id}', {
+      params: { path: { id } },
+      body: { title: 'Silk', updatedAt },
+    }),
+  );
   await getButton(page, 'Save changes').click();
   await app.captureScreen('editor-event-conflict');
   await getButton(page, 'Save changes').click();
@@ -92,12 +111,27 @@ test('Editor events', async ({ app, editor, page }) => {
 test('Editor home, news and feedback', async ({ app, editor, page, server }) => {
   await editor.createEvent((await editor.createVenue()).id);
   await editor.createNewsItem();
-  await editor.createNewsItem({ title: 'Open House weekend', activeFrom: `${getLondonDate(3)}T09:00`, activeTo: `${getLondonDate(5)}T18:00` });
+  await editor.createNewsItem({
+    title: 'Open House weekend',
+    activeFrom: `${getLondonDate(3)}T09:00`,
+    activeTo: `${getLondonDate(5)}T18:00`,
+  });
   const api = server.createApi();
-  await requireData(api.POST('/feedback', { body: { type: 'improvement', message: 'Show the nearest Tube station.' } }));
-  await requireData(api.POST('/feedback', {
-    body: { type: 'missing_venue', venueName: 'Leighton House', message: 'It has reopened, in Holland Park.', replyEmail: 'guest@example.com' },
-  }));
+  await requireData(
+    api.POST('/feedback', {
+      body: { type: 'improvement', message: 'Show the nearest Tube station.' },
+    }),
+  );
+  await requireData(
+    api.POST('/feedback', {
+      body: {
+        type: 'missing_venue',
+        venueName: 'Leighton House',
+        message: 'It has reopened, in Holland Park.',
+        replyEmail: 'guest@example.com',
+      },
+    }),
+  );
   await openEditorArea(app, page, editor);
   await app.captureScreen('editor-home');
 

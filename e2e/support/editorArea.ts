@@ -26,7 +26,10 @@ export async function openEditorArea(app: AppDriver, page: Page, editor: Editor)
 
 /** Sets the last date or time field with this label. */
 export async function pickValue(app: AppDriver, page: Page, label: string, value: string) {
-  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).last().click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}:`) })
+    .last()
+    .click();
   await app.confirmPicker(value);
 }
 

@@ -34,6 +34,7 @@ func TestSeriesKeepsItsWallClockTimeAcrossAClockChange(t *testing.T) {
 		schedules = append(schedules, fmt.Sprint(event.StartDate, event.EndDate, event.StartTime, event.TimeSpans[0].StartsAt.Hour()))
 	}
 	assert.Equal(t, []string{"2027-03-26 2027-03-26 18:30 18", "2027-04-02 2027-04-02 18:30 17"}, schedules)
+	assert.Empty(t, apitest.Decode[api.PinList](editor.Get("/pins?date=2027-03-30"), http.StatusOK).Pins)
 }
 
 func TestSeriesEditChangesOneOccurrenceByDefault(t *testing.T) {

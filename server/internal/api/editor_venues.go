@@ -11,7 +11,7 @@ import (
 	"hereabouts/server/internal/store"
 )
 
-const similarVenueRadiusMeters = 1000
+const similarVenueRadiusMeters = 500
 
 // ListEditorVenues pages through venues by name.
 func (s *Server) ListEditorVenues(ctx context.Context, request ListEditorVenuesRequestObject) (ListEditorVenuesResponseObject, error) {

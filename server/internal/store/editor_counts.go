@@ -13,7 +13,6 @@ import (
 type EditorSummary struct {
 	ActiveNewsCount        int
 	DraftCount             int
-	OnTodayCount           int
 	UnhandledFeedbackCount int
 	UnlistedVenueCount     int
 	VenueCount             int // Archived venues are not counted.
@@ -27,18 +26,14 @@ type Impact struct {
 
 // GetEditorSummary returns the counts at now.
 func (s *Store) GetEditorSummary(ctx context.Context, now time.Time) (EditorSummary, error) {
-	today := model.ToLondonDate(now)
 	var summary EditorSummary
 	err := s.db.WithContext(ctx).Raw(`SELECT
 		(SELECT count(*) FROM news_items WHERE active_from <= ? AND active_to > ?) AS active_news_count,
 		(SELECT count(*) FROM events WHERE status = 'draft') AS draft_count,
-		(SELECT count(*) FROM events
-		 WHERE status = 'published' AND (kind = 'site' OR start_date <= ?) AND last_starts_at >= ?::date
-		   AND venue_id NOT IN (SELECT id FROM venues WHERE archived)) AS on_today_count,
 		(SELECT count(*) FROM feedback WHERE NOT handled) AS unhandled_feedback_count,
 		(SELECT count(*) FROM venues WHERE `+isUnlistedVenue+`) AS unlisted_venue_count,
 		(SELECT count(*) FROM venues WHERE NOT archived) AS venue_count`,
-		now, now, today, today, today,
+		now, now, model.ToLondonDate(now),
 	).Scan(&summary).Error
 	return summary, translateError(err)
 }

@@ -20,8 +20,8 @@ ALTER TABLE events
     ADD COLUMN last_starts_at timestamp GENERATED ALWAYS AS (
         CASE kind WHEN 'site' THEN '9999-12-31' ELSE end_date + coalesce(start_time, '00:00') END) STORED,
     ADD COLUMN search_text text GENERATED ALWAYS AS (to_search_text(title)) STORED;
--- The included columns let the list's filters and the count of today's events run without reading the table.
-CREATE INDEX events_last_starts_at ON events (last_starts_at, id) INCLUDE (search_text, status, kind, start_date, venue_id);
+-- The included columns let the list's filters run without reading the table.
+CREATE INDEX events_last_starts_at ON events (last_starts_at, id) INCLUDE (search_text, status);
 CREATE INDEX events_unpublished ON events (status, last_starts_at, id) WHERE status <> 'published';
 CREATE INDEX events_search_text ON events USING gin (search_text gin_trgm_ops);
 

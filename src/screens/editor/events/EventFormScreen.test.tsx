@@ -14,7 +14,12 @@ interface FormOptions {
 }
 
 async function renderForm(event: Event, { params, routes, photoSizeBytes = 3 }: FormOptions = {}) {
-  const photo = { name: 'photo.jpg', uri: 'file:///photo.jpg', sizeBytes: photoSizeBytes, readBytes: async () => new Uint8Array(3) };
+  const photo = {
+    name: 'photo.jpg',
+    uri: 'file:///photo.jpg',
+    sizeBytes: photoSizeBytes,
+    readBytes: async () => new Uint8Array(3),
+  };
   const view = await renderScreen(EventFormScreen, {
     params: params ?? { eventId: event.id },
     services: { filePicker: { pickPhoto: async () => photo, pickDocument: async () => null } },
@@ -47,7 +52,11 @@ test('sends only the changed field to the later dates of a series', async () => 
   await user.press(await screen.findByRole('radio', { name: 'This and all later dates' }));
 
   await waitUntilClosed();
-  expect(readUpdateBody()).toEqual({ priceNote: '£5', scope: 'following', updatedAt: event.updatedAt });
+  expect(readUpdateBody()).toEqual({
+    priceNote: '£5',
+    scope: 'following',
+    updatedAt: event.updatedAt,
+  });
 });
 
 test('cancels only after saying how many members are affected', async () => {
@@ -90,7 +99,11 @@ test('saves a duplicate as a new draft', async () => {
 
   await waitUntilClosed();
   const body = server.getRequests('POST /editor/events')[0]?.body;
-  expect(body).toMatchObject({ title: original.title, venueId: original.venueId, priceType: 'free' });
+  expect(body).toMatchObject({
+    title: original.title,
+    venueId: original.venueId,
+    priceType: 'free',
+  });
   expect(body).not.toHaveProperty('status');
 });
 
@@ -101,7 +114,12 @@ test('previews unsaved changes as published', async () => {
   await pressButton('Preview');
 
   await waitFor(() =>
-    expect(navigations).toMatchObject([{ name: 'EditorEventPreview', params: { event: { title: 'New title', status: 'published' } } }]),
+    expect(navigations).toMatchObject([
+      {
+        name: 'EditorEventPreview',
+        params: { event: { title: 'New title', status: 'published' } },
+      },
+    ]),
   );
 });
 
@@ -137,7 +155,9 @@ test('refuses a photo over 20 MB without uploading it', async () => {
 
 test('says why the server could not read a photo', async () => {
   const detail = 'The photo is damaged or incomplete.';
-  const { pressButton } = await renderForm(buildEvent(), { routes: { 'POST /editor/photos': createProblem(400, 'unreadable_file', { detail }) } });
+  const { pressButton } = await renderForm(buildEvent(), {
+    routes: { 'POST /editor/photos': createProblem(400, 'unreadable_file', { detail }) },
+  });
 
   await pressButton('Add a photo');
 

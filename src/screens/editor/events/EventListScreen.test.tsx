@@ -12,7 +12,9 @@ const published = buildEvent({ title: 'Published tour' });
 async function renderListWithSelection(routes?: Routes) {
   const view = await renderScreen(EventListScreen, {
     routes: {
-      'GET /editor/events': ({ query }) => ({ items: query.status ? [published] : [draft, published] }),
+      'GET /editor/events': ({ query }) => ({
+        items: query.status ? [published] : [draft, published],
+      }),
       'GET /editor/venues': { items: [draft.venue] },
       'POST /editor/event-batches': null,
       ...routes,
@@ -31,11 +33,16 @@ test('deletes the selected drafts after a confirmation, and never a published ev
   await user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
 
   await screen.findByText('Draft deleted');
-  expect(server.getRequests('POST /editor/event-batches')[0]?.body).toEqual({ action: 'delete', eventIds: [draft.id] });
+  expect(server.getRequests('POST /editor/event-batches')[0]?.body).toEqual({
+    action: 'delete',
+    eventIds: [draft.id],
+  });
 });
 
 test('keeps the selection when publishing fails', async () => {
-  const { user } = await renderListWithSelection({ 'POST /editor/event-batches': createProblem(409, 'conflict') });
+  const { user } = await renderListWithSelection({
+    'POST /editor/event-batches': createProblem(409, 'conflict'),
+  });
 
   await user.press(screen.getByRole('button', { name: 'Publish' }));
 
@@ -57,5 +64,7 @@ test('filters by a chosen venue', async () => {
   await user.press(screen.getByRole('button', { name: 'Filter by venue' }));
   await user.press(await screen.findByText(draft.venue.name));
 
-  await waitFor(() => expect(server.getRequests('GET /editor/events').at(-1)?.query.venueId).toBe(draft.venueId));
+  await waitFor(() =>
+    expect(server.getRequests('GET /editor/events').at(-1)?.query.venueId).toBe(draft.venueId),
+  );
 });

@@ -1,11 +1,20 @@
 import { buildEvent } from '../../../../test/factories';
 
-import { createEventSchema, listOccurrenceDates, toEventInput, toEventValues, type EventValues } from './eventValues';
+import {
+  createEventSchema,
+  listOccurrenceDates,
+  toEventInput,
+  toEventValues,
+  type EventValues,
+} from './eventValues';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 function listInvalidFields(changes: Partial<EventValues>) {
-  const values = { ...toEventValues(buildEvent({ startDate: '2027-03-26', endDate: '2027-03-26' })), ...changes };
+  const values = {
+    ...toEventValues(buildEvent({ startDate: '2027-03-26', endDate: '2027-03-26' })),
+    ...changes,
+  };
   const { error } = createEventSchema().validate(values, { abortEarly: false });
   return error?.details.map(({ path }) => path.join('.')) ?? [];
 }
@@ -32,7 +41,10 @@ test.each<[string, Partial<EventValues>]>([
 });
 
 test('lists weekly dates across a clock change', () => {
-  expect(listOccurrenceDates('2027-03-26', { weekdays: [5], until: '2027-04-02' })).toEqual(['2027-03-26', '2027-04-02']);
+  expect(listOccurrenceDates('2027-03-26', { weekdays: [5], until: '2027-04-02' })).toEqual([
+    '2027-03-26',
+    '2027-04-02',
+  ]);
 });
 
 test('moves the end of a one-day event with its start', () => {

@@ -7,7 +7,14 @@ import type { Schemas } from '../../../api/types';
 import { FeedbackInboxScreen } from './FeedbackInboxScreen';
 
 async function renderInbox(fields?: Partial<Schemas['Feedback']>) {
-  const feedback = { id: 'feedback', type: 'improvement', message: 'Hello', handled: false, createdAt: NOW, ...fields };
+  const feedback = {
+    id: 'feedback',
+    type: 'improvement',
+    message: 'Hello',
+    handled: false,
+    createdAt: NOW,
+    ...fields,
+  };
   const view = await renderScreen(FeedbackInboxScreen, {
     routes: {
       'GET /editor/feedback': () => ({ items: [feedback] }),
@@ -28,7 +35,10 @@ test('marks and unmarks a message as handled', async () => {
 });
 
 test('replies through the mail app, with the message as text only', async () => {
-  const { user, device } = await renderInbox({ replyEmail: 'a+b@example.com', message: 'Tea & cake?&bcc=other@example.com' });
+  const { user, device } = await renderInbox({
+    replyEmail: 'a+b@example.com',
+    message: 'Tea & cake?&bcc=other@example.com',
+  });
 
   await user.press(screen.getByRole('button', { name: 'Reply' }));
 

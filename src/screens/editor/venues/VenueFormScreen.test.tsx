@@ -16,7 +16,8 @@ async function renderForm(venue?: Venue, routes?: Routes) {
   const view = await renderScreen(VenueFormScreen, {
     params: venue ? { venueId: venue.id } : { name: 'Science Museum' },
     routes: {
-      'GET /postcodes/{code}': ({ params }) => (params.code === POSTCODE.postcode ? POSTCODE : createProblem(404, 'not_found')),
+      'GET /postcodes/{code}': ({ params }) =>
+        params.code === POSTCODE.postcode ? POSTCODE : createProblem(404, 'not_found'),
       'GET /editor/similar-venues': { items: [] },
       'GET /editor/venues/{id}': venue,
       'POST /editor/venues': buildVenue(),
@@ -30,7 +31,9 @@ async function renderForm(venue?: Venue, routes?: Routes) {
   /** Waits for the form to close, and returns the body of the last save. */
   async function readSavedBody() {
     await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
-    return view.server.getRequests(venue ? 'PATCH /editor/venues/{id}' : 'POST /editor/venues').at(-1)?.body;
+    return view.server
+      .getRequests(venue ? 'PATCH /editor/venues/{id}' : 'POST /editor/venues')
+      .at(-1)?.body;
   }
   return { ...view, pressButton, readSavedBody };
 }
@@ -70,13 +73,17 @@ test('asks for a position when the postcode is unknown', async () => {
 
   await pressButton('Add venue');
 
-  expect(await screen.findByText('Enter a postcode, or tap the map to place the pin.')).toBeVisible();
+  expect(
+    await screen.findByText('Enter a postcode, or tap the map to place the pin.'),
+  ).toBeVisible();
   expect(server.getRequests('POST /editor/venues')).toEqual([]);
 });
 
 test('shows the server’s refusal of a position beside the map', async () => {
   const errors = [{ field: 'lat', message: 'must be a position inside Greater London' }];
-  const { pressButton } = await renderForm(undefined, { 'POST /editor/venues': createProblem(400, 'invalid_request', { errors }) });
+  const { pressButton } = await renderForm(undefined, {
+    'POST /editor/venues': createProblem(400, 'invalid_request', { errors }),
+  });
   tapMap({ lat: 51.6565, lon: -0.3903 });
 
   await pressButton('Add venue');
@@ -86,7 +93,9 @@ test('shows the server’s refusal of a position beside the map', async () => {
 
 test('warns of a similar name nearby without blocking the save', async () => {
   const items = [{ id: 'other', name: 'The Science Museum', address: '', distanceMeters: 120 }];
-  const { pressButton, readSavedBody } = await renderForm(undefined, { 'GET /editor/similar-venues': { items } });
+  const { pressButton, readSavedBody } = await renderForm(undefined, {
+    'GET /editor/similar-venues': { items },
+  });
   tapMap(GREENWICH);
 
   await screen.findByText('The Science Museum is 120 m away.');
@@ -106,8 +115,14 @@ test('publishes the listing of a new site by default', async () => {
 });
 
 test('adds hours for the remaining days and a closed date', async () => {
-  const weekly = [1, 2, 3, 4, 6, 0].map((weekday) => ({ weekday, opens: '10:00', closes: '17:45' }));
-  const { user, pressButton, readSavedBody } = await renderForm(buildVenue({ openingHours: { weekly, exceptions: [] } }));
+  const weekly = [1, 2, 3, 4, 6, 0].map((weekday) => ({
+    weekday,
+    opens: '10:00',
+    closes: '17:45',
+  }));
+  const { user, pressButton, readSavedBody } = await renderForm(
+    buildVenue({ openingHours: { weekly, exceptions: [] } }),
+  );
 
   await pressButton('Add different hours');
   await user.press(screen.getAllByRole('button', { name: 'Closes: 17:45' })[1]!);
@@ -118,7 +133,10 @@ test('adds hours for the remaining days and a closed date', async () => {
   await pressButton('Save changes');
 
   expect(await readSavedBody()).toMatchObject({
-    openingHours: { weekly: [...weekly, { weekday: 5, opens: '10:00', closes: '22:00' }], exceptions: [{ date: '2027-12-25' }] },
+    openingHours: {
+      weekly: [...weekly, { weekday: 5, opens: '10:00', closes: '22:00' }],
+      exceptions: [{ date: '2027-12-25' }],
+    },
   });
 });
 
@@ -153,7 +171,9 @@ test('restores an archived venue', async () => {
 });
 
 test('keeps what was typed when the save fails', async () => {
-  const { pressButton } = await renderForm(buildVenue(), { 'PATCH /editor/venues/{id}': createProblem(503, 'unavailable') });
+  const { pressButton } = await renderForm(buildVenue(), {
+    'PATCH /editor/venues/{id}': createProblem(503, 'unavailable'),
+  });
   fillField('Description', 'Typed');
 
   await pressButton('Save changes');
@@ -167,8 +187,14 @@ describe('after a conflict', () => {
     const venue = buildVenue();
     const view = await renderForm(venue);
     view.server.setRoutes({
-      'GET /editor/venues/{id}': { ...venue, name: 'Their name', address: 'Their address', updatedAt: LATER },
-      'PATCH /editor/venues/{id}': ({ body }) => ((body as Venue).updatedAt === LATER ? venue : createProblem(409, 'conflict')),
+      'GET /editor/venues/{id}': {
+        ...venue,
+        name: 'Their name',
+        address: 'Their address',
+        updatedAt: LATER,
+      },
+      'PATCH /editor/venues/{id}': ({ body }) =>
+        (body as Venue).updatedAt === LATER ? venue : createProblem(409, 'conflict'),
     });
     fillField('Name', 'My name');
     fillField('Description', 'My description');
@@ -182,7 +208,11 @@ describe('after a conflict', () => {
 
     await pressButton('Save changes');
 
-    expect(await readSavedBody()).toMatchObject({ name: 'My name', description: 'My description', address: 'Their address' });
+    expect(await readSavedBody()).toMatchObject({
+      name: 'My name',
+      description: 'My description',
+      address: 'Their address',
+    });
   });
 
   test('takes the other editor’s value only where both changed it', async () => {

@@ -13,7 +13,10 @@ const tate = buildVenue({ name: 'Tate Modern' });
 test('loads the next page at the end of the list, without repeating a venue', async () => {
   await renderScreen(VenueListScreen, {
     routes: {
-      'GET /editor/venues': ({ query }) => (query.cursor === 'next' ? { items: [barbican, tate] } : { items: [barbican], nextCursor: 'next' }),
+      'GET /editor/venues': ({ query }) =>
+        query.cursor === 'next'
+          ? { items: [barbican, tate] }
+          : { items: [barbican], nextCursor: 'next' },
     },
   });
   await screen.findByText('Barbican');
@@ -34,11 +37,16 @@ test('searches within the state that the screen opened on', async () => {
   fireEvent.changeText(screen.getByLabelText('Search by name or postcode'), 'tate ');
 
   await screen.findByText('Nothing matches');
-  expect(server.getRequests('GET /editor/venues').at(-1)?.query).toMatchObject({ q: 'tate', state: 'unlisted' });
+  expect(server.getRequests('GET /editor/venues').at(-1)?.query).toMatchObject({
+    q: 'tate',
+    state: 'unlisted',
+  });
 });
 
 test('says Not allowed to a member who is not an editor', async () => {
-  await renderScreen(VenueListScreen, { routes: { 'GET /editor/venues': createProblem(403, 'forbidden') } });
+  await renderScreen(VenueListScreen, {
+    routes: { 'GET /editor/venues': createProblem(403, 'forbidden') },
+  });
 
   expect(await screen.findByText('Not allowed')).toBeVisible();
 });
