@@ -14,7 +14,6 @@ import { imports } from './en/imports';
 import { listings } from './en/listings';
 import { map } from './en/map';
 import { news } from './en/news';
-import { offline } from './en/offline';
 import { profile } from './en/profile';
 import { saved } from './en/saved';
 import { search } from './en/search';
@@ -34,7 +33,6 @@ const translation = {
   listings,
   map,
   news,
-  offline,
   profile,
   saved,
   search,

@@ -72,6 +72,19 @@ it('shows a saved event without waiting for its own request', async () => {
   expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
 });
 
+it('shows a cancellation that only the saved list has brought', async () => {
+  const event = buildEvent();
+  const member = buildUser();
+  const { queryClient } = await openEvent(event, { user: member });
+  const item = buildSavedEvent({
+    event: { ...event, status: 'cancelled', updatedAt: `${TODAY}T12:30:00Z` },
+  });
+
+  act(() => queryClient.setQueryData(getSavedEventsKey(member.id), { [event.id]: item }));
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
 it('stops showing an event that the server has withdrawn', async () => {
   const { server, queryClient } = await openEvent();
 

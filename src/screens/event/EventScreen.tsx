@@ -98,12 +98,20 @@ function EventContent({ event, ...frameProps }: EventContentProps) {
   );
 }
 
+/** Offline, the saved copy may be the only one, or newer than the last response for this screen. */
+function getNewerEvent(fetched?: Event, saved?: Event): Event | undefined {
+  if (!fetched || !saved) return fetched ?? saved;
+  return Date.parse(saved.updatedAt) > Date.parse(fetched.updatedAt) ? saved : fetched;
+}
+
 export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useEvent(route.params.eventId);
   const savedItem = useSavedItem(route.params.eventId);
-  // A save that is still queued is in no cached response.
-  const event = getVisibleData({ error: query.error, data: query.data ?? savedItem?.event });
+  const event = getVisibleData({
+    error: query.error,
+    data: getNewerEvent(query.data, savedItem?.event),
+  });
   if (!event) return <DetailFallback title={t('catalog.kinds.event')} query={query} />;
   return <EventContent event={event} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} />;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogSearch, usePostcode } from '../../api/search';
+import { usePostcode, type useCatalogSearch } from '../../api/search';
 import type { Postcode } from '../../api/types';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryFallback } from '../../components/feedback/QueryView';
@@ -17,17 +17,22 @@ const skeleton = <ListSkeleton leading="tile" />;
 
 interface SearchResultsProps {
   text: string;
+  catalogQuery: ReturnType<typeof useCatalogSearch>;
   onOpenListing: () => void;
   onOpenPostcode: (postcode: Postcode) => void;
 }
 
 /** Matches `text` as a postcode and as a name, since it can be both: "O2", "EC1". */
-export function SearchResults({ text, onOpenListing, onOpenPostcode }: SearchResultsProps) {
+export function SearchResults({
+  text,
+  catalogQuery,
+  onOpenListing,
+  onOpenPostcode,
+}: SearchResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const code = parsePostcodeOrDistrict(text);
   const postcodeQuery = usePostcode(code);
-  const catalogQuery = useCatalogSearch(text);
   const postcode = postcodeQuery.data;
   const { venues = [], events = [] } = catalogQuery.data ?? {};
 

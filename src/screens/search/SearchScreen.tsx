@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useApi } from '../../api/ApiContext';
-import { getPostcodeOptions } from '../../api/search';
+import { getPostcodeOptions, useCatalogSearch } from '../../api/search';
 import type { Postcode } from '../../api/types';
 import { SearchInput } from '../../components/form/SearchInput';
 import { AppBar } from '../../components/layout/AppBar';
@@ -28,6 +28,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const [input, setInput] = useState('');
   const text = input.trim();
   const debouncedText = useDebouncedValue(text);
+  const catalogQuery = useCatalogSearch(debouncedText);
   const latestTextRef = useRef(text);
   useEffect(() => {
     latestTextRef.current = text;
@@ -58,6 +59,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
 
   return (
     <Screen
+      updatedAt={catalogQuery.dataUpdatedAt}
       header={
         <AppBar>
           <SearchInput
@@ -76,6 +78,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         ) : (
           <SearchResults
             text={debouncedText}
+            catalogQuery={catalogQuery}
             onOpenListing={openListing}
             onOpenPostcode={openPostcode}
           />

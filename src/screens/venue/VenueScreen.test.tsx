@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildVenueDetail, createId, TODAY } from '../../../test/factories';
-import { createProblem } from '../../../test/fakeServer';
+import { createProblem, neverRespond } from '../../../test/fakeServer';
+import { buildOfflineListings } from '../../../test/offlineListings';
 import { renderScreen } from '../../../test/renderScreen';
 import type { VenueDetail } from '../../api/types';
 import { useSearchStore } from '../../stores/searchState';
@@ -116,4 +117,21 @@ it('keeps a loaded venue under the Offline banner', async () => {
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByText('Cromwell Road, SW7 2RL')).toBeOnTheScreen();
+});
+
+it('does not claim offline that nothing is coming beyond the downloaded week', async () => {
+  const event = buildEvent();
+  const { user, device } = await renderScreen(VenueScreen, {
+    params: { venueId: event.venueId },
+    routes: {
+      'GET /offline-listings': buildOfflineListings([event]),
+      'GET /venues/{id}': neverRespond,
+    },
+  });
+  await user.press(await screen.findByRole('tab', { name: 'Coming up' }));
+
+  act(() => device.updateSettings({ isConnected: false }));
+
+  expect(screen.getByText(/Only the next 7 days are on your phone/)).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing new has been announced yet.')).toBeNull();
 });

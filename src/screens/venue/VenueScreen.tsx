@@ -55,7 +55,9 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
       {!venue.archived && searchDate !== now.date && (
         <SearchDateEvents venue={venue} date={searchDate} />
       )}
-      {!venue.archived && <VenueEventTabs venue={venue} isFromOfflineCopy={false} />}
+      {!venue.archived && (
+        <VenueEventTabs venue={venue} isFromOfflineCopy={query.isFromOfflineCopy} />
+      )}
       {isDescriptionLong && <SectionHeader title={t('venue.about')} />}
       {isDescriptionLong && description}
     </DetailScreen>
