@@ -35,7 +35,7 @@ func (s *Store) EditCatalog(ctx context.Context, edit func(tx *Store) error) err
 
 // GetCatalogVersion returns a number that increases with every write to venues or events.
 func (s *Store) GetCatalogVersion(ctx context.Context) (version int64, err error) {
-	err = s.db.Statement.ConnPool.QueryRowContext(ctx, "SELECT version FROM catalog_version").Scan(&version)
+	err = s.versionPool.QueryRowContext(ctx, "SELECT version FROM catalog_version").Scan(&version)
 	return version, translateError(err)
 }
 

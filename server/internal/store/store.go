@@ -41,6 +41,8 @@ type Store struct {
 	db     *gorm.DB
 	pool   *sql.DB
 	config *pgx.ConnConfig
+	// versionPool is one connection for GetCatalogVersion, so that public reads never queue behind writes.
+	versionPool *sql.DB
 }
 
 // Open connects to the database at databaseURL. It applies no migrations.
@@ -55,10 +57,7 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	}
 	delete(config.RuntimeParams, poolSizeParameter) // PostgreSQL would refuse it as an unknown setting.
 
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanInstantsAsUTC))
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
-	pool.SetConnMaxLifetime(maxConnectionLifetime)
+	pool := newPool(config, maxConnectionCount)
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
@@ -72,7 +71,15 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	if err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
-	return &Store{db: db, pool: pool, config: config}, nil
+	return &Store{db: db, pool: pool, config: config, versionPool: newPool(config, 1)}, nil
+}
+
+func newPool(config *pgx.ConnConfig, maxConnectionCount int) *sql.DB {
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanInstantsAsUTC))
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetConnMaxLifetime(maxConnectionLifetime)
+	return pool
 }
 
 func parseDatabaseURL(databaseURL string) (*pgx.ConnConfig, error) {
@@ -100,8 +107,8 @@ func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// Close closes the connection pool.
-func (s *Store) Close() error { return s.pool.Close() }
+// Close closes every connection.
+func (s *Store) Close() error { return errors.Join(s.pool.Close(), s.versionPool.Close()) }
 
 // Ping reports whether the database answers.
 func (s *Store) Ping(ctx context.Context) error { return translateError(s.pool.PingContext(ctx)) }
@@ -111,7 +118,9 @@ func (s *Store) Ping(ctx context.Context) error { return translateError(s.pool.P
 func (s *Store) Transaction(ctx context.Context, run func(tx *Store) error) error {
 	var runError error
 	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		runError = run(&Store{db: db, pool: s.pool, config: s.config})
+		tx := *s
+		tx.db = db
+		runError = run(&tx)
 		return runError
 	})
 	if runError != nil {

@@ -83,27 +83,42 @@ func TestOpenRefusesAnUnboundedPool(t *testing.T) {
 	assert.EqualError(t, err, "pool_max_conns must be a positive integer")
 }
 
-func TestThePoolIsBounded(t *testing.T) {
-	t.Parallel()
-	db := testdb.New(t)
-	holdContext, release := context.WithCancel(t.Context())
+// exhaustPool holds every pooled connection in a transaction until the test ends.
+func exhaustPool(t *testing.T, db *testdb.Database) {
+	t.Helper()
 	var holders errgroup.Group
+	t.Cleanup(func() { assert.NoError(t, holders.Wait()) })
 	for range testdb.PoolSize {
 		started := make(chan struct{})
 		holders.Go(func() error {
-			return db.Store.Transaction(t.Context(), func(*store.Store) error {
+			return db.Store.Transaction(context.WithoutCancel(t.Context()), func(*store.Store) error {
 				close(started)
-				<-holdContext.Done()
+				<-t.Context().Done()
 				return nil
 			})
 		})
 		<-started
 	}
+}
+
+func TestThePoolIsBounded(t *testing.T) {
+	t.Parallel()
+	db := testdb.New(t)
+	exhaustPool(t, db)
 	ctx, cancel := context.WithTimeout(t.Context(), 200*time.Millisecond)
 	defer cancel()
 
 	assertErrorCode(t, model.CodeUnavailable, db.Store.Ping(ctx))
+}
 
-	release()
-	require.NoError(t, holders.Wait())
+func TestTheCatalogVersionIsReadableWhileThePoolIsExhausted(t *testing.T) {
+	t.Parallel()
+	db := testdb.New(t)
+	exhaustPool(t, db)
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+
+	_, err := db.Store.GetCatalogVersion(ctx)
+
+	assert.NoError(t, err)
 }
