@@ -78,7 +78,7 @@ test('keeps both editors’ changes after a conflicting save', async ({ app, edi
   );
 
   await getButton(page, 'Save changes').click();
-  await expect(page.getByText('someone else has just edited this')).toBeVisible();
+  await expect(page.getByText('Someone else saved first')).toBeVisible();
   await getButton(page, 'Save changes').click();
 
   await expect(getCard(page, name)).toContainText('Theirs');

@@ -7,9 +7,10 @@ import { getButton } from '../support/members';
 import { requireData } from '../support/server';
 
 function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
+  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    heading.scrollIntoView();
+    window.scrollTo(0, 0);
+  });
 }
 
 test.describe.configure({ timeout: 180_000 });

@@ -62,7 +62,7 @@ export const editor = {
     saveChanges: 'Save changes',
     saved: 'Changes saved',
     checkFields: 'Check these fields: {{fields}}.',
-    conflictTitle: 'Not saved: someone else has just edited this',
+    conflictTitle: 'Someone else saved first',
     conflictMerged: 'Their changes are now in the form, beside yours. Check it and save again.',
     conflictOverlap: 'You both changed: {{fields}}. Save again to keep yours.',
     useTheirs: 'Use theirs instead',

@@ -25,17 +25,18 @@ export function CountCard({ icon, label, count, onPress }: CountCardProps) {
     <PressableCard
       aria-label={t('editor.home.count', { label, count })}
       onPress={onPress}
+      style={styles.countCard}
       contentStyle={styles.countContent}
     >
-      <View style={styles.countText}>
-        <Text variant="meta" color="textSecondary">
+      <View style={styles.countHeader}>
+        <Text variant="meta" color="textSecondary" style={styles.countLabel}>
           {label}
         </Text>
-        <Text variant="display" role="none">
-          {count.toLocaleString('en-GB')}
-        </Text>
+        <Icon name={icon} size="sm" color="primary" />
       </View>
-      <Icon name={icon} size="sm" color="primary" />
+      <Text variant="display" role="none">
+        {count.toLocaleString('en-GB')}
+      </Text>
     </PressableCard>
   );
 }
@@ -76,7 +77,9 @@ export function HomeSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  countContent: { alignItems: 'flex-start' },
-  countText: { flex: 1 },
+  countCard: { flexGrow: 1 },
+  countContent: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  countHeader: { flexDirection: 'row' },
+  countLabel: { flex: 1 },
   countSkeleton: { gap: spacing.sm },
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { confirmPicker } from '../../../../test/TestViews';
 import { buildNewsItem } from '../../../../test/factories';
 import { renderScreen } from '../../../../test/renderScreen';
-import { confirmPicker } from '../../../../test/TestViews';
 
 import { NewsFormScreen } from './NewsFormScreen';
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../../styles/theme';
 
-const MIN_FIELD_WIDTH = 140;
+const MIN_FIELD_WIDTH = 136;
 
 /** Puts short fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: PropsWithChildren) {

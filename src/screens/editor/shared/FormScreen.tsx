@@ -18,6 +18,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { i18n } from '../../../i18n';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { RecordForm } from './useRecordForm';
 
 function formatFieldLabels(names: string[]): string {
@@ -70,7 +71,8 @@ export function FormScreen<Stored, Values extends FieldValues>({
     );
   }
 
-  const notice = renderNotice();
+  // On a small phone, the keyboard and the notice together would leave no room for the field.
+  const notice = useIsKeyboardVisible() ? null : renderNotice();
   return (
     <Screen
       header={<AppBar title={title} actions={headerActions} />}

@@ -40,6 +40,6 @@ export function NoMatchesState({ onClear }: { onClear: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.md },
+  filters: { gap: spacing.sm, paddingTop: spacing.md },
   search: { paddingHorizontal: spacing.lg },
 });

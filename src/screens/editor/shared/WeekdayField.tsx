@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../../../components/controls/Touchable';
 import { Field, type FormFieldProps } from '../../../components/form/Field';
@@ -15,6 +15,7 @@ export function WeekdayField<Values extends FieldValues>({
 }: FormFieldProps<Values>) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
+  const minWidth = sizes.touchTarget * useWindowDimensions().fontScale;
   const weekdays: number[] = field.value;
 
   function toggleWeekday(toggled: number) {
@@ -33,11 +34,13 @@ export function WeekdayField<Values extends FieldValues>({
               aria-label={formatWeekday(weekday)}
               aria-checked={isChosen}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isChosen && styles.chosen]}
+              style={[styles.target, { minWidth }]}
             >
-              <Text variant="tag" color={isChosen ? 'onPrimary' : 'text'}>
-                {formatWeekday(weekday, 'short')}
-              </Text>
+              <View style={[styles.day, isChosen && styles.chosen]}>
+                <Text variant="tag" color={isChosen ? 'onPrimary' : 'text'}>
+                  {formatWeekday(weekday, 'short')}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -47,13 +50,13 @@ export function WeekdayField<Values extends FieldValues>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs / 2 },
+  // The negative margin lets seven 44 pt targets fit on a 360 pt screen.
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
+  target: { flexBasis: '14.2%', padding: spacing.xs / 2 },
   day: {
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: sizes.border,
     borderColor: colors.inputBorder,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type Joi from 'joi';
 import { useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { hasStatus } from '../../../api/errors';
 import { showToast, type ToastOptions } from '../../../components/feedback/toast';
@@ -63,6 +64,7 @@ export function useRecordForm<Stored extends { id: string }, Values extends Fiel
 
   async function runAction(action: () => unknown) {
     const showError = (error: unknown) => showServerErrors(form, error);
+    Keyboard.dismiss();
     setConflictingKeys(undefined);
     try {
       await action();

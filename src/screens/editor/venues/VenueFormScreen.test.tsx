@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { confirmPicker, getMapProps, tapMap } from '../../../../test/TestViews';
 import { buildVenue } from '../../../../test/factories';
 import { createProblem, type Routes } from '../../../../test/fakeServer';
 import { renderScreen } from '../../../../test/renderScreen';
-import { confirmPicker, getMapProps, tapMap } from '../../../../test/TestViews';
 import type { Venue } from '../../../api/types';
 
 import { VenueFormScreen } from './VenueFormScreen';
@@ -112,6 +112,19 @@ test('publishes the listing of a new site by default', async () => {
   await pressButton('Add venue');
 
   expect(await readSavedBody()).toMatchObject({ category: 'site', publishSiteListing: true });
+});
+
+test('offers to add an event at the new venue', async () => {
+  const { pressButton, readSavedBody, navigations } = await renderForm();
+  tapMap(GREENWICH);
+  await pressButton('Add venue');
+  await readSavedBody();
+
+  await pressButton('Add an event');
+
+  expect(navigations).toMatchObject([
+    { name: 'EditorEvent', params: { venue: { id: expect.any(String) } } },
+  ]);
 });
 
 test('adds hours for the remaining days and a closed date', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +50,7 @@ function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
       const created = await createVenue({ ...toVenueInput(values), publishSiteListing });
       const addEvent = {
         label: t('editor.events.add'),
-        onPress: () => navigation.navigate('EditorEvent', { venue: created }),
+        onPress: () => navigation.dispatch(StackActions.push('EditorEvent', { venue: created })),
       };
       finish({
         message: t('editor.venues.created'),
