@@ -38,7 +38,7 @@ func planVenues(ctx context.Context, db *store.Store, result *plan, source *sour
 	}
 	if planner.uncategorizedCount > 0 {
 		result.report.addFileWarning(source.getHeader(column.Category), fmt.Sprintf(
-			"New venues without a category (%d) go under Other. Choose a category to change that.", planner.uncategorizedCount))
+			"No category was given for %d of the new venues, so their category is Other.", planner.uncategorizedCount))
 	}
 	return planner.planSiteListings(ctx, db)
 }

@@ -74,8 +74,8 @@ func ParseDateTime(text string, dialect Dialect) (DateTime, error) {
 }
 
 func parseSerialDate(text string, dialect Dialect) (DateTime, error) {
-	serial, err := ParseNumber(text)
-	if err != nil || serial < minSerialDate || serial > maxSerialDate {
+	serial, ok := parseNumber(text)
+	if !ok || serial < minSerialDate || serial > maxSerialDate {
 		return DateTime{}, newDateError(text)
 	}
 	minuteCount := int(math.Round(serial * minutesPerDay))

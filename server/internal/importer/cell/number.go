@@ -19,20 +19,20 @@ var (
 	paidPricePattern     = regexp.MustCompile(`(?i)^(from |tickets |adults? )*£\s?[1-9]`)
 )
 
-// ParseNumber parses a decimal number with a decimal point or a decimal comma.
-func ParseNumber(text string) (float64, error) {
+// parseNumber parses a decimal number with a decimal point or a decimal comma.
+func parseNumber(text string) (float64, bool) {
 	normalized := numberReplacer.Replace(text)
-	number, err := strconv.ParseFloat(normalized, 64)
-	if err != nil || !numberPattern.MatchString(normalized) {
-		return 0, newValueError(text, "is not a number.")
+	if !numberPattern.MatchString(normalized) {
+		return 0, false
 	}
-	return number, nil
+	number, err := strconv.ParseFloat(normalized, 64)
+	return number, err == nil
 }
 
 // ParseCoordinate parses decimal degrees, with an optional degree sign and hemisphere letter.
 func ParseCoordinate(text string) (float64, error) {
 	if match := coordinatePattern.FindStringSubmatch(text); match != nil {
-		if degrees, err := ParseNumber(match[1]); err == nil {
+		if degrees, ok := parseNumber(match[1]); ok {
 			if strings.EqualFold(match[2], "w") && degrees > 0 {
 				return -degrees, nil
 			}
@@ -65,7 +65,7 @@ func ParsePriceNote(text string) (note string, priceType model.PriceType) {
 	if groupedAmountPattern.MatchString(text) {
 		digits = strings.ReplaceAll(text, ",", "")
 	}
-	if amount, err := ParseNumber(digits); err == nil && amountPattern.MatchString(digits) {
+	if amount, ok := parseNumber(digits); ok && amountPattern.MatchString(digits) {
 		note = "£" + strings.TrimSuffix(strconv.FormatFloat(amount, 'f', 2, 64), ".00")
 	}
 	switch {

@@ -27,6 +27,9 @@ var (
 
 // Clean normalises line endings, spaces and Unicode composition, and trims text.
 func Clean(text string) string {
+	if !strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxASCII || r == '\r' }) {
+		return strings.TrimSpace(text) // Most cells need nothing else, and the replacer allocates.
+	}
 	return norm.NFC.String(strings.TrimSpace(textReplacer.Replace(text)))
 }
 

@@ -107,7 +107,7 @@ func (end clockTime) isAmbiguousAfter(start model.TimeOfDay) bool {
 }
 
 func parseClockTime(text string, dialect Dialect) (clockTime, bool) {
-	if number, err := ParseNumber(text); err == nil && number >= 0 {
+	if number, ok := parseNumber(text); ok && number >= 0 {
 		isSerialDate := number >= minSerialDate && number <= maxSerialDate && dialect.IsWorkbook
 		if isSerialDate || fractionPattern.MatchString(text) || (dialect.IsWorkbook && number < 1) {
 			return clockTime{minuteCount: int(math.Round(number*minutesPerDay)) % minutesPerDay}, true

@@ -85,7 +85,7 @@ func (row Row) GetCell(columnIndex int) string {
 
 func countFilledCells(cells []string) (filledCount int) {
 	for _, text := range cells {
-		if cell.Clean(text) != "" {
+		if isFilled(text) {
 			filledCount++
 		}
 	}

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  wideTile: { minWidth: '45%' },
+  wideTile: { flexBasis: 0, minWidth: '45%' },
 });

@@ -57,7 +57,7 @@ export function ImportProgressView({ fileName, progress }: ImportProgressViewPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  page: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  page: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   track: {
     alignSelf: 'stretch',
     height: spacing.sm,
