@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
@@ -10,14 +8,7 @@ import type { Session } from '../../src/api/types';
 import { SESSION_KEY } from '../../src/stores/session';
 import type { Coordinates } from '../../src/utils/distance';
 
-import { SCREENSHOT_DIRECTORY } from './paths';
-
-const SCREENSHOT_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-/** Lets layout and transitions settle before a screenshot. */
-const SETTLE_TIME_MS = 500;
+import { captureVariants, SETTLE_TIME_MS } from './screenshots';
 
 /** Operates the preview's stand-in device and map. Tests find everything else through `page`. */
 export class AppDriver {
@@ -101,16 +92,8 @@ export class AppDriver {
     expect(findings).toEqual([]);
   }
 
-  /** Saves `screenshots/NAME-WIDTH-SCHEME.png` for both phone sizes, in dark and light. */
-  async captureScreen(name: string) {
-    for (const viewport of SCREENSHOT_VIEWPORTS) {
-      await this.page.setViewportSize(viewport);
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await this.page.emulateMedia({ colorScheme });
-        await this.page.waitForTimeout(SETTLE_TIME_MS);
-        const fileName = `${name}-${viewport.width}-${colorScheme}.png`;
-        await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
-      }
-    }
+  /** Saves the screen into `screenshots/` at each size, colour scheme and text size. */
+  captureScreen(name: string) {
+    return captureVariants(this.page, name);
   }
 }
