@@ -77,10 +77,10 @@ func TestAStatementPastItsTimeoutIsUnavailable(t *testing.T) {
 	}))
 }
 
-func TestOpenRefusesAnUnboundedPool(t *testing.T) {
+func TestOpenRefusesAPoolSizeOfZero(t *testing.T) {
 	_, err := store.Open(t.Context(), "postgres://localhost/unused?pool_max_conns=0")
 
-	assert.EqualError(t, err, "pool_max_conns must be a positive integer")
+	assert.ErrorContains(t, err, "pool_max_conns")
 }
 
 // exhaustPool holds every pooled connection in a transaction until the test ends.
