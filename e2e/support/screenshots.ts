@@ -15,7 +15,9 @@ const NOTCHED_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bo
  * page. Icons and map markers do not scale, and the app caps single-line titles at 130%.
  */
 function enlargeText() {
-  const textElements = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea, select')]
+  const textElements = Array.from(
+    document.querySelectorAll<HTMLElement>('[dir], input, textarea, select'),
+  )
     .filter((element) => !element.closest('[data-testid=map]'))
     .map((element) => {
       const { fontFamily, fontSize, lineHeight, whiteSpace } = getComputedStyle(element);
