@@ -3,11 +3,13 @@ package table
 import (
 	"archive/zip"
 	"bytes"
+	"cmp"
 	"errors"
 	"fmt"
 	"math"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/sync/errgroup"
 
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/model"
@@ -52,12 +54,14 @@ func readWorkbook(data []byte, scoreHeader HeaderScorer) (table *Table, err erro
 	if err != nil {
 		return nil, err
 	}
-	annotations, err := scanSheet(archive, sheetName)
-	if err != nil {
-		return nil, err
-	}
+	var annotations sheetAnnotations
+	var scanner errgroup.Group
+	scanner.Go(func() (err error) {
+		annotations, err = scanSheet(archive, sheetName)
+		return err
+	})
 	rows, err := readSheetRows(workbook, sheetName, math.MaxInt)
-	if err != nil {
+	if err = cmp.Or(scanner.Wait(), err); err != nil {
 		return nil, err
 	}
 	if table, err = newTable(FormatXLSX, rows, scoreHeader); err != nil {

@@ -31,7 +31,7 @@ const workbookPath = "xl/workbook.xml"
 var hyperlinkFormulaPattern = regexp.MustCompile(`^HYPERLINK\("([^"]+)"\s*[,)]`)
 
 // scanSheet streams the XML of a sheet once. It fails on malformed XML, at which excelize stops
-// without an error, and on too many rows, before any cell is decoded.
+// without an error, and stops at the row limit.
 func scanSheet(archive *zip.Reader, sheetName string) (annotations sheetAnnotations, err error) {
 	sheetPath, err := findSheetPath(archive, sheetName)
 	if err != nil {
