@@ -2,10 +2,10 @@ package api
 
 import (
 	"bytes"
-	"crypto/sha256"
 	"io"
 	"net/http"
 
+	"github.com/cespare/xxhash/v2"
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzip"
 )
@@ -18,16 +18,20 @@ type cachedJSON struct {
 }
 
 // buildCachedJSON caches what writeJSON writes, without holding the uncompressed body in memory.
-func buildCachedJSON(writeJSON func(io.Writer) error) (*cachedJSON, error) {
+func buildCachedJSON(compressionLevel int, writeJSON func(io.Writer) error) (*cachedJSON, error) {
 	var compressed bytes.Buffer
-	compressor, hash := gzip.NewWriter(&compressed), sha256.New()
+	compressor, err := gzip.NewWriterLevel(&compressed, compressionLevel)
+	if err != nil {
+		return nil, err
+	}
+	hash := xxhash.New()
 	if err := writeJSON(io.MultiWriter(compressor, hash)); err != nil {
 		return nil, err
 	}
 	if err := compressor.Close(); err != nil {
 		return nil, err
 	}
-	return &cachedJSON{compressed: bytes.Clone(compressed.Bytes()), etag: formatETag(hash.Sum(nil))}, nil
+	return &cachedJSON{compressed: bytes.Clone(compressed.Bytes()), etag: formatETag(hash.Sum64())}, nil
 }
 
 // visit answers 200 with the body. writer must be the one that encodeResponse installed.

@@ -2,14 +2,13 @@ package api
 
 import (
 	"bytes"
-	"crypto/sha256"
-	"encoding/base64"
 	"io"
 	"net/http"
 	"strconv"
 	"strings"
 	"sync"
 
+	"github.com/cespare/xxhash/v2"
 	gingzip "github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzip"
@@ -89,8 +88,7 @@ func (w *bufferedWriter) getETag() string {
 	if w.cachedBody != nil {
 		return w.cachedBody.etag
 	}
-	hash := sha256.Sum256(w.body.Bytes())
-	return formatETag(hash[:])
+	return formatETag(xxhash.Sum64(w.body.Bytes()))
 }
 
 func (w *bufferedWriter) sendBody(canCompress bool) error {
@@ -143,8 +141,8 @@ func releaseBuffer(buffer *bytes.Buffer) {
 }
 
 // formatETag returns a weak tag, since the same tag names the compressed and the plain body.
-func formatETag(hash []byte) string {
-	return `W/"` + base64.RawURLEncoding.EncodeToString(hash[:18]) + `"`
+func formatETag(hash uint64) string {
+	return `W/"` + strconv.FormatUint(hash, 16) + `"`
 }
 
 func matchesETag(ifNoneMatch, etag string) bool {

@@ -6,6 +6,8 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/klauspost/compress/gzip"
+
 	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/model"
 )
@@ -47,7 +49,9 @@ func (s *Server) buildOfflineCopy(ctx context.Context, today model.Date) (*cache
 	if err != nil {
 		return nil, err
 	}
-	body, err := buildCachedJSON(func(writer io.Writer) error { return s.writeOfflineCopy(ctx, writer, snapshot, today) })
+	body, err := buildCachedJSON(gzip.DefaultCompression, func(writer io.Writer) error {
+		return s.writeOfflineCopy(ctx, writer, snapshot, today)
+	})
 	if err == nil {
 		s.bodies.offlineCopy.Store(&offlineCopy{revision: snapshot.Revision, today: today, body: body})
 	}

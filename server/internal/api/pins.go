@@ -5,6 +5,8 @@ import (
 	"io"
 	"net/http"
 
+	"github.com/klauspost/compress/gzip"
+
 	"hereabouts/server/internal/catalog"
 )
 
@@ -31,7 +33,9 @@ func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (L
 	}
 	lookUp := func() (*cachedJSON, bool) { return s.bodies.pinLists.Get(key) }
 	return getOrBuildBody(ctx, s.bodies.pinListBuilds, lookUp, func() (*cachedJSON, error) {
-		body, err := buildCachedJSON(func(writer io.Writer) error { return writePinList(writer, snapshot.ListPins(query)) })
+		body, err := buildCachedJSON(gzip.BestSpeed, func(writer io.Writer) error {
+			return writePinList(writer, snapshot.ListPins(query))
+		})
 		if err == nil {
 			s.bodies.pinLists.Add(key, body)
 		}
