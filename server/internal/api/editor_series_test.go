@@ -124,3 +124,15 @@ func TestEventImpactFollowsTheScope(t *testing.T) {
 	assert.Equal(t, api.Impact{EventCount: 1, MemberCount: 1}, apitest.Decode[api.Impact](editor.Get(path), http.StatusOK))
 	assert.Equal(t, api.Impact{EventCount: 3, MemberCount: 2}, apitest.Decode[api.Impact](editor.Get(path+"?scope=following"), http.StatusOK))
 }
+
+func TestSeriesEditOfLaterOccurrencesSkipsAnEarlierOneOnTheSameDate(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
+	series := createFridaySeries(editor, "published")
+	patchEditorEvent(editor, series[0], apitest.Object{"startDate": "2027-06-18", "endDate": "2027-06-18", "startTime": "14:30"})
+	evening := apitest.Decode[api.Event](patchEditorEvent(editor, series[1], apitest.Object{"startTime": "19:30"}), http.StatusOK)
+
+	patchEditorEvent(editor, evening, apitest.Object{"status": "cancelled", "scope": "following"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []any{"published", "cancelled", "cancelled", "cancelled"}, listEditorField(editor, "/editor/events?", "status"))
+}

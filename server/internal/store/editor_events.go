@@ -71,7 +71,8 @@ func (s *Store) ListLaterOccurrences(ctx context.Context, event *model.Event) ([
 	}
 	var events []model.Event
 	err := s.db.WithContext(ctx).
-		Where("series_id = ? AND start_date >= ? AND id <> ?", *event.SeriesID, event.StartDate, event.ID).
+		Where("series_id = ? AND id <> ?", *event.SeriesID, event.ID).
+		Where("(start_date, coalesce(start_time, '00:00')) >= (?, coalesce(?::time, '00:00'))", event.StartDate, event.StartTime).
 		Order("start_date").Find(&events).Error
 	return events, translateError(err)
 }
