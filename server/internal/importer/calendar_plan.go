@@ -98,7 +98,7 @@ func (p *eventPlanner) planCalendarCancellations(storedEvents []model.Event) {
 			r, event := p.source.newRow(table.Row{Line: entry.Line}), *stored
 			event.Status = model.StatusCancelled
 			r.addWarning(column.Status, "%s on %s is no longer on in the calendar, so it is cancelled.",
-				cell.Quote(event.Title), event.StartDate.UTCMidnight().Format(summaryDateLayout))
+				cell.Quote(event.Title), formatDate(event.StartDate))
 			p.recordEvent(r, stored, event)
 		}
 		if len(withdrawn) == 0 && entry.Refusal == "" && !hasRows(entry) {
@@ -128,13 +128,12 @@ func (p *eventPlanner) listWithdrawnEvents(entry calendar.Entry, seriesEvents []
 
 	isClaimedVenue := map[uuid.UUID]bool{}
 	for _, event := range candidates {
-		isClaimedVenue[event.VenueID] = isClaimedVenue[event.VenueID] || p.lineByEventID[event.ID] != 0
+		isClaimedVenue[event.VenueID] = isClaimedVenue[event.VenueID] || p.isClaimed(event)
 	}
 	return filterRecords(candidates, func(event *model.Event) bool {
 		// Another calendar can reuse a UID, so the title or the venue has to agree.
 		isSameEntry := entry.Title == "" || toNameKey(event.Title) == toNameKey(entry.Title) || isClaimedVenue[event.VenueID]
-		return isSameEntry && p.lineByEventID[event.ID] == 0 &&
-			event.Status != model.StatusCancelled && !event.HasEnded(p.source.today)
+		return isSameEntry && !p.isClaimed(event) && event.Status != model.StatusCancelled && !event.HasEnded(p.source.today)
 	})
 }
 

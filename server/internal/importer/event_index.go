@@ -26,8 +26,8 @@ func newEventIndex(events []model.Event) *eventIndex {
 		byExternalID: map[string][]*model.Event{},
 		byKey:        make(map[eventKey][]*model.Event, len(events)),
 	}
-	for eventIndex := range events {
-		index.addEvent(&events[eventIndex])
+	for offset := range events {
+		index.addEvent(&events[offset])
 	}
 	return index
 }

@@ -3,6 +3,7 @@ package importer
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"reflect"
 
 	"github.com/google/uuid"
@@ -14,8 +15,6 @@ import (
 	"hereabouts/server/internal/model"
 	"hereabouts/server/internal/store"
 )
-
-const summaryDateLayout = "Mon 2 Jan 2006"
 
 // eventPlanner plans the rows of an events file.
 type eventPlanner struct {
@@ -52,7 +51,18 @@ func planEvents(ctx context.Context, db *store.Store, result *plan, source *sour
 		}
 	}
 	planner.planCalendarCancellations(storedEvents)
+	planner.warnOfEndedEvents()
 	return nil
+}
+
+// warnOfEndedEvents exposes a mistyped year, and year-first dates such as 27/04/03.
+func (p *eventPlanner) warnOfEndedEvents() {
+	ended := filterRecords(p.createdEvents, func(event *model.Event) bool { return event.HasEnded(p.source.today) })
+	if len(ended) > 0 {
+		p.report.addFileWarning(p.source.getHeader(column.StartDate), fmt.Sprintf(
+			"Visitors will not see %d of the new events, because they have ended. The first is on line %d and ended on %s.",
+			len(ended), p.lineByEventID[ended[0].ID], formatDate(ended[0].EndDate)))
+	}
 }
 
 // planRow plans and counts the row, unless it refuses it.
@@ -60,28 +70,28 @@ func (p *eventPlanner) planRow(r *row) {
 	if r.isRefused() {
 		return
 	}
-	venue, when := p.findVenue(r), r.readSchedule()
+	venue, rowSchedule := p.findVenue(r), r.readSchedule()
 	if r.isRefused() {
 		return
 	}
 
 	// The row on its own is both what is matched and, without a match, what is created.
 	event := p.newEvent(r)
-	r.assignEventFields(&event, venue, when)
-	stored := p.findEvent(r, &event, when)
+	r.assignEventFields(&event, venue, rowSchedule)
+	stored := p.findEvent(r, &event, rowSchedule)
 	switch {
 	case r.isRefused():
 		return
-	case stored != nil && p.lineByEventID[stored.ID] != 0:
+	case stored != nil && p.isClaimed(stored):
 		p.planRepeatedRow(r, stored, &event)
 		return
 	case stored != nil:
-		event = r.mergeEvent(stored, &event, venue, when)
+		event = r.mergeEvent(stored, &event, venue, rowSchedule)
 	case p.source.Format == table.FormatICS && event.Status == model.StatusCancelled:
 		p.skipCalendarEntry(r, event.Title, cancelledEntryMessage)
 		return
 	default:
-		r.checkNewEvent(&event, when)
+		r.checkNewEvent(&event, rowSchedule)
 	}
 	if !r.isRefused() {
 		r.addValidationErrors(editing.PrepareEvent(&event))
@@ -104,19 +114,23 @@ func (p *eventPlanner) newEvent(r *row) model.Event {
 }
 
 // findEvent returns the event that candidate describes, or nil. It refuses an ambiguous row.
-func (p *eventPlanner) findEvent(r *row, candidate *model.Event, when schedule) *model.Event {
+func (p *eventPlanner) findEvent(r *row, candidate *model.Event, rowSchedule schedule) *model.Event {
 	if event := cmp.Or(p.events.byID[candidate.ID], p.events.byID[parseUUID(candidate.ExternalID)]); event != nil {
 		return event
 	}
 	key := getEventKey(candidate)
-	idHolders := p.events.byExternalID[candidate.ExternalID]
+	idMatches := p.events.byExternalID[candidate.ExternalID]
 	isAtVenue := func(event *model.Event) bool { return event.VenueID == candidate.VenueID }
-	matches := filterRecords(idHolders, func(event *model.Event) bool {
-		return isAtVenue(event) || candidate.VenueID == uuid.Nil || candidate.Title == "" || toNameKey(event.Title) == key.title
+	// Two venues can each number a "Guided tour" 1, so an event moves only when its title and date agree.
+	matches := filterRecords(idMatches, func(event *model.Event) bool {
+		isSameDate := rowSchedule.startDate == nil || *rowSchedule.startDate == event.StartDate || p.source.Format == table.FormatICS
+		isSameTitle := candidate.Title == "" || toNameKey(event.Title) == key.title
+		return isAtVenue(event) || candidate.VenueID == uuid.Nil || (isSameTitle && isSameDate)
 	})
-	if matches = preferRecords(matches, isAtVenue); len(matches) == 0 && (when.startDate != nil || candidate.Kind == model.KindSite) {
+	if matches = preferRecords(matches, isAtVenue); len(matches) == 0 && (rowSchedule.startDate != nil || candidate.Kind == model.KindSite) {
 		matches = p.findByStart(candidate, p.events.byKey[key])
 	}
+	matches = excludeClaimedForExport(r, matches, p.isClaimed)
 
 	switch {
 	case len(matches) == 1:
@@ -124,9 +138,9 @@ func (p *eventPlanner) findEvent(r *row, candidate *model.Event, when schedule) 
 	case len(matches) > 1:
 		r.addError(column.Title, "%s matches %d events. Give its start time, or the Hereabouts ID from an export.",
 			cell.Quote(cmp.Or(candidate.Title, candidate.ExternalID)), len(matches))
-	case len(idHolders) > 0:
+	case len(idMatches) > 0:
 		r.addWarning(column.ExternalID, "%s is also the ID of %s at another venue, so this row is added as a new event.",
-			cell.Quote(candidate.ExternalID), cell.Quote(idHolders[0].Title))
+			cell.Quote(candidate.ExternalID), cell.Quote(idMatches[0].Title))
 	}
 	return nil
 }
@@ -139,9 +153,12 @@ func (p *eventPlanner) findByStart(candidate *model.Event, sameDayEvents []*mode
 		return matches
 	}
 	return filterRecords(sameDayEvents, func(event *model.Event) bool {
-		return p.lineByEventID[event.ID] == 0 && (event.StartTime == nil || candidate.StartTime == nil)
+		return !p.isClaimed(event) && (event.StartTime == nil || candidate.StartTime == nil)
 	})
 }
+
+// isClaimed reports whether an earlier row describes event.
+func (p *eventPlanner) isClaimed(event *model.Event) bool { return p.lineByEventID[event.ID] != 0 }
 
 // planRepeatedRow handles a row that matches the event of an earlier row.
 func (p *eventPlanner) planRepeatedRow(r *row, event, candidate *model.Event) {
@@ -159,10 +176,18 @@ func (p *eventPlanner) planRepeatedRow(r *row, event, candidate *model.Event) {
 func (p *eventPlanner) recordEvent(r *row, stored *model.Event, event model.Event) {
 	outcome := OutcomeUnchanged
 	if stored == nil {
+		isOmitted := func(other *model.Event) bool { return !other.UpdatedAt.IsZero() && !p.isClaimed(other) }
+		if others := filterRecords(p.events.byKey[getEventKey(&event)], isOmitted); len(others) > 0 {
+			r.addWarning(column.StartTime, "This is added beside the same event at %s that day. If its time has changed, edit that one instead.",
+				formatOptionalTime(others[0].StartTime))
+		}
 		outcome = OutcomeCreated
 		p.createdEvents = append(p.createdEvents, &event)
 		p.events.addEvent(&event)
 	} else if !reflect.DeepEqual(*stored, event) {
+		if stored.VenueID != event.VenueID {
+			r.addWarning(column.Venue, "This moves the event from %s.", cell.Quote(p.venues.byID[stored.VenueID].Name))
+		}
 		outcome = OutcomeUpdated
 		p.eventChanges = append(p.eventChanges, model.EventChange{Before: *stored, After: event})
 		p.events.replaceEvent(stored, event)
@@ -172,22 +197,15 @@ func (p *eventPlanner) recordEvent(r *row, stored *model.Event, event model.Even
 }
 
 func (p *eventPlanner) describeEvent(event *model.Event) []string {
-	dates := event.StartDate.UTCMidnight().Format(summaryDateLayout)
+	dates := formatDate(event.StartDate)
 	if event.Kind == model.KindSite {
 		dates = "Always on"
 	} else if event.EndDate != event.StartDate {
-		dates += " to " + event.EndDate.UTCMidnight().Format(summaryDateLayout)
+		dates += " to " + formatDate(event.EndDate)
 	}
 	times := formatOptionalTime(event.StartTime)
 	if event.EndTime != nil {
 		times += "–" + event.EndTime.String()
 	}
 	return []string{dates, times, p.venues.byID[event.VenueID].Name, event.PriceNote, string(event.Status)}
-}
-
-func formatOptionalTime(timeOfDay *model.TimeOfDay) string {
-	if timeOfDay == nil {
-		return ""
-	}
-	return timeOfDay.String()
 }

@@ -39,21 +39,26 @@ func (p *eventPlanner) findVenue(r *row) *model.Venue {
 		return p.defaultVenue
 	}
 	matches := p.venues.findByAnyID(id)
-	if name != "" && p.venues.findByID(id) == nil {
-		// An external id may belong to another source, so the name has to agree.
-		matches = filterRecords(matches, func(venue *model.Venue) bool { return toNameKey(venue.Name) == toNameKey(name) })
-	}
-	var where location
-	if len(matches) == 0 && name != "" {
-		if where = r.readLocation(); r.isRefused() {
+	if name != "" {
+		// An external id may belong to another source, and an export may have been edited, so the name has to agree.
+		matches = filterRecords(matches, func(venue *model.Venue) bool { return hasName(venue, name) })
+		if venue := p.venues.findByID(id); venue != nil && len(matches) == 0 {
+			r.addError(column.Venue, "%s is not %s, the venue with this row's venue ID. Clear the one that is wrong.",
+				cell.Quote(name), cell.Quote(venue.Name))
 			return nil
 		}
-		if matches = p.venues.findByName(name, where); len(matches) == 0 {
+	}
+	var rowLocation location
+	if len(matches) == 0 && name != "" {
+		if rowLocation = r.readLocation(); r.isRefused() {
+			return nil
+		}
+		if matches = p.venues.findByName(name, rowLocation); len(matches) == 0 {
 			matches = p.venues.findByAnyID(name)
 		}
 		if len(matches) == 0 && r.getText(column.Address) == "" {
 			name, _ = splitVenueText(name)
-			matches = p.venues.findByName(name, where)
+			matches = p.venues.findByName(name, rowLocation)
 		}
 	}
 
@@ -64,25 +69,25 @@ func (p *eventPlanner) findVenue(r *row) *model.Venue {
 		r.addError(column.Venue, "%s Add its postcode or its ID.", describeAmbiguity(cmp.Or(name, id), matches))
 	case name == "":
 		r.addError(column.VenueID, "No venue has the ID %s. Correct it, or give the venue's name.", cell.Quote(id))
-	case p.source.Format == table.FormatICS && p.defaultVenue != nil && (where.isEmpty() || where.isNear(p.defaultVenue)):
+	case p.source.Format == table.FormatICS && p.defaultVenue != nil && (rowLocation.isEmpty() || rowLocation.isNear(p.defaultVenue)):
 		// A venue's own calendar names its rooms as locations.
 		r.addWarning(column.Venue, "No venue is called %s, so the event is at %s.", cell.Quote(name), cell.Quote(p.defaultVenue.Name))
 		return p.defaultVenue
-	case where.point != nil:
-		return p.newVenue(r, name, where)
-	case where.postcode != "":
-		r.refuseMissingPosition(name, where)
+	case rowLocation.point != nil:
+		return p.newVenue(r, name, rowLocation)
+	case rowLocation.postcode != "":
+		r.refuseMissingPosition(name, rowLocation)
 	default:
 		r.addError(column.Venue, "No venue is called %s. Check the spelling, or add a postcode to create it.", cell.Quote(name))
 	}
 	return nil
 }
 
-func (p *eventPlanner) newVenue(r *row, name string, where location) *model.Venue {
+func (p *eventPlanner) newVenue(r *row, name string, rowLocation location) *model.Venue {
 	venue := model.NewVenue()
 	venue.Name, venue.Category = joinLines(name), cmp.Or(p.source.options.Category, model.CategoryOther)
 	venue.ExternalID = r.getText(column.VenueID)
-	r.assignLocation(&venue, where)
+	r.assignLocation(&venue, rowLocation)
 	assignParsed(r, column.VenueCategory, cell.Categories.Parse, &venue.Category)
 	r.addValidationErrors(editing.PrepareVenue(&venue))
 	return &venue

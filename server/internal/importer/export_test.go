@@ -74,6 +74,24 @@ func TestAnExportRebuildsTheCatalogueInAnEmptyDatabase(t *testing.T) {
 	}
 }
 
+func TestAnExportKeepsIdenticalRecordsApartInAnEmptyDatabase(t *testing.T) {
+	original, copied := newCatalog(t), &catalog{Database: testdb.New(t), t: t}
+	venue, date := fixtures.CreateVenue(t, original.Store, "Hall"), model.NewDate(2027, time.April, 3)
+	for range 3 {
+		fixtures.CreateVenue(t, original.Store, "Hall")
+		fixtures.CreateEvent(t, original.Store, venue, "Talk", date, date)
+	}
+	assert.Equal(t, 4, copied.importVenues(original.exportCSV(importer.SubjectVenues)).Counts.Created)
+	assert.Equal(t, 3, copied.importEvents(original.exportCSV(importer.SubjectEvents)).Counts.Created)
+}
+
+func TestAVenueNameThatWasEditedInAnExportIsNotIgnored(t *testing.T) {
+	c := newCatalogWithVenue(t)
+	c.importEvents("title,date\nTalk,3/4/27\n")
+	report := c.importEvents(strings.Replace(c.exportCSV(importer.SubjectEvents), "Assembly Hall", "Jazz Cellar", 1))
+	requireProblem(t, report, importer.SeverityError, 2, "“Jazz Cellar” is not “Assembly Hall”")
+}
+
 func TestNoExportedCellIsAFormula(t *testing.T) {
 	c := newCatalogToExport(t)
 	for _, subject := range []importer.Subject{importer.SubjectVenues, importer.SubjectEvents} {

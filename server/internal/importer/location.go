@@ -132,8 +132,8 @@ func (r *row) readCoordinates() *geo.Point {
 }
 
 // refuseMissingPosition refuses a row that would create the named venue without a position.
-func (r *row) refuseMissingPosition(name string, where location) {
-	if text := cmp.Or(where.postcode, r.getText(column.Postcode)); text != "" {
+func (r *row) refuseMissingPosition(name string, rowLocation location) {
+	if text := cmp.Or(rowLocation.postcode, r.getText(column.Postcode)); text != "" {
 		r.addError(column.Postcode, "%s is not a London postcode. Correct it, or add latitude and longitude.", cell.Quote(text))
 		return
 	}
@@ -141,21 +141,21 @@ func (r *row) refuseMissingPosition(name string, where location) {
 }
 
 // assignLocation moves venue for coordinates or a changed postcode, so a pin placed by hand survives.
-func (r *row) assignLocation(venue *model.Venue, where location) {
-	isUnplaced := getPoint(venue) == geo.Point{}
-	isNewPostcode := venue.Postcode != "" && venue.Postcode != where.postcode
-	if where.point != nil && (where.hasCoordinates || isNewPostcode || isUnplaced) &&
-		geo.MeasureDistance(*where.point, getPoint(venue)) >= minMoveMeters {
-		venue.Lat, venue.Lon = where.point.Lat, where.point.Lon
+func (r *row) assignLocation(venue *model.Venue, rowLocation location) {
+	lacksPosition := getPoint(venue) == geo.Point{}
+	isNewPostcode := venue.Postcode != "" && venue.Postcode != rowLocation.postcode
+	if rowLocation.point != nil && (rowLocation.hasCoordinates || isNewPostcode || lacksPosition) &&
+		geo.MeasureDistance(*rowLocation.point, getPoint(venue)) >= minMoveMeters {
+		venue.Lat, venue.Lon = rowLocation.point.Lat, rowLocation.point.Lon
 	}
 	// An exported address is not split into lines and postcode again.
 	isStoredAddress := venue.Address != "" && r.getText(column.Address) == cell.Clean(venue.Address) &&
 		len(r.source.indexesByField[column.Address]) == 1
 	if !isStoredAddress {
-		assignText(&venue.Address, where.address)
+		assignText(&venue.Address, rowLocation.address)
 	}
 	if !isStoredAddress || r.getText(column.Postcode) != "" {
-		assignText(&venue.Postcode, where.postcode)
+		assignText(&venue.Postcode, rowLocation.postcode)
 	}
 }
 

@@ -5,6 +5,7 @@ import (
 
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/importer/column"
+	"hereabouts/server/internal/importer/table"
 	"hereabouts/server/internal/model"
 )
 
@@ -14,51 +15,100 @@ type schedule struct {
 	startTime, endTime *model.TimeOfDay
 }
 
-var midnight = model.NewTimeOfDay(0, 0)
+var (
+	midnight   = model.NewTimeOfDay(0, 0)
+	lastMinute = model.NewTimeOfDay(23, 59)
+)
 
 // readSchedule refuses the row when a date or time is invalid or ambiguous.
 func (r *row) readSchedule() schedule {
-	var when schedule
-	// Databases export a date without a time as midnight, so midnight in a date cell is no time.
-	if start, ok := parseOrRefuse(r, column.StartDate, r.source.parseDateTime); ok {
-		when.startDate = &start.Date
-		if start.Time != nil && *start.Time != midnight {
-			when.startTime = start.Time
-		}
+	result := r.readDateColumns()
+	hasEndTimeColumn := r.readTimeColumns(&result)
+	// Exports and calendar rows already follow the conventions of model.Event.
+	if r.isRefused() || r.getText(column.CatalogID) != "" || r.source.Format == table.FormatICS {
+		return result
 	}
-	r.readEndDate(&when)
 
-	if text := r.getText(column.StartTime); !cell.IsUntimed(text) {
-		parse := func(text string) (cell.Times, error) { return cell.ParseTimes(text, r.source.Dialect) }
-		if times, ok := parseOrRefuse(r, column.StartTime, parse); ok {
-			when.startTime, when.endTime = &times.Start, cmp.Or(times.End, when.endTime)
-		}
+	endsAtMidnight := isTime(result.endTime, midnight)
+	isAllDay := isTime(result.startTime, midnight) && (endsAtMidnight || isTime(result.endTime, lastMinute))
+	// Calendar software writes an all-day entry up to the next midnight, and a late one up to the next morning.
+	if hasEndTimeColumn && (result.endsNextMorning() || (isAllDay && endsAtMidnight && result.countNights() > 0)) {
+		lastDate := result.endDate.AddDays(-1)
+		r.addWarning(column.EndDate, "This was read as ending at %s on %s, so its last day is %s.",
+			result.endTime, formatDate(*result.endDate), formatDate(lastDate))
+		result.endDate = &lastDate
 	}
-	if text := r.getText(column.EndTime); !cell.IsUntimed(text) {
-		parse := func(text string) (model.TimeOfDay, error) {
-			return cell.ParseEndTime(text, when.startTime, r.source.Dialect)
-		}
-		if endTime, ok := parseOrRefuse(r, column.EndTime, parse); ok {
-			when.endTime = &endTime
-		}
+	if isAllDay {
+		result.startTime, result.endTime = nil, nil
 	}
-	return when
+	return result
 }
 
-func (r *row) readEndDate(when *schedule) {
-	end, ok := parseOrRefuse(r, column.EndDate, r.source.parseDateTime)
-	if !ok {
-		return
+// readDateColumns reads the dates, with any times in their cells. A midnight that may be a date
+// alone counts as a time only when the other cell shows that it is one.
+func (r *row) readDateColumns() (result schedule) {
+	start, hasStart := parseOrRefuse(r, column.StartDate, r.source.parseDateTime)
+	end, hasEnd := parseOrRefuse(r, column.EndDate, r.source.parseDateTime)
+	if hasStart {
+		result.startDate, result.startTime = &start.Date, start.Time
 	}
-	when.endDate = &end.Date
-	if end.Time == nil || (*end.Time == midnight && when.startTime == nil) {
-		return
+	if hasEnd {
+		result.endDate, result.endTime = &end.Date, end.Time
 	}
-	when.endTime = end.Time
-	// An event that ends the next morning is listed on its first day only.
-	if when.startTime != nil && when.startDate.DaysUntil(end.Date) == 1 && end.Time.Before(*when.startTime) {
-		when.endDate = when.startDate
+
+	if !start.MayBeDateOnly && result.endsNextMorning() {
+		result.endDate = result.startDate
+		return result
 	}
+	if end.MayBeDateOnly {
+		result.endTime = nil
+	}
+	if start.MayBeDateOnly && result.endTime == nil {
+		result.startTime = nil
+	}
+	return result
+}
+
+// readTimeColumns sets the times that have their own columns. It reports whether the end time has one.
+func (r *row) readTimeColumns(result *schedule) (hasEndTimeColumn bool) {
+	var times cell.Times
+	if !cell.IsUntimed(r.getText(column.StartTime)) {
+		var ok bool
+		parse := func(text string) (cell.Times, error) { return cell.ParseTimes(text, r.source.Dialect) }
+		if times, ok = parseOrRefuse(r, column.StartTime, parse); ok {
+			result.startTime, result.endTime = &times.Start, cmp.Or(times.End, result.endTime)
+		}
+	}
+	if !cell.IsUntimed(r.getText(column.EndTime)) {
+		parse := func(text string) (model.TimeOfDay, error) {
+			return cell.ParseEndTime(text, result.startTime, r.source.Dialect)
+		}
+		if endTime, ok := parseOrRefuse(r, column.EndTime, parse); ok {
+			result.endTime, hasEndTimeColumn = &endTime, true
+		}
+	}
+	if times.IsMorningAssumed && (result.endTime == nil || result.endTime.Hour() <= 12) {
+		r.addWarning(column.StartTime, "%s was read as %s in the morning. Add pm if it is in the evening.",
+			cell.Quote(r.getText(column.StartTime)), times.Start)
+	}
+	return hasEndTimeColumn
+}
+
+func isTime(optional *model.TimeOfDay, expected model.TimeOfDay) bool {
+	return optional != nil && *optional == expected
+}
+
+// countNights returns the number of days from the start date to the end date, or 0 without both.
+func (s schedule) countNights() int {
+	if s.startDate == nil || s.endDate == nil {
+		return 0
+	}
+	return s.startDate.DaysUntil(*s.endDate)
+}
+
+// endsNextMorning reports whether the event lasts one night, which lists it on its first day only.
+func (s schedule) endsNextMorning() bool {
+	return s.countNights() == 1 && s.startTime != nil && s.endTime != nil && s.endTime.Before(*s.startTime)
 }
 
 // parseDateTime refuses a date that depends on the day-month order when the file has month-first dates.
@@ -73,15 +123,24 @@ func (s *source) parseDateTime(text string) (cell.DateTime, error) {
 
 // assignTo sets the dates and times that the row has. Without an end date, a one-day event stays
 // one day long and a run keeps its last day.
-func (when schedule) assignTo(event *model.Event) {
-	if when.startDate != nil {
+func (s schedule) assignTo(event *model.Event) {
+	if s.startDate != nil {
 		if event.EndDate == event.StartDate {
-			event.EndDate = *when.startDate
+			event.EndDate = *s.startDate
 		}
-		event.StartDate = *when.startDate
+		event.StartDate = *s.startDate
 	}
-	if when.endDate != nil {
-		event.EndDate = *when.endDate
+	if s.endDate != nil {
+		event.EndDate = *s.endDate
 	}
-	event.StartTime, event.EndTime = cmp.Or(when.startTime, event.StartTime), cmp.Or(when.endTime, event.EndTime)
+	event.StartTime, event.EndTime = cmp.Or(s.startTime, event.StartTime), cmp.Or(s.endTime, event.EndTime)
+}
+
+func formatDate(date model.Date) string { return date.UTCMidnight().Format("Mon 2 Jan 2006") }
+
+func formatOptionalTime(timeOfDay *model.TimeOfDay) string {
+	if timeOfDay == nil {
+		return ""
+	}
+	return timeOfDay.String()
 }

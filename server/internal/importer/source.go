@@ -80,8 +80,8 @@ func (s *source) matchColumns() error {
 			return model.NewError(model.CodeInvalidRequest,
 				"%s is not one of the fields %v.", cell.Quote(string(field)), s.schema.ListFields())
 		}
-		if rivalIndex := slices.Index(s.fields, field); rivalIndex >= 0 && !field.TakesManyColumns() {
-			s.fields[rivalIndex] = column.Ignored
+		if previousIndex := slices.Index(s.fields, field); previousIndex >= 0 && !field.TakesManyColumns() {
+			s.fields[previousIndex] = column.Ignored
 		}
 		s.fields[index] = field
 	}
@@ -96,19 +96,28 @@ func (s *source) matchColumns() error {
 	return nil
 }
 
-// disambiguateHeaders respells each header such as "Start" or "End" whose first value is a time, not a date.
+// disambiguateHeaders respells a header such as "Start" whose first value is a time, and one such as
+// "Start time" whose first value has the date that no other column gives.
 func (s *source) disambiguateHeaders() []string {
 	timeHeaders := map[column.Field]string{column.StartDate: "time from", column.EndDate: "time to"}
+	dateFields := map[column.Field]column.Field{column.StartTime: column.StartDate, column.EndTime: column.EndDate}
 	headers := slices.Clone(s.Header.Cells)
 	for index, header := range headers {
-		timeHeader, isDateHeader := timeHeaders[s.schema.FindField(header)]
-		if !isDateHeader || strings.Contains(cell.ToKeyword(header), "date") {
+		field := s.schema.FindField(header)
+		timeHeader, dateField := timeHeaders[field], dateFields[field]
+		if timeHeader == "" && dateField == column.Ignored {
 			continue
 		}
 		example := s.findValue(index, isAnyText)
 		_, dateErr := cell.ParseDateTime(example, s.Dialect)
-		if _, timeErr := cell.ParseEndTime(example, nil, s.Dialect); dateErr != nil && timeErr == nil {
+		_, timeErr := cell.ParseTimes(example, s.Dialect)
+		_, endTimeErr := cell.ParseEndTime(example, nil, s.Dialect)
+		holdsTime := dateErr != nil && (timeErr == nil || endTimeErr == nil)
+		switch {
+		case timeHeader != "" && holdsTime && !strings.Contains(cell.ToKeyword(header), "date"):
 			headers[index] = timeHeader
+		case dateField != column.Ignored && dateErr == nil && !slices.Contains(s.schema.MatchHeaders(headers), dateField):
+			headers[index] = string(dateField)
 		}
 	}
 	return headers

@@ -30,14 +30,14 @@ const (
 // Uploads previews and applies files that are stored in the database, so that any replica can
 // continue an import or report its progress.
 type Uploads struct {
-	store *store.Store
-	now   func() time.Time
-	slots *semaphore.Weighted
+	store     *store.Store
+	now       func() time.Time
+	semaphore *semaphore.Weighted
 }
 
 // NewUploads returns an Uploads that reads the time from now.
 func NewUploads(db *store.Store, now func() time.Time) *Uploads {
-	return &Uploads{store: db, now: now, slots: semaphore.NewWeighted(maxConcurrentImportCount)}
+	return &Uploads{store: db, now: now, semaphore: semaphore.NewWeighted(maxConcurrentImportCount)}
 }
 
 // ReadContent reads a file, and refuses it as soon as it exceeds the size limit.
@@ -64,10 +64,10 @@ func (u *Uploads) PurgeExpired(ctx context.Context) error {
 
 // PreviewUpload reports what ApplyUpload would do.
 func (u *Uploads) PreviewUpload(ctx context.Context, id uuid.UUID, options Options) (*Report, error) {
-	if err := u.slots.Acquire(ctx, 1); err != nil {
+	if err := u.semaphore.Acquire(ctx, 1); err != nil {
 		return nil, err
 	}
-	defer u.slots.Release(1)
+	defer u.semaphore.Release(1)
 	file, err := u.loadFile(ctx, id)
 	if err != nil {
 		return nil, err
@@ -99,10 +99,10 @@ func (u *Uploads) ApplyUpload(ctx context.Context, id uuid.UUID, options Options
 		}
 	}()
 
-	if err := u.slots.Acquire(ctx, 1); err != nil {
+	if err := u.semaphore.Acquire(ctx, 1); err != nil {
 		return nil, err
 	}
-	defer u.slots.Release(1)
+	defer u.semaphore.Release(1)
 	file, err := u.loadFile(ctx, id)
 	if err != nil {
 		return nil, err

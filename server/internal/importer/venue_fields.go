@@ -1,8 +1,6 @@
 package importer
 
 import (
-	"slices"
-
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/importer/column"
 	"hereabouts/server/internal/model"
@@ -12,8 +10,7 @@ import (
 func (r *row) assignVenueFields(venue *model.Venue) {
 	// A row that matched on one of the venue's other names does not rename it.
 	name := r.getLine(column.Name)
-	isOtherName := slices.ContainsFunc(venue.OtherNames, func(other string) bool { return toNameKey(other) == toNameKey(name) })
-	if !isOtherName || r.getText(column.OtherNames) != "" {
+	if !hasOtherName(venue, name) || r.getText(column.OtherNames) != "" {
 		assignText(&venue.Name, name)
 	}
 	if text := r.getText(column.OtherNames); text != "" && text != cell.Clean(cell.FormatNames(venue.OtherNames)) {

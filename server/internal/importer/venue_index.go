@@ -31,8 +31,8 @@ func newVenueIndex(venues []model.Venue) *venueIndex {
 		byID: map[uuid.UUID]*model.Venue{}, byExternalID: map[string][]*model.Venue{},
 		byName: map[string][]*model.Venue{}, byOtherName: map[string][]*model.Venue{},
 	}
-	for venueIndex := range venues {
-		index.addVenue(&venues[venueIndex])
+	for offset := range venues {
+		index.addVenue(&venues[offset])
 	}
 	return index
 }
@@ -53,8 +53,14 @@ func appendOnce(venuesByKey map[string][]*model.Venue, key string, venue *model.
 	}
 }
 
-// toNameKey keeps a name that has no letters or digits distinct from other such names.
-func toNameKey(name string) string { return cmp.Or(model.NormalizeName(name), name) }
+// hasName reports whether name is the venue's main name or one of its other names.
+func hasName(venue *model.Venue, name string) bool {
+	return toNameKey(venue.Name) == toNameKey(name) || hasOtherName(venue, name)
+}
+
+func hasOtherName(venue *model.Venue, name string) bool {
+	return slices.ContainsFunc(venue.OtherNames, func(otherName string) bool { return toNameKey(otherName) == toNameKey(name) })
+}
 
 // findByID returns the venue whose catalogue id is text, or nil.
 func (index *venueIndex) findByID(text string) *model.Venue { return index.byID[parseUUID(text)] }
@@ -67,15 +73,15 @@ func (index *venueIndex) findByAnyID(text string) []*model.Venue {
 	return index.byExternalID[text]
 }
 
-// findByName returns the venues called name at where, or anywhere when where is empty.
+// findByName returns the venues called name at rowLocation, or anywhere when it is empty.
 // Main names take precedence over other names.
-func (index *venueIndex) findByName(name string, where location) []*model.Venue {
+func (index *venueIndex) findByName(name string, rowLocation location) []*model.Venue {
 	key := toNameKey(name)
 	for _, namesakes := range [][]*model.Venue{index.byName[key], index.byOtherName[key]} {
-		matches := filterRecords(namesakes, func(venue *model.Venue) bool { return where.isEmpty() || where.isNear(venue) })
+		matches := filterRecords(namesakes, func(venue *model.Venue) bool { return rowLocation.isEmpty() || rowLocation.isNear(venue) })
 		if len(matches) > 1 {
 			matches = preferRecords(matches, func(venue *model.Venue) bool {
-				return where.point != nil && geo.MeasureDistance(*where.point, getPoint(venue)) < minMoveMeters
+				return rowLocation.point != nil && geo.MeasureDistance(*rowLocation.point, getPoint(venue)) < minMoveMeters
 			})
 			matches = preferRecords(matches, func(venue *model.Venue) bool { return !venue.Archived })
 		}
@@ -86,13 +92,15 @@ func (index *venueIndex) findByName(name string, where location) []*model.Venue 
 	return nil
 }
 
-// isNear reports whether where is at venue. The centre of a large site's postcode can be far from its pin.
-func (where location) isNear(venue *model.Venue) bool {
-	hasSamePostcode := !where.hasCoordinates && where.postcode != "" && where.postcode == venue.Postcode
-	return hasSamePostcode || (where.point != nil && geo.MeasureDistance(*where.point, getPoint(venue)) <= maxMatchDistanceMeters)
+// isNear reports whether the location is at venue. The centre of a large site's postcode can be far from its pin.
+func (l location) isNear(venue *model.Venue) bool {
+	hasSamePostcode := !l.hasCoordinates && l.postcode != "" && l.postcode == venue.Postcode
+	return hasSamePostcode || (l.point != nil && geo.MeasureDistance(*l.point, getPoint(venue)) <= maxMatchDistanceMeters)
 }
 
-func (where location) isEmpty() bool { return where.point == nil && where.postcode == "" }
+func (l location) isEmpty() bool {
+	return l.point == nil && l.postcode == ""
+}
 
 // describeNamesake returns a warning when a stored or planned venue has the name of the new venue, or "".
 func (index *venueIndex) describeNamesake(venue *model.Venue) string {
@@ -110,34 +118,9 @@ func (index *venueIndex) describeNamesake(venue *model.Venue) string {
 
 // describeAmbiguity returns the start of a message about text that matches several venues.
 func describeAmbiguity(text string, venues []*model.Venue) string {
-	var places []string
+	var labels []string
 	for _, venue := range venues[:min(len(venues), maxListedVenueCount)] {
-		places = append(places, cmp.Or(venue.Postcode, cell.Abbreviate(venue.Address, maxExampleLength), venue.Name))
+		labels = append(labels, cmp.Or(venue.Postcode, cell.Abbreviate(venue.Address, maxExampleLength), venue.Name))
 	}
-	return fmt.Sprintf("%s matches %d venues (%s).", cell.Quote(text), len(venues), strings.Join(places, "; "))
-}
-
-// parseUUID returns uuid.Nil, which no record has, for text that is not a UUID.
-func parseUUID(text string) uuid.UUID {
-	if id, err := uuid.Parse(text); err == nil {
-		return id
-	}
-	return uuid.Nil
-}
-
-func filterRecords[T any](records []*T, isMatch func(*T) bool) (matches []*T) {
-	for _, record := range records {
-		if isMatch(record) {
-			matches = append(matches, record)
-		}
-	}
-	return matches
-}
-
-// preferRecords returns the records that satisfy isPreferred, or all of them when none does.
-func preferRecords[T any](records []*T, isPreferred func(*T) bool) []*T {
-	if preferred := filterRecords(records, isPreferred); len(preferred) > 0 {
-		return preferred
-	}
-	return records
+	return fmt.Sprintf("%s matches %d venues (%s).", cell.Quote(text), len(venues), strings.Join(labels, "; "))
 }

@@ -48,9 +48,9 @@ func (p *venuePlanner) planRow(r *row) {
 	if r.isRefused() {
 		return
 	}
-	name, where := r.getLine(column.Name), r.readLocation()
+	name, rowLocation := r.getLine(column.Name), r.readLocation()
 	externalID, _ := parseOrWarn(r, column.ExternalID, cell.ParseID)
-	stored := p.findVenue(r, name, externalID, where)
+	stored := p.findVenue(r, name, externalID, rowLocation)
 	if r.isRefused() {
 		return
 	}
@@ -65,8 +65,8 @@ func (p *venuePlanner) planRow(r *row) {
 	case name == "":
 		r.addError(column.Name, "This row has no name. Add one, or delete the row.")
 		return
-	case where.point == nil:
-		r.refuseMissingPosition(name, where)
+	case rowLocation.point == nil:
+		r.refuseMissingPosition(name, rowLocation)
 		return
 	default:
 		venue.ID = cmp.Or(parseUUID(r.getText(column.CatalogID)), venue.ID)
@@ -75,7 +75,7 @@ func (p *venuePlanner) planRow(r *row) {
 	if parseUUID(externalID) != venue.ID {
 		venue.ExternalID = cmp.Or(venue.ExternalID, externalID)
 	}
-	r.assignLocation(&venue, where)
+	r.assignLocation(&venue, rowLocation)
 	r.assignVenueFields(&venue)
 	isUncategorized := venue.Category == "" && p.source.options.Category == ""
 	venue.Category = cmp.Or(venue.Category, p.source.options.Category, model.CategoryOther)
@@ -89,18 +89,21 @@ func (p *venuePlanner) planRow(r *row) {
 }
 
 // findVenue returns the venue that the row describes, or nil. It refuses an ambiguous row.
-func (p *venuePlanner) findVenue(r *row, name, externalID string, where location) *model.Venue {
+func (p *venuePlanner) findVenue(r *row, name, externalID string, rowLocation location) *model.Venue {
 	if venue := cmp.Or(p.index.findByID(r.getText(column.CatalogID)), p.index.findByID(externalID)); venue != nil {
 		return venue
 	}
-	idHolders := p.index.byExternalID[externalID]
-	hasName := func(venue *model.Venue) bool { return toNameKey(venue.Name) == toNameKey(name) }
-	matches := filterRecords(idHolders, func(venue *model.Venue) bool {
-		return name == "" || where.isEmpty() || hasName(venue) || where.isNear(venue)
+	idMatches := p.index.byExternalID[externalID]
+	isNamed := func(venue *model.Venue) bool { return hasName(venue, name) }
+	// Another source can reuse an id, so the name or the position has to agree, when the file gives both.
+	hasPositions := p.source.hasAnyField(column.Address, column.Postcode, column.Lat, column.Coordinates)
+	matches := filterRecords(idMatches, func(venue *model.Venue) bool {
+		return name == "" || !hasPositions || isNamed(venue) || rowLocation.isNear(venue)
 	})
-	if matches = preferRecords(matches, hasName); len(matches) == 0 {
-		matches = p.index.findByName(name, where)
+	if matches = preferRecords(matches, isNamed); len(matches) == 0 {
+		matches = p.index.findByName(name, rowLocation)
 	}
+	matches = excludeClaimedForExport(r, matches, func(venue *model.Venue) bool { return p.lineByVenueID[venue.ID] != 0 })
 
 	switch {
 	case len(matches) == 1:
@@ -108,15 +111,20 @@ func (p *venuePlanner) findVenue(r *row, name, externalID string, where location
 	case len(matches) > 1:
 		r.addError(column.Name, "%s Give its exact coordinates, or the Hereabouts ID from an export.",
 			describeAmbiguity(cmp.Or(name, externalID), matches))
-	case len(idHolders) > 0:
+	case len(idMatches) > 0:
 		r.addWarning(column.ExternalID, "%s is also the ID of %s, which is somewhere else, so this row is added as a new venue.",
-			cell.Quote(externalID), cell.Quote(idHolders[0].Name))
+			cell.Quote(externalID), cell.Quote(idMatches[0].Name))
 	}
 	return nil
 }
 
 // planRepeatedRow handles a row that matches the venue of an earlier row.
 func (p *venuePlanner) planRepeatedRow(r *row, venue *model.Venue, name string) {
+	if name != "" && !hasName(venue, name) {
+		r.addError(column.Name, "Line %d has the same ID but another name. Clear the ID of a row that is a new venue.",
+			p.lineByVenueID[venue.ID])
+		return
+	}
 	r.warnings = nil
 	r.addWarning(column.Name, "This is the same venue as line %d, %s, so this row was skipped.",
 		p.lineByVenueID[venue.ID], cell.Quote(venue.Name))
@@ -132,6 +140,9 @@ func (p *venuePlanner) recordVenue(r *row, stored *model.Venue, venue model.Venu
 		outcome, stored = OutcomeCreated, &venue
 		p.createdVenues = append(p.createdVenues, venue)
 	} else if !reflect.DeepEqual(*stored, venue) {
+		if toNameKey(stored.Name) != toNameKey(venue.Name) {
+			r.addWarning(column.Name, "This renames %s.", cell.Quote(stored.Name))
+		}
 		outcome = OutcomeUpdated
 		p.venueChanges = append(p.venueChanges, model.VenueChange{Before: *stored, After: venue})
 		*stored = venue

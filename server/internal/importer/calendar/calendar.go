@@ -4,6 +4,7 @@ package calendar
 
 import (
 	"bytes"
+	"errors"
 	"slices"
 	"strings"
 	"time"
@@ -11,6 +12,7 @@ import (
 
 	ics "github.com/arran4/golang-ical"
 
+	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/importer/table"
 	"hereabouts/server/internal/model"
 )
@@ -80,6 +82,9 @@ func Read(text string, today model.Date) ([]Entry, error) {
 	}
 	parsed, err := ics.ParseCalendarWithOptions(strings.NewReader(strings.TrimSpace(text)),
 		ics.WithUnknownPropertyHandler(ics.AcceptUnknownPropertyHandler), ics.WithPropertyParser(parseProperty))
+	if lineError, ok := errors.AsType[*model.Error](err); ok {
+		return nil, lineError
+	}
 	isComplete := strings.Contains(strings.ToUpper(text[max(0, len(text)-100):]), "END:VCALENDAR")
 	if err != nil || !isComplete || len(parsed.Events()) != len(lines) {
 		return nil, table.NewUnreadableError("The calendar file is incomplete or damaged. Export or download it again.")
@@ -117,10 +122,15 @@ func findEntryLines(text string) []int {
 }
 
 // parseProperty makes property and component names case-insensitive, as RFC 5545 defines them.
+// It skips extension properties, which are never read and which Apple Calendar writes malformed.
 func parseProperty(line ics.ContentLine) (*ics.BaseProperty, error) {
+	if strings.HasPrefix(string(line), "X-") {
+		return nil, nil
+	}
 	property, err := ics.ParseProperty(line)
 	if err != nil || property == nil {
-		return nil, err
+		return nil, table.NewUnreadableError(
+			"The calendar file is damaged at the line %s. Correct that line, or export the file again.", cell.Quote(string(line)))
 	}
 	property.IANAToken = strings.ToUpper(property.IANAToken)
 	if property.IANAToken == "BEGIN" || property.IANAToken == "END" {

@@ -159,6 +159,26 @@ func TestReadAcceptsAPropertyBetweenEntries(t *testing.T) {
 	assert.Len(t, readEntries(t, text), 1)
 }
 
+func TestReadSkipsAMalformedExtensionProperty(t *testing.T) {
+	text := buildCalendar(`DTSTART:20270326 X-APPLE-STRUCTURED-LOCATION;X-TITLE=The_"Hall":geo:51.5,-0.11`)
+	assert.Equal(t, "03-26", formatOccurrences(t, readEntries(t, text)[0]))
+}
+
+func TestReadQuotesAMalformedLine(t *testing.T) {
+	_, err := calendar.Read(buildCalendar("DTSTART:20270326 DESCRIPTION:First second_line"), today)
+	assert.ErrorContains(t, err, "damaged at the line “second line”")
+}
+
+func TestReadConvertsAnHTMLDescriptionToText(t *testing.T) {
+	const description = `<p><b>Jazz</b>_&amp\;_blues</p><ul><li>Bar</li></ul><a_href="https://example.com">Tickets</a>`
+	assert.Equal(t, "Jazz & blues\n\n• Bar\nTickets (https://example.com)",
+		readEntries(t, buildCalendar("DESCRIPTION:"+description))[0].Description)
+}
+
+func TestReadKeepsAngleBracketsInAPlainDescription(t *testing.T) {
+	assert.Equal(t, "Ages <12 <a@example.com>", readEntries(t, buildCalendar("DESCRIPTION:Ages_<12_<a@example.com>"))[0].Description)
+}
+
 func TestReadRefusesAnEmptyOrTruncatedFile(t *testing.T) {
 	complete := buildCalendar("DTSTART:20270326")
 	for _, text := range []string{"", buildCalendar(), strings.TrimSuffix(complete, "END:VCALENDAR\n"), complete[:40]} {

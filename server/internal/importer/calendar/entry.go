@@ -39,7 +39,7 @@ func (reader *entryReader) readEntry(event *ics.VEvent, line int) Entry {
 		Title:       get(ics.ComponentPropertySummary),
 		Location:    get(ics.ComponentPropertyLocation),
 		Coordinates: get(ics.ComponentPropertyGeo),
-		Description: get(ics.ComponentPropertyDescription),
+		Description: toPlainText(get(ics.ComponentPropertyDescription)),
 		URL:         get(ics.ComponentPropertyUrl),
 		IsCancelled: reader.isCancellation || strings.EqualFold(get(ics.ComponentPropertyStatus), "CANCELLED"),
 		IsOverride:  get(ics.ComponentPropertyRecurrenceId) != "",

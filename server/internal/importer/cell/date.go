@@ -28,6 +28,8 @@ type Dialect struct {
 type DateTime struct {
 	Date model.Date
 	Time *model.TimeOfDay
+	// MayBeDateOnly is true for midnight as written, which is also how software writes a date without a time.
+	MayBeDateOnly bool
 }
 
 var (
@@ -66,7 +68,7 @@ func ParseDateTime(text string, dialect Dialect) (DateTime, error) {
 		if err != nil {
 			return DateTime{}, err
 		}
-		dateText, dateTime.Time = match[1], &period.Start
+		dateText, dateTime.Time, dateTime.MayBeDateOnly = match[1], &period.Start, period.Start == model.TimeOfDay{}
 	}
 	var err error
 	dateTime.Date, err = parseDate(dateText, text)
@@ -83,11 +85,7 @@ func parseSerialDate(text string, dialect Dialect) (DateTime, error) {
 	if err != nil {
 		return DateTime{}, newDateError(text)
 	}
-	dateTime := DateTime{Date: model.NewDate(midnight.Date())}
-	if minuteCount%minutesPerDay != 0 {
-		dateTime.Time = new(toTimeOfDay(minuteCount))
-	}
-	return dateTime, nil
+	return DateTime{model.NewDate(midnight.Date()), new(toTimeOfDay(minuteCount)), minuteCount%minutesPerDay == 0}, nil
 }
 
 func parseInstant(text string) (DateTime, bool) {
@@ -100,11 +98,9 @@ func parseInstant(text string) (DateTime, bool) {
 		if err != nil {
 			continue
 		}
-		if instant.Equal(model.NewDate(instant.Date()).UTCMidnight()) {
-			// Databases export a date without a time as UTC midnight.
-			return DateTime{Date: model.NewDate(instant.Date())}, true
-		}
-		return DateTime{Date: model.ToLondonDate(instant), Time: new(model.ToLondonTimeOfDay(instant))}, true
+		date, timeOfDay := model.ToLondonDate(instant), model.ToLondonTimeOfDay(instant)
+		isUTCMidnight := instant.Format("15:04Z07") == "00:00Z"
+		return DateTime{date, &timeOfDay, isUTCMidnight || timeOfDay == model.TimeOfDay{}}, true
 	}
 	return DateTime{}, false
 }
@@ -137,7 +133,8 @@ func parseDate(dateText, cellText string) (model.Date, error) {
 }
 
 func newDateError(text string) error {
-	return newValueError(text, "is not a date. Write one date with its year, like 23/04/2027 or 23 April 2027.")
+	return newValueError(text, "is not a date. Write one date with its year, like 23/04/2027 or 23 April 2027. "+
+		"An end date needs a column of its own.")
 }
 
 // IsMonthFirst reports whether text is a numeric date that is valid only with the month first.

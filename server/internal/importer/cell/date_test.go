@@ -13,7 +13,7 @@ import (
 )
 
 func formatDateTime(dateTime cell.DateTime) string {
-	if dateTime.Time == nil {
+	if dateTime.Time == nil || dateTime.MayBeDateOnly {
 		return dateTime.Date.String()
 	}
 	return dateTime.Date.String() + " " + dateTime.Time.String()

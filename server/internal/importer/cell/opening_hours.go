@@ -33,10 +33,12 @@ var (
 )
 
 // ParseWeeklyHours parses rules such as "Mon-Fri 10am-5.30pm; Sat, Sun 11:00-16:00; Wed closed".
-// A later rule replaces an earlier one on the days that they share.
+// A later rule replaces an earlier one on the days that they share, unless it repeats the days of the
+// rule just before it, when it adds its periods.
 func ParseWeeklyHours(text string) ([]model.WeeklyPeriod, error) {
 	var periodsByWeekday [daysPerWeek][]model.OpeningPeriod
 	remainder := closedDaysPattern.ReplaceAllString(hoursReplacer.Replace(strings.ToLower(text)), "$1 closed;")
+	var previousWeekdays []time.Weekday
 	for remainder != "" {
 		match := weeklyRulePattern.FindStringSubmatch(remainder)
 		if match == nil {
@@ -46,10 +48,14 @@ func ParseWeeklyHours(text string) ([]model.WeeklyPeriod, error) {
 		if err != nil {
 			return nil, err
 		}
-		for _, weekday := range listWeekdays(match[weeklyRulePattern.SubexpIndex("days")]) {
+		weekdays := listWeekdays(match[weeklyRulePattern.SubexpIndex("days")])
+		if len(periods) > 0 && slices.Equal(weekdays, previousWeekdays) {
+			periods = slices.Concat(periodsByWeekday[weekdays[0]], periods)
+		}
+		for _, weekday := range weekdays {
 			periodsByWeekday[weekday] = periods
 		}
-		remainder = remainder[len(match[0]):]
+		previousWeekdays, remainder = weekdays, remainder[len(match[0]):]
 	}
 
 	weekly := []model.WeeklyPeriod{}

@@ -21,6 +21,7 @@ func TestParseWeeklyHoursReadsEachSpelling(t *testing.T) {
 		"Weekdays 10am-1pm, 2pm-5pm\nWeekends closed":       "Mon-Fri 10:00-13:00, 14:00-17:00; Sat-Sun closed",
 		"Sat-Mon 8pm-3am":                                   "Mon 20:00-03:00; Tue-Fri closed; Sat-Sun 20:00-03:00",
 		"Daily 10.30am-10am":                                "Mon-Sun 10:30am-10:00am",
+		"Sun 10am-1pm; Sun 2pm-5pm":                         "Mon-Sat closed; Sun 10:00-13:00, 14:00-17:00",
 		"24/7":                                              "Mon-Sun 00:00-00:00",
 	} {
 		weekly, err := cell.ParseWeeklyHours(text)
@@ -31,7 +32,7 @@ func TestParseWeeklyHoursReadsEachSpelling(t *testing.T) {
 
 func TestParseWeeklyHoursRefusesTextThatItCannotReadInFull(t *testing.T) {
 	for _, text := range []string{
-		"By appointment", "Mon-Fri 10am-5pm in summer", "10am-5pm", "Mon-Fri 10-5", "Closed Mondays",
+		"By appointment", "Mon-Fri 10am-5pm in summer", "10am-5pm", "Mon-Fri 10-5", "Mon-Fri 5pm-12", "Closed Mondays",
 	} {
 		_, err := cell.ParseWeeklyHours(text)
 		assert.Error(t, err, text)

@@ -22,7 +22,7 @@ var (
 		"na", "n/a", "null", "nan", `\n`, "-", "--", "–", "—", "#n/a", "#ref!", "#value!", "#div/0!", "#name?",
 	}
 	textReplacer = strings.NewReplacer(
-		"\r\n", "\n", "\r", "\n", "\u00a0", " ", "\u202f", " ", "\u200b", "", "\ufeff", "")
+		"\r\n", "\n", "\r", "\n", "\u00a0", " ", "\u2009", " ", "\u202f", " ", "\u200b", "", "\ufeff", "")
 )
 
 // Clean normalises line endings, spaces and Unicode composition, and trims text.

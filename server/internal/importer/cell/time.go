@@ -15,12 +15,15 @@ const (
 
 	// A start from 1:00 to this hour, without am, pm or a leading zero, may mean the afternoon.
 	lastAmbiguousStartHour = 7
+	// From this hour, the 24-hour clock has no leading zero to omit.
+	firstTwoDigitHour = 10
 )
 
 // Times is a start time with an optional end time.
 type Times struct {
-	Start model.TimeOfDay
-	End   *model.TimeOfDay
+	Start            model.TimeOfDay
+	End              *model.TimeOfDay
+	IsMorningAssumed bool // Start is written like 8.30, which may also mean the evening.
 }
 
 // clockTime is a time as it was written.
@@ -28,11 +31,13 @@ type clockTime struct {
 	minuteCount int
 	hasMeridiem bool
 	mayBePM     bool // The hour is 1 to 11 and has neither am, pm nor a leading zero.
+	mayBeAM     bool // The hour is 12 and has neither am nor pm.
 }
 
 var (
 	clockPattern    = regexp.MustCompile(`^(\d{1,2})(?:[:.,h]?(\d\d)(?::\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?m\.?|h|hrs)?$`)
 	rangePattern    = regexp.MustCompile(`\s*(?:[-–—]|\bto\b|\buntil\b)\s*`)
+	openEndPattern  = regexp.MustCompile(`^from\s+|\s*(?:[-–—]|\b(?:to|till?|until))\s*late$|\s+onwards$`)
 	fractionPattern = regexp.MustCompile(`^0[.,](\d|[6-9]\d|\d{3,})$`)
 	namedTimes      = map[string]string{
 		"noon": "12pm", "midday": "12pm", "12noon": "12pm", "midnight": "12am", "12midnight": "12am",
@@ -45,11 +50,12 @@ func IsUntimed(text string) bool {
 	return keyword == "allday" || keyword == "tbc" || keyword == "tba"
 }
 
-// ParseTimes parses a start time such as 19:30 or 7.30pm, or a range such as 7-9pm.
+// ParseTimes parses a start time such as 19:30 or "7.30pm till late", or a range such as 7-9pm.
 func ParseTimes(text string, dialect Dialect) (Times, error) {
-	start, ok := parseClockTime(text, dialect)
+	normalized := openEndPattern.ReplaceAllString(strings.ToLower(text), "")
+	start, ok := parseClockTime(normalized, dialect)
 	var end *clockTime
-	if parts := rangePattern.Split(strings.ToLower(text), 2); !ok && len(parts) == 2 {
+	if parts := rangePattern.Split(normalized, 2); !ok && len(parts) == 2 {
 		parsedEnd, isEndValid := parseClockTime(parts[1], Dialect{})
 		start, ok = parseClockTime(parts[0], Dialect{})
 		ok, end = ok && isEndValid, &parsedEnd
@@ -70,7 +76,7 @@ func ParseTimes(text string, dialect Dialect) (Times, error) {
 	if start.mayBePM && start.minuteCount/60 <= lastAmbiguousStartHour {
 		return Times{}, newMeridiemError(text)
 	}
-	times := Times{Start: toTimeOfDay(start.minuteCount)}
+	times := Times{Start: toTimeOfDay(start.minuteCount), IsMorningAssumed: start.mayBePM && start.minuteCount/60 < firstTwoDigitHour}
 	if end != nil {
 		if end.isAmbiguousAfter(times.Start) {
 			return Times{}, newMeridiemError(text)
@@ -92,18 +98,22 @@ func ParseEndTime(text string, start *model.TimeOfDay, dialect Dialect) (model.T
 	return toTimeOfDay(end.minuteCount), nil
 }
 
-// FormatEndTime is the inverse of ParseEndTime. It adds "am" to a time on the next morning that has no leading zero.
+// FormatEndTime is the inverse of ParseEndTime. It adds am or pm to a time on the next day that would be ambiguous.
 func FormatEndTime(start *model.TimeOfDay, end model.TimeOfDay) string {
-	if start != nil && !start.Before(end) && end.Hour() >= 10 && end.Hour() < 12 {
+	switch {
+	case start == nil || start.Before(end) || end.Hour() < firstTwoDigitHour || end.Hour() > 12:
+		return end.String()
+	case end.Hour() == 12:
+		return end.String() + "pm"
+	default:
 		return end.String() + "am"
 	}
-	return end.String()
 }
 
-// isAmbiguousAfter reports whether the time could be either later on the day of start or the next morning.
+// isAmbiguousAfter reports whether the time, which reads as the next day, could also be 12 hours earlier.
 func (end clockTime) isAmbiguousAfter(start model.TimeOfDay) bool {
-	return end.mayBePM && !start.Before(toTimeOfDay(end.minuteCount)) &&
-		start.Before(toTimeOfDay(end.minuteCount+minutesPerHalfDay))
+	return !start.Before(toTimeOfDay(end.minuteCount)) &&
+		(end.mayBeAM || (end.mayBePM && start.Before(toTimeOfDay(end.minuteCount+minutesPerHalfDay))))
 }
 
 func parseClockTime(text string, dialect Dialect) (clockTime, bool) {
@@ -114,6 +124,10 @@ func parseClockTime(text string, dialect Dialect) (clockTime, bool) {
 		}
 		if dialect.IsWorkbook && number < 24 {
 			text = strconv.FormatFloat(number, 'f', 2, 64) // A typed 19.30 is stored as 19.3.
+			// A typed 24:00 is stored as 1 and 25:00 as 1.0417, which are not 1.00 and 1.04.
+			if rounded, _ := parseNumber(text); number == 1 || math.Abs(rounded-number) > 1e-9 {
+				return clockTime{}, false
+			}
 		}
 	}
 	if namedTime, ok := namedTimes[ToKeyword(text)]; ok {
@@ -138,6 +152,7 @@ func parseClockTime(text string, dialect Dialect) (clockTime, bool) {
 		minuteCount: (hour*60 + minute) % minutesPerDay,
 		hasMeridiem: meridiem != "",
 		mayBePM:     meridiem == "" && hour < 12 && match[1][0] != '0',
+		mayBeAM:     meridiem == "" && hour == 12,
 	}, true
 }
 

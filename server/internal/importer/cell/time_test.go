@@ -25,6 +25,7 @@ func TestParseTimesReadsEachSpelling(t *testing.T) {
 		"19:30": "19:30", "19.30": "19:30", "1930": "19:30", "19:30:00": "19:30", "7.30pm": "19:30", "7:30 P.M.": "19:30",
 		"0.8125": "19:30", "7pm": "19:00", "07:30": "07:30", "9:30": "09:30", "12am": "00:00", "12.15pm": "12:15",
 		"Noon": "12:00", "midnight": "00:00", "24:00": "00:00", "0.30": "00:30",
+		"From 7pm": "19:00", "9pm – late": "21:00", "21:00 till late": "21:00",
 	} {
 		assert.Equal(t, expected, parseTimes(t, text, cell.Dialect{}), text)
 	}
@@ -48,7 +49,7 @@ func TestParseTimesReadsTheNumbersOfAWorkbook(t *testing.T) {
 }
 
 func TestParseTimesRefusesATimeThatCouldBeMorningOrEvening(t *testing.T) {
-	for _, text := range []string{"7.30", "2:00", "10-5", "19:30-9:30", "10-2am"} {
+	for _, text := range []string{"7.30", "2:00", "10-5", "19:30-9:30", "10-2am", "8pm-12", "20:00-12.30"} {
 		_, err := cell.ParseTimes(text, cell.Dialect{})
 		assert.ErrorContains(t, err, "could be morning or evening", text)
 	}
@@ -64,4 +65,11 @@ func TestParseTimesRefusesOtherText(t *testing.T) {
 func TestParseEndTimeRefusesATimeThatCouldBeTonightOrTomorrow(t *testing.T) {
 	_, err := cell.ParseEndTime("9.30", new(model.NewTimeOfDay(19, 30)), cell.Dialect{})
 	assert.ErrorContains(t, err, "could be morning or evening")
+}
+
+func TestParseEndTimeDoesNotReadAWorkbooksHoursPast24AsOneOClock(t *testing.T) {
+	for _, text := range []string{"1", "1.0416666666666667"} {
+		_, err := cell.ParseEndTime(text, nil, cell.Dialect{IsWorkbook: true})
+		assert.ErrorContains(t, err, "is not a time", text)
+	}
 }

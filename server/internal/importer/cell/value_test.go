@@ -23,6 +23,10 @@ func TestReadKeepsAnApostropheThatIsPartOfTheText(t *testing.T) {
 	assert.Equal(t, "'Tis Pity", cell.Read("'Tis Pity"))
 }
 
+func TestReadReplacesTypographicSpaces(t *testing.T) {
+	assert.Equal(t, "10:00 AM – 5:00 PM", cell.Read("10:00\u202fAM\u2009–\u20095:00\u00a0PM"))
+}
+
 func TestReadComposesAccents(t *testing.T) {
 	assert.Equal(t, "Caf\u00e9", cell.Read("Cafe\u0301"))
 }

@@ -2,6 +2,7 @@
 package column
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -18,6 +19,7 @@ const Ignored Field = ""
 // Schema lists the fields of one record type, with the header spellings of each.
 type Schema struct {
 	fields           []Field
+	prefixes         []string // Keywords that may precede any spelling, as in "Event start date".
 	matchesByKeyword map[string]match
 }
 
@@ -31,13 +33,15 @@ type definition struct {
 	keywords string // Space-separated, best first, after the field's own name.
 }
 
+const maxHeaderBytes = 200
+
 var (
 	annotationPattern   = regexp.MustCompile(`\(.*\)|\[.*\]`)
 	wordBoundaryPattern = regexp.MustCompile(`[A-Z]`)
 )
 
-func newSchema(definitions ...definition) Schema {
-	schema := Schema{matchesByKeyword: map[string]match{}}
+func newSchema(prefixes []string, definitions ...definition) Schema {
+	schema := Schema{prefixes: prefixes, matchesByKeyword: map[string]match{}}
 	for _, definition := range definitions {
 		schema.fields = append(schema.fields, definition.field)
 		for rank, keyword := range strings.Fields(cell.ToKeyword(string(definition.field)) + " " + definition.keywords) {
@@ -53,8 +57,17 @@ func (schema Schema) ListFields() []Field { return schema.fields }
 // FindField returns the field that header spells, or Ignored.
 func (schema Schema) FindField(header string) Field { return schema.findMatch(header).field }
 
+// findMatch tries header whole, as "Date (end)" needs, then without its text in brackets, then without a prefix.
 func (schema Schema) findMatch(header string) match {
-	return schema.matchesByKeyword[cell.ToKeyword(annotationPattern.ReplaceAllString(header, ""))]
+	if len(header) > maxHeaderBytes {
+		return match{}
+	}
+	shortKeyword := cell.ToKeyword(annotationPattern.ReplaceAllString(header, ""))
+	result := cmp.Or(schema.matchesByKeyword[cell.ToKeyword(header)], schema.matchesByKeyword[shortKeyword])
+	for _, prefix := range schema.prefixes {
+		result = cmp.Or(result, schema.matchesByKeyword[strings.TrimPrefix(shortKeyword, prefix)])
+	}
+	return result
 }
 
 // CountFields returns the number of distinct fields that headers spell.
@@ -71,11 +84,11 @@ func (schema Schema) MatchHeaders(headers []string) []Field {
 	ranks := make([]int, len(headers))
 	for index, header := range headers {
 		match := schema.findMatch(header)
-		if rivalIndex := slices.Index(fields, match.field); rivalIndex >= 0 && !match.field.TakesManyColumns() {
-			if ranks[rivalIndex] <= match.rank {
+		if previousIndex := slices.Index(fields, match.field); previousIndex >= 0 && !match.field.TakesManyColumns() {
+			if ranks[previousIndex] <= match.rank {
 				continue
 			}
-			fields[rivalIndex] = Ignored
+			fields[previousIndex] = Ignored
 		}
 		fields[index], ranks[index] = match.field, match.rank
 	}

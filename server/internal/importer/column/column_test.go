@@ -13,6 +13,15 @@ func TestMatchHeadersIgnoresCasePunctuationAndAnnotations(t *testing.T) {
 	assert.Equal(t, []column.Field{column.Title, column.StartDate, column.PriceNote, column.Ignored}, fields)
 }
 
+func TestMatchHeadersIgnoresTheRecordsNameAsAPrefix(t *testing.T) {
+	fields := column.Events.MatchHeaders([]string{"Event End Date", "Event Venue Name", "Exhibition description", "Event"})
+	assert.Equal(t, []column.Field{column.EndDate, column.Venue, column.Description, column.Title}, fields)
+}
+
+func TestMatchHeadersReadsTextInBracketsThatNamesTheField(t *testing.T) {
+	assert.Equal(t, []column.Field{column.EndDate, column.StartDate}, column.Events.MatchHeaders([]string{"Date (end)", "Date (start)"}))
+}
+
 func TestMatchHeadersPrefersTheBestSpellingInAnyOrder(t *testing.T) {
 	assert.Equal(t, []column.Field{column.Ignored, column.Title}, column.Events.MatchHeaders([]string{"Summary", "Title"}))
 	assert.Equal(t, []column.Field{column.Title, column.Ignored}, column.Events.MatchHeaders([]string{"Title", "Summary"}))

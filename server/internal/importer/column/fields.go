@@ -48,11 +48,11 @@ var (
 	latDefinition         = definition{Lat, "latitude venuelat venuelatitude"}
 	lonDefinition         = definition{Lon, "longitude long lng venuelon venuelongitude"}
 	coordinatesDefinition = definition{Coordinates, "latlon latlong latlng geo"}
-	descriptionDefinition = definition{Description, "eventdescription venuedescription details about desc"}
+	descriptionDefinition = definition{Description, "details about desc"}
 )
 
 // Venues is the schema of a venues file.
-var Venues = newSchema(
+var Venues = newSchema([]string{"venue", "museum"},
 	definition{Name, "venuename venue nameofvenue nameofmuseum museumname sitename placename title"},
 	definition{Category, "venuecategory venuetype type kind"},
 	addressDefinition, postcodeDefinition, latDefinition, lonDefinition, coordinatesDefinition, descriptionDefinition,
@@ -65,31 +65,32 @@ var Venues = newSchema(
 	definition{AccessibleToilet, "accessibletoilets accessiblewc"},
 	definition{HearingLoop, "inductionloop"},
 	definition{Archived, ""},
-	definition{ExternalID, "id venueid museumid uid reference ref"},
+	definition{ExternalID, "id uid reference ref"},
 	definition{CatalogID, ""},
 )
 
 // Events is the schema of an events file.
-var Events = newSchema(
+var Events = newSchema([]string{"event", "exhibition"},
 	definition{Title, "eventtitle eventname event exhibitiontitle exhibition name subject summary what"},
 	definition{Venue, "venuename location place where"},
-	definition{StartDate, "date eventdate startdatetime start starts startsat datefrom fromdate from firstday " +
-		"openingdate opens datetime dateandtime when"},
-	definition{EndDate, "enddatetime end ends endsat dateto todate to until lastday closingdate closes finishdate finish"},
-	definition{StartTime, "time times eventtime timefrom"},
-	definition{EndTime, "finishtime timeto"},
-	definition{Kind, "eventkind eventtype type category"},
+	definition{StartDate, "date dates startdatetime start starts startsat startat startlocal datestart datefrom fromdate " +
+		"from firstday openingdate opens datetime dateandtime when"},
+	definition{EndDate, "enddatetime end ends endsat endat endlocal dateend dateto todate to until lastday " +
+		"closingdate closes finishdate finish"},
+	definition{StartTime, "time times timestart timefrom"},
+	definition{EndTime, "finishtime timeend timeto"},
+	definition{Kind, "type category"},
 	descriptionDefinition,
 	definition{PriceNote, "price prices ticketprice cost admission"},
 	definition{PriceType, "freeorpaid"},
 	definition{IsFree, "free freeentry"},
 	definition{BookingURL, "bookinglink ticketurl ticketlink eventurl booking tickets url link website"},
 	definition{AccessFeatures, "access accessibility"},
-	definition{Status, "eventstatus"},
+	definition{Status, ""},
 	addressDefinition, postcodeDefinition, latDefinition, lonDefinition, coordinatesDefinition,
 	definition{VenueCategory, "venuetype"},
 	definition{VenueID, ""},
 	definition{SeriesID, ""},
-	definition{ExternalID, "id eventid uid reference ref"},
+	definition{ExternalID, "id uid reference ref"},
 	definition{CatalogID, ""},
 )

@@ -23,7 +23,7 @@ const (
 
 var (
 	errNotWorkbook = NewUnreadableError("The file is damaged, has a password, or is not an Excel workbook (.xlsx). " +
-		"Open it in a spreadsheet and save it as .xlsx or CSV.")
+		"Open it in a spreadsheet and save it as .xlsx or CSV. If it is a ZIP file, unzip it and choose the file inside.")
 	errWorkbookTooLarge = model.NewError(model.CodeTooLarge,
 		"The workbook is larger than 200 MB when unpacked, or has more than 100 sheets. Split it into smaller files.")
 )
