@@ -14,6 +14,7 @@ import (
 	"testing"
 
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzip"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -123,7 +124,7 @@ func TestRequestsBeyondTheConcurrencyLimitGet503UntilOneEnds(t *testing.T) {
 }
 
 func TestACachedBodyIsDecompressedForAClientWithoutGzip(t *testing.T) {
-	body, err := buildCachedJSON(func(writer io.Writer) error { return json.NewEncoder(writer).Encode(strings.Repeat("a", 5000)) })
+	body, err := buildCachedJSON(gzip.DefaultCompression, func(writer io.Writer) error { return json.NewEncoder(writer).Encode(strings.Repeat("a", 5000)) })
 	require.NoError(t, err)
 	router, _ := newStubRouter(&operation{isPublicRead: true}, func(c *gin.Context) { require.NoError(t, body.visit(c.Writer)) })
 
