@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import { getMapProps } from '../../../test/TestViews';
 import type { EnvironmentOptions } from '../../../test/environment';
@@ -93,4 +94,37 @@ it('says when the position is approximate', async () => {
   await openDirections({ device: { location } });
 
   expect(await screen.findByText(/only a rough location/)).toBeOnTheScreen();
+});
+
+describe('on a return to the foreground', () => {
+  const returnToForeground = () =>
+    act(async () => [false, true].forEach((isFocused) => focusManager.setFocused(isFocused)));
+
+  it.each([
+    [{ status: 'denied', canAskAgain: false }, 'Location is off'],
+    [{ status: 'unavailable' }, 'We couldn’t find you'],
+  ])('does not prompt again after %j', async (result, title) => {
+    const getCurrentPosition = jest.fn().mockResolvedValue(result);
+    const location = { getCurrentPosition, hasPermission: async () => false };
+    await openDirections({ services: { location } });
+    await screen.findByText(title);
+
+    await returnToForeground();
+
+    expect(getCurrentPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the route once Settings has granted the permission', async () => {
+    const { device } = await openDirections({
+      device: { location: { status: 'denied', canAskAgain: false } },
+      routes: buildRoute(640, 8),
+    });
+    await screen.findByText('Location is off');
+
+    const location = { status: 'located', position: destination, isApproximate: false } as const;
+    device.updateSettings({ hasLocationPermission: true, location });
+    await returnToForeground();
+
+    expect(await screen.findByText('8 min · 640 m')).toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,7 @@ import { location } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
@@ -13,10 +14,12 @@ jest.mock('expo-location', () => ({
 const FIX = { coords: { latitude: 51.5, longitude: -0.12 } } as Location.LocationObject;
 
 function setPermission(permission: object) {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission as never);
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission as never);
 }
 
 beforeEach(() => {
+  jest.clearAllMocks();
   setPermission({ granted: true });
   jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(null);
   jest.mocked(Location.getCurrentPositionAsync).mockReset().mockResolvedValue(FIX);
@@ -30,6 +33,17 @@ test('returns the position of a new fix', async () => {
     position: { lat: 51.5, lon: -0.12 },
     isApproximate: false,
   });
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('with granted=%s, requests the permission %d times', async (granted, requestCount) => {
+  setPermission({ granted });
+
+  await location.getCurrentPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(requestCount);
 });
 
 test('uses a recent fix without waiting for a new one', async () => {

@@ -11,8 +11,14 @@ async function getFix(): Promise<Location.LocationObject> {
   return recentFix ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
 }
 
+/** Android prompts again on each request while only approximate location is granted. */
+async function ensurePermission(): Promise<Location.LocationPermissionResponse> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  return permission.granted ? permission : Location.requestForegroundPermissionsAsync();
+}
+
 async function requestPosition(): Promise<LocationResult> {
-  const permission = await Location.requestForegroundPermissionsAsync();
+  const permission = await ensurePermission();
   if (!permission.granted) {
     return { status: 'denied', canAskAgain: permission.canAskAgain };
   }
