@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { useOfflineCopyStore } from './offline/offlineCopyStore';
 import { isEditorKey } from './queryClient';
 
 function findInData(data: unknown, id: string, fieldName: string): object | undefined {
@@ -31,4 +32,20 @@ export function findCachedRecord<Record>(
     if (record) return { record: record as Record, updatedAt: dataUpdatedAt };
   }
   return undefined;
+}
+
+/** Refreshes the lists and the offline copy that hold a venue or event that has been withdrawn. */
+export function invalidateCopiesOf(queryClient: QueryClient, id: string) {
+  void queryClient.invalidateQueries({
+    // Skipping the caller, which is fetching, and event details, which call this, prevents a cycle.
+    fetchStatus: 'idle',
+    predicate: ({ queryKey, state }) =>
+      queryKey[0] !== 'events' &&
+      !isEditorKey(queryKey) &&
+      findInData(state.data, id, 'id') !== undefined,
+  });
+  const { copy } = useOfflineCopyStore.getState();
+  if (copy?.eventsById.has(id) || copy?.venuesById.has(id)) {
+    useOfflineCopyStore.setState({ isOutdated: true });
+  }
 }

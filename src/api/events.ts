@@ -4,8 +4,9 @@ import { useCallback, useMemo } from 'react';
 import { useSearchStore } from '../stores/searchState';
 
 import { useApi } from './ApiContext';
-import { findCachedRecord } from './cachedRecords';
+import { findCachedRecord, invalidateCopiesOf } from './cachedRecords';
 import { readData } from './client';
+import { hasStatus } from './errors';
 import { getOfflineEvent } from './offline/offlineDetails';
 import { useOfflineFallback } from './offline/useOfflineFallback';
 import type { Event } from './types';
@@ -21,8 +22,17 @@ export function useEvent(id: string) {
   );
   const query = useQuery({
     queryKey: ['events', 'detail', id],
-    queryFn: ({ signal }) =>
-      readData(api.GET('/events/{id}', { params: { path: { id } }, signal })),
+    queryFn: async ({ signal }) => {
+      try {
+        const event = await readData(api.GET('/events/{id}', { params: { path: { id } }, signal }));
+        if (event.status === 'cancelled' || event.venue.archived)
+          invalidateCopiesOf(queryClient, id);
+        return event;
+      } catch (error) {
+        if (hasStatus(error, 404)) invalidateCopiesOf(queryClient, id);
+        throw error;
+      }
+    },
     initialData: cached?.record,
     initialDataUpdatedAt: cached?.updatedAt,
     staleTime: 0,

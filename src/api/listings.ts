@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useApi } from './ApiContext';
 import { readData } from './client';
 import type { operations } from './schema';
+import { OPEN_FILTER_INTERVAL_MS } from './searchCriteria';
 import type { Schemas } from './types';
 
 export type Listings = Schemas['Listings'];
@@ -24,6 +25,7 @@ export function useListings(criteria: ListingCriteria) {
     queryKey: getListingsKey(criteria),
     queryFn: ({ signal }) =>
       readData(api.GET('/listings', { params: { query: criteria }, signal })),
+    refetchInterval: criteria.open ? OPEN_FILTER_INTERVAL_MS : false,
   });
 }
 

@@ -7,7 +7,7 @@ import { useApi } from './ApiContext';
 import { readData } from './client';
 import { listOfflineNearbyVenues } from './offline/offlineVenues';
 import { useOfflineFallback } from './offline/useOfflineFallback';
-import { useOpenFilterTime, useSearchCriteria } from './searchCriteria';
+import { OPEN_FILTER_INTERVAL_MS, useOpenFilterTime, useSearchCriteria } from './searchCriteria';
 
 /** Returns the venues with something on within `radiusKm` of `center`, nearest first. */
 export function useNearbyVenues(center: Coordinates | null, radiusKm: number) {
@@ -18,6 +18,7 @@ export function useNearbyVenues(center: Coordinates | null, radiusKm: number) {
   const query = useQuery({
     queryKey: ['nearbyVenues', params],
     queryFn: params ? ({ signal }) => readData(api.GET('/venues', { params, signal })) : skipToken,
+    refetchInterval: currentTime ? OPEN_FILTER_INTERVAL_MS : false,
   });
   return useOfflineFallback(
     query,
@@ -28,5 +29,6 @@ export function useNearbyVenues(center: Coordinates | null, radiusKm: number) {
           : undefined,
       [center, criteria, currentTime, radiusKm],
     ),
+    currentTime !== undefined,
   );
 }

@@ -1,5 +1,8 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { useServices } from '../services/ServicesContext';
+import { useIsOnline } from '../stores/connectivity';
+
 import { useApi } from './ApiContext';
 import { readData, type ApiClient } from './client';
 
@@ -10,6 +13,12 @@ export function getActiveNewsOptions(api: ApiClient) {
   });
 }
 
+/** Offline, the items that have ended since the last response are left out. */
 export function useActiveNews() {
-  return useQuery(getActiveNewsOptions(useApi()));
+  const isOnline = useIsOnline();
+  const { clock } = useServices();
+  return useQuery({
+    ...getActiveNewsOptions(useApi()),
+    select: (items) => items.filter(({ activeTo }) => isOnline || clock.now() < new Date(activeTo)),
+  });
 }

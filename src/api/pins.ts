@@ -5,7 +5,7 @@ import { useApi } from './ApiContext';
 import { readData } from './client';
 import { listOfflinePins } from './offline/offlineVenues';
 import { useOfflineFallback } from './offline/useOfflineFallback';
-import { useOpenFilterTime, useSearchCriteria } from './searchCriteria';
+import { OPEN_FILTER_INTERVAL_MS, useOpenFilterTime, useSearchCriteria } from './searchCriteria';
 
 /** Returns a pin for every venue in London with something on for the current search. */
 export function usePins() {
@@ -16,6 +16,7 @@ export function usePins() {
     queryKey: ['pins', criteria],
     queryFn: async ({ signal }) =>
       (await readData(api.GET('/pins', { params: { query: criteria }, signal }))).pins,
+    refetchInterval: currentTime ? OPEN_FILTER_INTERVAL_MS : false,
   });
   return useOfflineFallback(
     query,
@@ -23,5 +24,6 @@ export function usePins() {
       (copy) => listOfflinePins(copy, { ...criteria, currentTime }),
       [criteria, currentTime],
     ),
+    currentTime !== undefined,
   );
 }

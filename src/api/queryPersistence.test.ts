@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { createMemoryStorage } from '../../dev/fakeDevice';
 
+import { ApiError } from './errors';
 import { createQueryClient, EDITOR_KEY } from './queryClient';
 import { MAX_CACHE_BYTES, persistQueries, QUERY_CACHE_KEY } from './queryPersistence';
 
@@ -38,6 +39,16 @@ test('restores data whose last refetch failed', async () => {
   const state = (await runLaunch(items)).getQueryState(['pins']);
 
   expect(state).toMatchObject({ status: 'success', data: ['museum'], error: null });
+});
+
+test('does not restore data that the server has withdrawn', async () => {
+  const keys = await listKeysAfterRestart((client) => {
+    client.setQueryData(['events'], { title: 'Unpublished' });
+    const queryFn = () => Promise.reject(new ApiError(404));
+    return client.prefetchQuery({ queryKey: ['events'], queryFn, staleTime: 0 });
+  });
+
+  expect(keys).toEqual([]);
 });
 
 test('stores no editor query and no query that opts out', async () => {

@@ -5,6 +5,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '../services/types';
 
+import { hasStatus } from './errors';
 import { isEditorKey } from './queryClient';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -67,7 +68,8 @@ function serializeCache(client: PersistedClient): string {
 }
 
 function shouldStoreQuery({ queryKey, meta, state }: Query): boolean {
-  return state.data !== undefined && meta?.persistence !== 'none' && !isEditorKey(queryKey);
+  const hasData = state.data !== undefined && !hasStatus(state.error, 404);
+  return hasData && meta?.persistence !== 'none' && !isEditorKey(queryKey);
 }
 
 /** Restores the stored cache and stores each later change. An unreadable cache is discarded. */

@@ -4,6 +4,9 @@ import { useSearchStore, type SearchFilters } from '../stores/searchState';
 
 import type { SearchKind } from './types';
 
+/** Venues close as the day passes, so a response under the Open filter is fetched this often. */
+export const OPEN_FILTER_INTERVAL_MS = 60_000;
+
 export interface SearchCriteria extends SearchFilters {
   date: string;
   kind: SearchKind;

@@ -3,13 +3,18 @@ import { create } from 'zustand';
 
 import type { SearchKind } from '../api/types';
 import type { Clock } from '../services/types';
-import { addDays, clampDate, getLondonDateTime, type LondonDateTime } from '../utils/dates';
+import {
+  addDays,
+  clampDate,
+  getLondonDateTime,
+  MINUTE_MS,
+  type LondonDateTime,
+} from '../utils/dates';
 import type { Coordinates } from '../utils/distance';
 
 export const DEFAULT_RADIUS_KM = 1;
 export const WIDE_RADIUS_KM = 3;
 const MAX_DAYS_AHEAD = 365;
-const MINUTE_MS = 60_000;
 
 export interface SearchFilters {
   free: boolean;
@@ -18,7 +23,7 @@ export interface SearchFilters {
 }
 
 /** Where the search centre came from. Walking times are shown only for `user`. */
-export type SearchOrigin = 'pin' | 'postcode' | 'user';
+type SearchOrigin = 'pin' | 'postcode' | 'user';
 
 const NO_FILTERS: SearchFilters = { free: false, open: false, stepFree: false };
 

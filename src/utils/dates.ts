@@ -8,9 +8,10 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 export const LONDON_TIME_ZONE = 'Europe/London';
 

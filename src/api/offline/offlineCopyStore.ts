@@ -8,6 +8,11 @@ interface OfflineCopyState {
   etag?: string;
   /** When the server last sent or confirmed the copy, in epoch milliseconds. */
   checkedAt: number;
+  /** The server has withdrawn a listing that the copy holds. */
+  isOutdated: boolean;
 }
 
-export const useOfflineCopyStore = create<OfflineCopyState>(() => ({ checkedAt: 0 }));
+export const useOfflineCopyStore = create<OfflineCopyState>(() => ({
+  checkedAt: 0,
+  isOutdated: false,
+}));

@@ -37,31 +37,34 @@ async function downloadCopy({ clock, fileStorage, storage }: SyncServices, api: 
     headers: { 'If-None-Match': useOfflineCopyStore.getState().etag },
     parseAs: 'text',
   });
+  if (!body && response.status !== 304) return;
+  const checkedAt = clock.now().getTime();
+  useOfflineCopyStore.setState({
+    ...(body && { copy: parseCopy(body) }),
+    checkedAt,
+    isOutdated: false,
+  });
   if (body) {
-    useOfflineCopyStore.setState({ copy: parseCopy(body), checkedAt: clock.now().getTime() });
     await fileStorage.setItem(OFFLINE_COPY_KEY, body);
     // Only a stored body's ETag is sent, so a failed write is repeated by the next download.
     useOfflineCopyStore.setState({ etag: response.headers.get('ETag') ?? undefined });
-  } else if (response.status === 304) {
-    useOfflineCopyStore.setState({ checkedAt: clock.now().getTime() });
-  } else {
-    return;
   }
-  const { etag, checkedAt } = useOfflineCopyStore.getState();
+  const { etag } = useOfflineCopyStore.getState();
   await storage.setItem(OFFLINE_COPY_KEY, JSON.stringify({ etag, checkedAt }));
 }
 
 /**
  * Restores the offline copy, then refreshes it when it is an hour old: at launch, on reconnection
- * and on each return to the foreground. A failure keeps the previous copy. Returns the function
- * that stops it.
+ * and on each return to the foreground. An outdated copy is refreshed at once. A failure keeps the
+ * previous copy. Returns the function that stops it.
  */
 export function syncOfflineCopy(services: SyncServices, api: ApiClient): () => void {
   let lastTask = restoreCopy(services).catch(() => undefined);
 
   async function refreshStaleCopy() {
-    const age = services.clock.now().getTime() - useOfflineCopyStore.getState().checkedAt;
-    if (Math.abs(age) >= REFRESH_INTERVAL_MS && onlineManager.isOnline()) {
+    const { checkedAt, isOutdated } = useOfflineCopyStore.getState();
+    const ageMs = Math.abs(services.clock.now().getTime() - checkedAt);
+    if ((isOutdated || ageMs >= REFRESH_INTERVAL_MS) && onlineManager.isOnline()) {
       await downloadCopy(services, api);
     }
   }
@@ -72,6 +75,7 @@ export function syncOfflineCopy(services: SyncServices, api: ApiClient): () => v
 
   queueRefresh();
   const unsubscribeFunctions = [
+    useOfflineCopyStore.subscribe(({ isOutdated }) => isOutdated && queueRefresh()),
     onlineManager.subscribe(queueRefresh),
     focusManager.subscribe((isFocused) => isFocused && queueRefresh()),
   ];

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
-import {
-  useCachedVenue,
-  useVenue,
-  useWalkingRoute,
-  type VenueLocation,
-} from '../../api/venueDetail';
+import { useCachedVenue, useVenue, type VenueLocation } from '../../api/venueDetail';
+import { useWalkingRoute } from '../../api/walkingRoute';
 import { Button } from '../../components/controls/Button';
 import { showToast } from '../../components/feedback/toast';
 import { ActionBar } from '../../components/layout/ActionBar';

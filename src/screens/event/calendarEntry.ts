@@ -2,9 +2,7 @@ import type { Event } from '../../api/types';
 import type { CalendarEntry } from '../../services/types';
 import { getLastSearchDate } from '../../stores/searchState';
 import { formatAddress } from '../../utils/address';
-import { clampDate, getDaysBetween } from '../../utils/dates';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { clampDate, DAY_MS, getDaysBetween } from '../../utils/dates';
 
 /** Reports whether the member picks a day: for a site, or a run of several days with daily hours. */
 export function needsVisitDate({ kind, startDate, endDate, startTime }: Event): boolean {

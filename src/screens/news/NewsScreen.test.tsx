@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildNewsItem } from '../../../test/factories';
+import { buildNewsItem, NOW } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 
 import { NewsScreen } from './NewsScreen';
@@ -26,4 +26,15 @@ it('continues to the map', async () => {
   await user.press(screen.getByRole('button', { name: 'Continue to map' }));
 
   expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Map' } }]);
+});
+
+it('hides a cached item that has ended while offline', async () => {
+  const item = buildNewsItem({ activeTo: NOW });
+  const routes = { 'GET /news/active': { items: [item] } };
+  const { device } = await renderScreen(NewsScreen, { routes });
+  await screen.findByText(item.title);
+
+  act(() => device.updateSettings({ isConnected: false }));
+
+  expect(screen.queryByText(item.title)).toBeNull();
 });

@@ -7,7 +7,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Illustration } from '../../components/feedback/Illustration';
 import { QueryView } from '../../components/feedback/QueryView';
-import { ListSkeleton } from '../../components/feedback/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { AppBar } from '../../components/layout/AppBar';
 import { Card } from '../../components/layout/Card';
@@ -17,6 +17,17 @@ import { Text } from '../../components/primitives/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { formatFullDate, getLondonDateTime } from '../../utils/dates';
+
+const skeleton = (
+  <Skeleton>
+    <Card>
+      <SkeletonBlock width="30%" height={spacing.md} />
+      <SkeletonBlock width="75%" height={spacing.xl} />
+      <SkeletonBlock />
+      <SkeletonBlock width="60%" />
+    </Card>
+  </Skeleton>
+);
 
 function NewsCard({ item }: { item: NewsItem }) {
   return (
@@ -51,7 +62,7 @@ export function NewsScreen({ navigation }: ScreenProps<'News'>) {
         </ActionBar>
       }
     >
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} leading="tile" />}>
+      <QueryView query={query} skeleton={skeleton}>
         {(items) => (
           <ScrollPage onRefresh={query.refetch}>
             {items.length === 0 ? (

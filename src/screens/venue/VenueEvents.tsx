@@ -2,10 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event, VenueDetail } from '../../api/types';
+import type { useVenue } from '../../api/venueDetail';
 import { Button } from '../../components/controls/Button';
 import { SegmentedTabs } from '../../components/controls/SegmentedTabs';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
+import { QueryFallback } from '../../components/feedback/QueryView';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SeriesRow } from '../../components/listings/SeriesRow';
@@ -60,18 +62,18 @@ export function SearchDateEvents({ venue, date }: { venue: VenueDetail; date: st
 
 interface VenueEventTabsProps {
   venue: VenueDetail;
-  /** The offline copy holds only the coming week, so its `upcomingEvents` may be incomplete. */
-  isFromOfflineCopy: boolean;
+  query: ReturnType<typeof useVenue>;
 }
 
 /** The "On now" and "Coming up" tabs, which are always relative to today. */
-export function VenueEventTabs({ venue, isFromOfflineCopy }: VenueEventTabsProps) {
+export function VenueEventTabs({ venue, query }: VenueEventTabsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [tab, setTab] = useState<'onNow' | 'comingUp'>('onNow');
   const comingUp = useMemo(() => collapseSeries(venue.upcomingEvents), [venue.upcomingEvents]);
   const eventsByTab = { onNow: venue.currentEvents, comingUp };
-  const isComplete = { onNow: true, comingUp: !isFromOfflineCopy };
+  // The offline copy holds only the coming week.
+  const isComplete = { onNow: true, comingUp: !query.isFromOfflineCopy };
   const tabs = (['onNow', 'comingUp'] as const).map((value) => ({
     value,
     label: joinDetails([
@@ -85,7 +87,9 @@ export function VenueEventTabs({ venue, isFromOfflineCopy }: VenueEventTabsProps
     <>
       <SegmentedTabs tabs={tabs} value={tab} onChange={setTab} />
       <EventList key={tab} events={eventsByTab[tab]} />
-      {!isComplete[tab] && isOnline && <ListSkeleton rowCount={2} />}
+      {!isComplete[tab] && isOnline && (
+        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
+      )}
       {!isComplete[tab] && !isOnline && (
         <Notice icon="cloud-offline-outline" message={t('venue.offlineWeekOnly')} />
       )}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { buildEvent, buildVenueDetail, createId, TODAY } from '../../../test/factories';
 import { createProblem, neverRespond } from '../../../test/fakeServer';
@@ -134,4 +135,51 @@ it('does not claim offline that nothing is coming beyond the downloaded week', a
 
   expect(screen.getByText(/Only the next 7 days are on your phone/)).toBeOnTheScreen();
   expect(screen.queryByText('Nothing new has been announced yet.')).toBeNull();
+});
+
+it('keeps a venue from the offline copy, with Retry, when the server fails', async () => {
+  const event = buildEvent();
+  const { user } = await renderScreen(VenueScreen, {
+    params: { venueId: event.venueId },
+    routes: {
+      'GET /offline-listings': buildOfflineListings([event]),
+      'GET /venues/{id}': createProblem(503, 'unavailable'),
+    },
+  });
+
+  await user.press(await screen.findByRole('tab', { name: 'Coming up' }));
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: event.venue.name })).toBeOnTheScreen();
+});
+
+it('does not show yesterday’s events as on now', async () => {
+  const { device } = await openVenue({ currentEvents: [buildEvent({ title: 'Sunday talk' })] });
+  act(() => useSearchStore.getState().setDate('2027-01-11'));
+  await screen.findByText('Sunday talk');
+
+  act(() => device.updateSettings({ isConnected: false }));
+  act(() => useSearchStore.getState().setNow({ date: '2027-01-11', time: '09:00' }));
+
+  expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
+it('announces a failure to screen readers', async () => {
+  const routes = { 'GET /venues/{id}': createProblem(404, 'not_found') };
+  await renderScreen(VenueScreen, { params, routes });
+  await screen.findByText('This is no longer listed.');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'This is no longer listed.',
+  );
+});
+
+it('opens in a short split-screen window', async () => {
+  const window = { ...Dimensions.get('window'), height: 280 };
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+  await openVenue();
+
+  expect(screen.getByText('Cromwell Road, SW7 2RL')).toBeOnTheScreen();
+  getDimensions.mockRestore();
 });

@@ -55,9 +55,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
       {!venue.archived && searchDate !== now.date && (
         <SearchDateEvents venue={venue} date={searchDate} />
       )}
-      {!venue.archived && (
-        <VenueEventTabs venue={venue} isFromOfflineCopy={query.isFromOfflineCopy} />
-      )}
+      {!venue.archived && <VenueEventTabs venue={venue} query={query} />}
       {isDescriptionLong && <SectionHeader title={t('venue.about')} />}
       {isDescriptionLong && description}
     </DetailScreen>

@@ -2,9 +2,8 @@ import dayjs from 'dayjs';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
 
+import { DAY_MS, LONDON_TIME_ZONE } from '../../utils/dates';
 import type { CalendarEntry, CalendarService } from '../types';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface EventTimes {
   allDay: boolean;
@@ -19,7 +18,7 @@ function getEventTimes(entry: CalendarEntry): EventTimes {
       allDay: false,
       startDate: new Date(entry.startsAt),
       endDate: new Date(entry.endsAt),
-      timeZone: 'Europe/London',
+      timeZone: LONDON_TIME_ZONE,
     };
   }
   // Android stores an all-day event as UTC midnights with an exclusive end.
