@@ -14,6 +14,11 @@ function PropsProbe<Props>({ testID, probe }: { testID: string; probe: Props }) 
   return <View testID={testID} {...{ probe }} />;
 }
 
+/** Also finds a probe that is behind a dialog or sheet. */
+function getProbe(testID: string) {
+  return screen.getByTestId(testID, { includeHiddenElements: true }).props.probe;
+}
+
 export function TestMapView({ ref, ...props }: MapViewProps) {
   const [region, setRegion] = useState(props.initialRegion);
   useImperativeHandle(ref, () => ({ animateToRegion: setRegion }), []);
@@ -41,7 +46,7 @@ export function TestDateTimePicker(props: DateTimePickerProps) {
 
 /** Returns the map's props, and in `region` the last one that it was moved to. */
 export function getMapProps(): TestMapProps {
-  return screen.getByTestId('map').props.probe;
+  return getProbe('map');
 }
 
 export function tapMap(position: Coordinates) {
@@ -49,7 +54,7 @@ export function tapMap(position: Coordinates) {
 }
 
 export function getPickerProps(): DateTimePickerProps {
-  return screen.getByTestId('date-time-picker').props.probe;
+  return getProbe('date-time-picker');
 }
 
 /** Confirms the open picker with a `YYYY-MM-DD` or `HH:MM` value. */

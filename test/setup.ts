@@ -1,10 +1,14 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import '../src/i18n';
 
 // React Native loads its modules during the first render, which outlasts the default of a second.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own clean-up first yields to the event loop, where a list's or an animation's timer
+// would update state outside `act`. The `pure` import above lets this hook register before it.
+afterEach(cleanupAsync);
 
 /** Marks a real timer as one that the process need not wait for. A fake timer may be a number. */
 function unrefTimer(timer: NodeJS.Timeout) {

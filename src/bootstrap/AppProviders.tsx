@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { ApiContext } from '../api/ApiContext';
 import { createApiClient } from '../api/client';
 import { ToastHost } from '../components/feedback/ToastHost';
+import { ModalBackground } from '../services/ModalPortal';
 import { ServicesContext } from '../services/ServicesContext';
 import type { Services } from '../services/types';
 import { getPaperTheme } from '../styles/libraryThemes';
@@ -37,7 +38,9 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
       <ServicesContext value={services}>
         <ApiContext value={api}>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme}>{isReady && children}</PaperProvider>
+            <PaperProvider theme={paperTheme}>
+              <ModalBackground>{isReady && children}</ModalBackground>
+            </PaperProvider>
             {/* After Paper's portal host, so that toasts appear above dialogs. */}
             <ToastHost />
           </QueryClientProvider>

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_TITLE_SCALE } from '../components/layout/AppBar';
 import { Icon, type IconName } from '../components/primitives/Icon';
+import { Text } from '../components/primitives/Text';
 import { MapScreen } from '../screens/map/MapScreen';
-import { typography, useTheme } from '../styles/theme';
+import { spacing } from '../styles/theme';
 
 import { savedTab } from './accountRoutes';
 import { listingsTab } from './listingRoutes';
 import { Tab } from './navigators';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 62;
 
 const TAB_ICONS: Record<keyof TabParamList, { focused: IconName; unfocused: IconName }> = {
   Map: { focused: 'map', unfocused: 'map-outline' },
@@ -20,7 +22,6 @@ const TAB_ICONS: Record<keyof TabParamList, { focused: IconName; unfocused: Icon
 
 export function TabNavigator() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -28,10 +29,17 @@ export function TabNavigator() {
         headerShown: false,
         title: t(`map.tabs.${name}`),
         tabBarAccessibilityLabel: t(`map.tabs.${name}`),
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: typography.tag,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs },
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="tag"
+            color={focused ? 'primary' : 'textSecondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
+            {children}
+          </Text>
+        ),
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_ICONS[name][focused ? 'focused' : 'unfocused']}

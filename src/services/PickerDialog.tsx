@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Portal } from 'react-native-paper';
+import { Button, Dialog } from 'react-native-paper';
 
 import { createThemedStyles, radii, sizes, spacing, typography } from '../styles/theme';
+
+import { ModalPortal } from './ModalPortal';
 
 interface PickerDialogProps {
   title: string;
@@ -23,7 +25,7 @@ export function PickerDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <Dialog.Title style={typography.heading}>{title}</Dialog.Title>
         <Dialog.Content style={styles.content}>{children}</Dialog.Content>
@@ -36,7 +38,7 @@ export function PickerDialog({
           </Button>
         </Dialog.Actions>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -10,11 +10,13 @@ import {
   getDaysBetween,
   type LondonDateTime,
 } from './dates';
+import { joinDetails } from './text';
 
+const EVENING_START_TIME = '17:00';
 const LAST_DAYS_COUNT = 7;
 const MAX_PRICE_TAG_LENGTH = 16;
 
-export interface EventLabel {
+interface EventLabel {
   label: string;
   tone: ToneName;
 }
@@ -27,7 +29,7 @@ export function isOnDate({ kind, startDate, endDate }: Schedule, date: string): 
 }
 
 /** Reports whether the last day's `endTime` has passed or, without one, the last day itself. */
-export function isFinished(event: Schedule, now: LondonDateTime): boolean {
+function isFinished(event: Schedule, now: LondonDateTime): boolean {
   const { kind, endDate, startTime, endTime } = event;
   if (kind === 'site') return false;
   if (!endTime || endTime === startTime) return now.date > endDate;
@@ -72,12 +74,19 @@ export function formatOccurrence(
 
 /** Formats the dates for a list row: "Always on", "Today, 19:30", "Until 17 Jan" or a range. */
 export function formatEventSchedule(event: Schedule, today: string): string {
-  const { kind, startDate, endDate } = event;
+  const { kind, startDate, endDate, startTime } = event;
   if (kind === 'site') return i18n.t('catalog.alwaysOn');
   if (startDate === endDate) return formatOccurrence(event, today);
   const date = formatShortDate(endDate, today);
-  if (startDate > today) return `${formatShortDate(startDate, endDate)} – ${date}`;
-  return i18n.t(endDate < today ? 'catalog.ended' : 'catalog.until', { date });
+  if (endDate < today) return i18n.t('catalog.ended', { date });
+  // A daytime exhibition's `startTime` is only its opening time.
+  const isTimeShown = startTime && (kind === 'event' || startTime >= EVENING_START_TIME);
+  return joinDetails([
+    isTimeShown && startTime,
+    startDate > today
+      ? `${formatShortDate(startDate, endDate)} – ${date}`
+      : i18n.t('catalog.until', { date }),
+  ]);
 }
 
 /** Formats the dates in full, for a detail screen or a shared message. */

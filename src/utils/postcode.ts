@@ -7,13 +7,13 @@ const INWARD_CODE_LENGTH = 3;
 const fullPostcodeSchema = Joi.string().pattern(new RegExp(`^${OUTWARD_CODE}${INWARD_CODE}$`));
 const districtSchema = Joi.string().pattern(new RegExp(`^${OUTWARD_CODE}$`));
 
-function compact(input: string): string {
+function compactPostcode(input: string): string {
   return input.replace(/\s/g, '').toUpperCase();
 }
 
 /** Normalises a full UK postcode to the form "SW7 2DD". Returns null for any other input. */
 export function parsePostcode(input: string): string | null {
-  const code = compact(input);
+  const code = compactPostcode(input);
   if (fullPostcodeSchema.validate(code).error) return null;
   return `${code.slice(0, -INWARD_CODE_LENGTH)} ${code.slice(-INWARD_CODE_LENGTH)}`;
 }

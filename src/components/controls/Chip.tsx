@@ -27,7 +27,7 @@ export function Chip({
   'aria-label': ariaLabel = label,
   ...props
 }: ChipProps) {
-  const styles = useStyles();
+  const styles = useChipStyles();
   const color = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -46,14 +46,16 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+export const useChipStyles = createThemedStyles(({ colors, shadows }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: sizes.border,
     borderColor: colors.border,

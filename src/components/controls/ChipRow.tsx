@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 
-/** A full-width row of chips that scrolls sideways. It supplies its own page margins. */
+/** A row of chips that scrolls sideways. It supplies its own page margins. */
 export function ChipRow({ children }: PropsWithChildren) {
   return (
     <ScrollView
@@ -19,6 +19,7 @@ export function ChipRow({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  // The row is no wider than its chips, so that touches beside them reach the map underneath.
+  row: { flexGrow: 0, flexShrink: 0, alignSelf: 'flex-start', maxWidth: '100%' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, hasStatus } from '../../api/errors';
 
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A failed load. It offers Retry unless the server's answer is final. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
+  useAnnouncement(message);
   if (hasStatus(error, 403)) return <EmptyState icon="lock-closed-outline" message={message} />;
   if (hasStatus(error, 404)) return <EmptyState icon="trail-sign-outline" message={message} />;
   return (

@@ -30,15 +30,9 @@ interface QueryFallbackProps {
 /** The error, offline or loading state of a query without data. It has no margins of its own. */
 export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallbackProps) {
   const isOnline = useIsOnline();
-  if (query.error && !isOfflineError(query.error)) {
-    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-  }
-  if (!isOnline) return <NotDownloadedState />;
-  return query.error ? (
-    <ErrorState error={query.error} onRetry={() => query.refetch()} />
-  ) : (
-    skeleton
-  );
+  const { error } = query;
+  if (!isOnline && (!error || isOfflineError(error))) return <NotDownloadedState />;
+  return error ? <ErrorState error={error} onRetry={() => query.refetch()} /> : skeleton;
 }
 
 interface QueryViewProps<Data> extends QueryFallbackProps {

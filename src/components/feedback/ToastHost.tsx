@@ -17,6 +17,8 @@ const ICONS = {
 
 /** Clears the tab bar and the pinned action bar. */
 const BOTTOM_BAR_CLEARANCE = sizes.control + spacing.xxl;
+/** Below this width for the message, the action wraps to a line of its own. */
+const MIN_MESSAGE_WIDTH = 160;
 
 function ToastMessage({ props, hide }: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
@@ -24,22 +26,24 @@ function ToastMessage({ props, hide }: ToastConfigParams<ToastOptions>) {
   return (
     <View role="alert" style={styles.toast}>
       <Icon name={ICONS[tone]} color="onInverseSurface" />
-      <Text color="onInverseSurface" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        >
-          <Text variant="bodyStrong" color="inversePrimary">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text color="onInverseSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <Text variant="bodyStrong" color="inversePrimary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -51,8 +55,14 @@ const config: ToastConfig = {
 
 /** Displays the toasts of `showToast`. Mount it once, after the navigator and dialog host. */
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_BAR_CLEARANCE} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      topOffset={top + spacing.sm}
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
@@ -67,6 +77,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, paddingVertical: spacing.lg },
   action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 }));

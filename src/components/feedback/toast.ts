@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const DURATION_MS = 4000;
@@ -15,6 +15,8 @@ export function showToast(options: ToastOptions) {
   Toast.show({
     type: 'message',
     props: options,
+    // The library lifts a bottom toast above the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
@@ -10,10 +9,7 @@ export function DiscardGuard({ enabled }: { enabled: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(enabled, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(enabled, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(undefined);

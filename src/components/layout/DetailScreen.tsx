@@ -16,6 +16,8 @@ import { usePageStyle } from './usePageStyle';
 
 /** Keeps the title and the first facts in view on a short phone. */
 const MAX_COVER_FRACTION = 0.32;
+/** Keeps the bar's `inputRange` ascending in a split-screen window; `interpolate` throws otherwise. */
+const MIN_COVER_HEIGHT = 120;
 
 interface DetailScreenProps {
   /** Shown in the app bar once the cover has scrolled away. */
@@ -47,7 +49,8 @@ export function DetailScreen({
   const { top } = useSafeAreaInsets();
   const pageStyle = usePageStyle();
   const [scrollOffset] = useState(() => new Animated.Value(0));
-  const coverHeight = Math.min(sizes.cover, useWindowDimensions().height * MAX_COVER_FRACTION);
+  const maxCoverHeight = useWindowDimensions().height * MAX_COVER_FRACTION;
+  const coverHeight = Math.max(MIN_COVER_HEIGHT, Math.min(sizes.cover, maxCoverHeight));
   // The bar is opaque by the time the panel reaches it.
   const opacity = scrollOffset.interpolate({
     inputRange: [coverHeight / 3, coverHeight - sizes.touchTarget - radii.sheet],

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { createThemedStyles } from '../../styles/theme';
 import { OfflineBanner, type OfflineBannerProps } from '../feedback/OfflineBanner';
 
-export interface ScreenFrameProps extends OfflineBannerProps {
+interface ScreenFrameProps extends OfflineBannerProps {
   /** An `AppBar` or `TabAppBar`. */
   header?: ReactNode;
   /** An `ActionBar`. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
+import { ModalPortal } from '../../services/ModalPortal';
 import { radii, spacing } from '../../styles/theme';
 import { Button } from '../controls/Button';
 import { Text } from '../primitives/Text';
@@ -34,7 +35,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   if (!visible) return null;
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <Text variant="heading">{title}</Text>
@@ -50,7 +51,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalPortal } from '../../services/ModalPortal';
 import { createThemedStyles, radii, spacing } from '../../styles/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
@@ -25,7 +26,7 @@ export function Sheet({ visible, title, message, onClose, children }: SheetProps
   const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onClose}
@@ -48,7 +49,7 @@ export function Sheet({ visible, title, message, onClose, children }: SheetProps
           {children}
         </ScrollView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { typography, useTheme, type ColorName } from '../../styles/theme';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

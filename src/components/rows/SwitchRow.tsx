@@ -17,7 +17,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          // React Native's Switch does not pass `aria-label` to the native view.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           color={colors.primary}

@@ -6,11 +6,13 @@ export const about = {
     title: 'What we store about you',
     hint: 'Very little, and you can delete it',
     member:
-      'If you sign in, we store your email address, display name, reminder settings, saved events and active sign-ins.',
+      'If you sign in, we store your email address, display name, reminder settings, saved events and active sign-ins. A request for a sign-in code is kept for about a day.',
     location:
-      'The point you search around is sent to our server to find what’s near it and to work out a walk. We don’t keep it.',
+      'The point you search around is sent to our server to find what’s near it and to work out a walk. We don’t keep it there. Recent searches stay on your phone. The map comes from Google, which sees the area you look at.',
     feedback:
       'Messages you send us are kept so that we can act on them, along with your reply address.',
+    limits:
+      'To stop abuse, we count sign-in attempts and messages for a short time against a scrambled form of your internet address.',
     crashes:
       'If the app crashes, a technical report goes to Sentry, without your email address or location.',
     deletion:

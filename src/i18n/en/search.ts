@@ -1,7 +1,7 @@
 export const search = {
-  label: 'Venue, event or postcode',
+  label: 'Name or postcode',
   introTitle: 'Where to?',
-  introMessage: 'Look up a venue or an event by name, or a postcode such as SW7 2DD.',
+  introMessage: 'Look up a venue or an event by name, or a postcode such as SW7\u00A02DD.',
   recent: 'Recent searches',
   clearRecent: 'Clear',
   venues: 'Venues',

@@ -17,7 +17,14 @@ import { radii, sizes, spacing } from '../../styles/theme';
 
 import { FeedbackForm } from './FeedbackForm';
 
-const PRIVACY_PARAGRAPHS = ['member', 'location', 'feedback', 'crashes', 'deletion'] as const;
+const PRIVACY_PARAGRAPHS = [
+  'member',
+  'location',
+  'feedback',
+  'limits',
+  'crashes',
+  'deletion',
+] as const;
 const CREDIT_PARAGRAPHS = ['os', 'royalMail', 'ons', 'fonts'] as const;
 
 export function AboutScreen({ navigation, route }: ScreenProps<'About'>) {

@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
 import { PressableCard } from '../../components/layout/Card';
-import { listEventTags } from '../../components/listings/eventTags';
 import { getEventPicture, ListingImage } from '../../components/listings/ListingImage';
+import { listEventTags } from '../../components/listings/eventTags';
 import { TagList } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
 import { StarButton } from '../../components/saving/StarButton';
@@ -25,6 +25,7 @@ function EventCard({ event }: { event: Event }) {
     <View style={styles.frame}>
       <PressableCard
         onPress={() => navigation.navigate('Event', { eventId: event.id })}
+        style={styles.card}
         contentStyle={styles.content}
       >
         <ListingImage picture={getEventPicture(event)} size="cover" style={styles.cover} />
@@ -70,6 +71,8 @@ const listStyles = StyleSheet.create({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { width: CARD_WIDTH },
+  // Cards share the height of the tallest.
+  card: { flexGrow: 1 },
   content: { flexDirection: 'column', alignItems: 'stretch', gap: 0, padding: 0 },
   cover: {
     height: CAROUSEL_COVER_HEIGHT,

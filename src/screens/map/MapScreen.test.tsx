@@ -126,6 +126,9 @@ describe('the search bar', () => {
       await result.user.press(screen.getByRole('button', { name: 'Search option: All' }));
     }
     await act(async () => fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'exhibition'));
+    if (Platform.OS === 'ios') {
+      await result.user.press(screen.getByRole('button', { name: 'Done' }));
+    }
 
     await expectSearch(result, { kind: 'exhibition' });
   });

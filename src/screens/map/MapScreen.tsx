@@ -21,7 +21,7 @@ import { useLayoutHeight } from './useLayoutHeight';
 import { useNearMe } from './useNearMe';
 import { useSharedPosition } from './useSharedPosition';
 
-const SHEET_HEIGHT_RATIO = 0.5;
+const SHEET_HEIGHT_RATIO = 0.47;
 /** Fits the sheet's header with the empty state's message and first action. */
 const MIN_SHEET_HEIGHT = 240;
 

@@ -41,5 +41,12 @@ export function SearchBar({ onDatePress, onLayout }: SearchBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', top: 0, left: 0, right: 0, paddingTop: spacing.sm },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

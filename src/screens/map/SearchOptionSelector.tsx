@@ -5,12 +5,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import type { SearchKind } from '../../api/types';
 import { Button } from '../../components/controls/Button';
-import { Chip } from '../../components/controls/Chip';
+import { Chip, useChipStyles } from '../../components/controls/Chip';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { useSearchStore } from '../../stores/searchState';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles/theme';
+import { useTheme } from '../../styles/theme';
 
 const OPTIONS: SearchKind[] = ['all', 'event', 'exhibition', 'site'];
 
@@ -61,10 +61,10 @@ function WheelSelector({ label }: { label: string }) {
 
 /** A closed dropdown cannot take the app's font or shape, so it lies transparent over a chip. */
 function DropdownSelector({ label }: { label: string }) {
-  const styles = useStyles();
+  const chipStyles = useChipStyles();
   return (
     <View>
-      <View aria-hidden style={styles.chip}>
+      <View aria-hidden style={chipStyles.chip}>
         <Icon name="options-outline" size="sm" />
         <Text variant="label">{label}</Text>
         <Icon name="chevron-down" size="xs" />
@@ -88,18 +88,6 @@ export function SearchOptionSelector() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
+const styles = StyleSheet.create({
   dropdown: { width: '100%', borderWidth: 0, color: 'transparent', backgroundColor: 'transparent' },
-}));
+});

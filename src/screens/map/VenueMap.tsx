@@ -7,7 +7,7 @@ import type { Pin } from '../../api/types';
 import { Icon } from '../../components/primitives/Icon';
 import { useServices } from '../../services/ServicesContext';
 import type { MapHandle, MapMarker, MapPadding } from '../../services/mapTypes';
-import { useSearchStore } from '../../stores/searchState';
+import { DEFAULT_RADIUS_KM, useSearchStore } from '../../stores/searchState';
 import { CENTRAL_LONDON, getRegionAround, type MapRegion } from '../../utils/mapRegion';
 
 import { ClusterMarkerView, VenueMarkerView } from './MarkerViews';
@@ -22,7 +22,7 @@ import {
 export const INITIAL_REGION = getRegionAround(CENTRAL_LONDON, 3600);
 
 /** Leaves a margin around the search circle. */
-const CIRCLE_MARGIN_FACTOR = 1.08;
+const CIRCLE_MARGIN_FACTOR = 1.03;
 
 interface VenueMapProps {
   pins: Pin[] | undefined;
@@ -47,7 +47,16 @@ export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: V
   const searchAround = useSearchStore((state) => state.searchAround);
   const mapRef = useRef<MapHandle>(null);
   const index = useMemo(() => createPinIndex(pins ?? []), [pins]);
-  const items = useMemo(() => listMapItems(index, region, width), [index, region, width]);
+  const circle = useMemo(
+    () => (center ? { center, radiusMeters } : undefined),
+    [center, radiusMeters],
+  );
+  // The wider area holds too many venues to draw apart.
+  const detailCircle = radiusMeters === DEFAULT_RADIUS_KM * 1000 ? circle : undefined;
+  const items = useMemo(
+    () => listMapItems(index, region, width, detailCircle),
+    [index, region, width, detailCircle],
+  );
 
   useEffect(() => {
     if (center) {
@@ -105,7 +114,7 @@ export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: V
       accessibilityLabel={t('map.label')}
       initialRegion={INITIAL_REGION}
       markers={markers}
-      circle={center ? { center, radiusMeters } : undefined}
+      circle={circle}
       onPress={(position) => searchAround(position, 'pin')}
       {...mapProps}
     />

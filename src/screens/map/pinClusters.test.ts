@@ -24,7 +24,8 @@ describe('with 30,000 venues', () => {
       radiusMeters,
       width,
       (center, radius, mapWidth) => {
-        const items = listMapItems(index, getRegionAround(center, radius), mapWidth);
+        const circle = { center, radiusMeters: radius };
+        const items = listMapItems(index, getRegionAround(center, radius), mapWidth, circle);
         expect(items.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
       },
     );
@@ -48,6 +49,15 @@ test('a cluster splits in its expansion region', () => {
   const expansionRegion = getExpansionRegion(index, cluster as Cluster, region, WIDTH);
 
   expect(listMapItems(index, expansionRegion ?? region, WIDTH)).toHaveLength(2);
+});
+
+test('venues 290 m apart are drawn apart only inside the search circle', () => {
+  const index = createPinIndex([buildPin({ lon: -0.1722 }), buildPin({ lon: -0.1764 })]);
+  const region = getRegionAround(buildPin(), 1900);
+  const circle = { center: buildPin(), radiusMeters: 1000 };
+
+  expect(listMapItems(index, region, WIDTH)).toHaveLength(1);
+  expect(listMapItems(index, region, WIDTH, circle)).toHaveLength(2);
 });
 
 test('venues at one point stay one cluster at any zoom', () => {

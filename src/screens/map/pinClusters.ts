@@ -1,14 +1,15 @@
 import Supercluster from 'supercluster';
 
 import type { Pin } from '../../api/types';
-import type { Coordinates } from '../../utils/distance';
+import type { MapViewProps } from '../../services/mapTypes';
+import { getDistanceMeters, type Coordinates } from '../../utils/distance';
 import type { MapRegion } from '../../utils/mapRegion';
 
 /** With the search point, the map mounts at most 150 markers. */
 export const MAX_MARKER_COUNT = 149;
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS_POINTS = 38;
+const CLUSTER_RADIUS_POINTS = 36;
 /** Venues that are still clustered at this zoom level, within about 14 m, are shown as a list. */
 const MAX_ZOOM = 18;
 /** Lands inside the target zoom level, whatever rounding the native map applies. */
@@ -19,7 +20,9 @@ export interface Cluster extends Coordinates {
   venueCount: number;
 }
 
-export type PinIndex = Supercluster<Pin>;
+type MapItem = Pin | Cluster;
+
+type PinIndex = Supercluster<Pin>;
 
 export function createPinIndex(pins: Pin[]): PinIndex {
   const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS_POINTS, maxZoom: MAX_ZOOM };
@@ -37,8 +40,22 @@ function getWorldLonDelta(width: number): number {
   return (360 * width) / TILE_SIZE;
 }
 
-/** Returns at most `MAX_MARKER_COUNT` pins and clusters that cover `region` and a margin. */
-export function listMapItems(index: PinIndex, region: MapRegion, width: number): (Pin | Cluster)[] {
+function toMapItem({ properties, geometry }: ReturnType<PinIndex['getChildren']>[0]): MapItem {
+  if (!('cluster' in properties)) return properties;
+  const [lon = 0, lat = 0] = geometry.coordinates;
+  return { clusterId: properties.cluster_id, venueCount: properties.point_count, lat, lon };
+}
+
+/**
+ * Returns at most `MAX_MARKER_COUNT` pins and clusters that cover `region` and a margin. Clusters
+ * inside `detailCircle` are split one zoom level early.
+ */
+export function listMapItems(
+  index: PinIndex,
+  region: MapRegion,
+  width: number,
+  detailCircle?: MapViewProps['circle'],
+): MapItem[] {
   const { lat, lon, latDelta, lonDelta } = region;
   // The margin covers the map under the controls, and the start of a pan.
   const bounds: [number, number, number, number] = [
@@ -53,16 +70,17 @@ export function listMapItems(index: PinIndex, region: MapRegion, width: number):
     zoom -= 1;
     features = index.getClusters(bounds, zoom);
   }
-  return features.map(({ properties, geometry: { coordinates } }) =>
-    'cluster' in properties
-      ? {
-          clusterId: properties.cluster_id,
-          venueCount: properties.point_count,
-          lat: Number(coordinates[1]),
-          lon: Number(coordinates[0]),
-        }
-      : properties,
+  const items = features.map(toMapItem);
+  if (!detailCircle || zoom === MAX_ZOOM) return items;
+
+  const detailedItems = items.flatMap((item) =>
+    'clusterId' in item &&
+    getDistanceMeters(detailCircle.center, item) <= detailCircle.radiusMeters &&
+    index.getClusterExpansionZoom(item.clusterId) === zoom + 1
+      ? index.getChildren(item.clusterId).map(toMapItem)
+      : item,
   );
+  return detailedItems.length <= MAX_MARKER_COUNT ? detailedItems : items;
 }
 
 /** Returns the region in which `cluster` splits, or undefined when no zoom level splits it. */

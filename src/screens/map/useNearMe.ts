@@ -8,7 +8,7 @@ import type { LocationResult } from '../../services/types';
 import { useSearchStore } from '../../stores/searchState';
 import { CENTRAL_LONDON } from '../../utils/mapRegion';
 
-export type LocationDenial = Extract<LocationResult, { status: 'denied' }>;
+type LocationDenial = Extract<LocationResult, { status: 'denied' }>;
 
 /** Searches around the user's position, and handles each way in which that can fail. */
 export function useNearMe() {

@@ -107,3 +107,23 @@ test('stops tracking a marker’s view once it is drawn', () => {
 
   expect(screen.getByLabelText('Museum').props.tracksViewChanges).toBe(false);
 });
+
+test.each([
+  [false, 2],
+  [true, 1],
+])(
+  'with isGesture=%s, a reattached map has had the camera command %d times',
+  (isGesture, count) => {
+    const ref = createRef<MapHandle>();
+    const map = renderMap({ ref });
+    fireEvent(map, 'mapReady');
+    act(() => ref.current?.animateToRegion(REGION));
+    act(() => jest.runOnlyPendingTimers());
+    fireEvent(map, 'regionChangeComplete', NATIVE_REGION, { isGesture });
+
+    fireEvent(map, 'mapReady');
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(mockAnimateToRegion).toHaveBeenCalledTimes(count);
+  },
+);

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import type { EdgePadding, LatLng, MapPressEvent, Region } from 'react-native-maps';
+import type { Details, EdgePadding, LatLng, MapPressEvent, Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getMapPalette } from '../../styles/mapPalette';
@@ -58,14 +58,17 @@ export function MapView({
   const isMotionReduced = useReducedMotion();
   const mapStyle = useMemo(() => createMapStyle(getMapPalette(theme.isDark)), [theme.isDark]);
   const nativeMapRef = useRef<NativeMapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  // Android detaches the map under another screen, and reports it ready again on each return.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
   const [height, setHeight] = useState(0);
   const [targetRegion, setTargetRegion] = useState<MapRegion>();
 
-  // The native map drops a camera command until it is ready, so the command waits in state.
+  // The native map drops a camera command while it is not ready, so the command stays in state, and
+  // is repeated at each `onMapReady`, until the user moves the map.
   useImperativeHandle(ref, () => ({ animateToRegion: (next) => setTargetRegion({ ...next }) }), []);
   useEffect(() => {
-    if (!isReady || !targetRegion) {
+    if (readyCount === 0 || !targetRegion) {
       return undefined;
     }
     const timer = setTimeout(() => {
@@ -73,7 +76,7 @@ export function MapView({
       nativeMapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
     }, CAMERA_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isReady, targetRegion, isMotionReduced]);
+  }, [readyCount, targetRegion, isMotionReduced]);
 
   function reportPress({ latitude, longitude }: LatLng) {
     onPress?.({ lat: latitude, lon: longitude });
@@ -84,6 +87,18 @@ export function MapView({
     if (action !== 'marker-press') {
       reportPress(coordinate);
     }
+  }
+
+  function handleRegionChange(region: Region, details?: Details) {
+    if (details?.isGesture) {
+      setTargetRegion(undefined);
+    }
+    onRegionChange?.({
+      lat: region.latitude,
+      lon: region.longitude,
+      latDelta: region.latitudeDelta,
+      lonDelta: region.longitudeDelta,
+    });
   }
 
   return (
@@ -108,18 +123,11 @@ export function MapView({
       rotateEnabled={false}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPress={handlePress}
       // A press on a park's or station's label arrives here and not in `onPress`.
       onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
-      onRegionChangeComplete={({ latitude, longitude, latitudeDelta, longitudeDelta }) =>
-        onRegionChange?.({
-          lat: latitude,
-          lon: longitude,
-          latDelta: latitudeDelta,
-          lonDelta: longitudeDelta,
-        })
-      }
+      onRegionChangeComplete={handleRegionChange}
     >
       {circle && (
         <Circle

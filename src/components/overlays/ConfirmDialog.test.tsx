@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { renderScreen } from '../../../test/renderScreen';
+import { Button } from '../controls/Button';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+function DeleteButton() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Delete" onPress={() => setIsOpen(true)} />
+      <ConfirmDialog
+        visible={isOpen}
+        title="Are you sure?"
+        message="This cannot be undone."
+        confirmLabel="Yes"
+        onConfirm={jest.fn()}
+        onCancel={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+async function openDialog() {
+  const { user } = await renderScreen(DeleteButton);
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  return user;
+}
+
+it('hides the screen from screen readers until it closes', async () => {
+  const user = await openDialog();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard, which would cover it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await openDialog();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});

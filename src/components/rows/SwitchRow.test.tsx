@@ -1,0 +1,9 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { SwitchRow } from './SwitchRow';
+
+it('gives the native switch the row’s title as its label', () => {
+  render(<SwitchRow title="Reminder emails" value onValueChange={jest.fn()} />);
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Reminder emails');
+});
