@@ -10,6 +10,7 @@ test('opens the News panel when an item is active, and Continue opens the Map', 
   await app.launch();
   await expect(page.getByText('Late openings this week')).toBeVisible();
   await expect(page.getByRole('region', { name: 'Map of London' })).toBeHidden();
+  await app.expectAccessible();
   await page.getByRole('button', { name: 'Continue to map' }).click();
 
   await expect(page.getByRole('region', { name: 'Map of London' })).toBeVisible();
@@ -32,6 +33,7 @@ test('opens a linked event from a cold start, with the Map behind it', async ({
 
   await app.launch({ link: `events/${event.id}` });
   await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
+  await app.expectAccessible();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('region', { name: 'Map of London' })).toBeVisible();

@@ -1,6 +1,8 @@
 import { SOUTH_KENSINGTON } from '../../dev/fakeDevice';
-import { getLondonDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
+
+import { createLongestListing } from './catalog';
+import { captureFallbackStates } from './states';
 
 test.describe('with the sample catalogue', () => {
   test.use({ catalog: 'sample' });
@@ -23,7 +25,7 @@ test.describe('with the sample catalogue', () => {
   });
 });
 
-test('captures the empty, denied and offline states', async ({ app, page }) => {
+test('captures the denied and empty states, and the date picker', async ({ app, page }) => {
   await app.setDevice({ location: { status: 'denied', canAskAgain: false } });
   await app.launch();
   await page.getByRole('button', { name: 'Near me' }).click();
@@ -32,10 +34,31 @@ test('captures the empty, denied and offline states', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Not now' }).click();
   await app.captureScreen('map-empty');
 
-  await app.setDevice({ isConnected: false });
   await page.getByRole('button', { name: /Search date/ }).click();
   await app.captureScreen('map-date-picker');
+});
 
-  await app.confirmPicker(getLondonDate(30));
+test('captures the longest text, and the list offline', async ({ app, editor, page }) => {
+  await createLongestListing(editor);
+  await app.launch();
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await app.captureScreen('map-longest-text');
+  await app.setDevice({ isConnected: false });
   await app.captureScreen('map-offline');
 });
+
+test('captures the Map without data', ({ app, page, server }) =>
+  captureFallbackStates(
+    { app, page, server },
+    { name: 'map', pathPatterns: ['/pins?*'], openScreen: () => app.launch() },
+  ));
+
+test('captures the Venue list without data', ({ app, page, server }) =>
+  captureFallbackStates(
+    { app, page, server },
+    {
+      name: 'map-venue-list',
+      pathPatterns: ['/venues?*'],
+      openScreen: () => app.launch().then(() => app.tapMap(SOUTH_KENSINGTON)),
+    },
+  ));

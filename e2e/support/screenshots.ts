@@ -42,6 +42,7 @@ async function saveScreenshot(page: Page, name: string) {
 
 /** Saves `NAME-WIDTH-SCHEME.png` for both phones, in dark and light, and `NAME-390-large-text.png`. */
 export async function captureVariants(page: Page, name: string) {
+  await page.waitForTimeout(SETTLE_TIME_MS);
   const client = await page.context().newCDPSession(page);
   for (const { size, insets } of [SMALL_PHONE, NOTCHED_PHONE]) {
     await page.setViewportSize(size);
