@@ -4,11 +4,13 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"hereabouts/server/internal/reminder"
 	"hereabouts/server/internal/store"
+	"hereabouts/server/test/fixtures"
 )
 
 // write is one side of a race, run in the transaction tx.
@@ -32,13 +34,14 @@ func (s *scenario) runOverlapping(first, second write) {
 		go func() {
 			secondResult <- s.Store.Transaction(s.t.Context(), func(tx *store.Store) error { return second(s, tx) })
 		}()
-		s.waitUntil(func() bool {
-			return len(secondResult) > 0 ||
-				s.CountRows(s.t, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
-		})
+		s.waitUntil(func() bool { return len(secondResult) > 0 || s.hasBlockedTransaction() })
 		return nil
 	}))
 	require.NoError(s.t, <-secondResult)
+}
+
+func (s *scenario) hasBlockedTransaction() bool {
+	return s.CountRows(s.t, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
 }
 
 func TestSaveRacingWithDisablingWriteLeavesNothingPending(t *testing.T) {
@@ -73,6 +76,32 @@ func TestReinstatementRacingWithEmailsOffLeavesNothingPending(t *testing.T) {
 
 		assert.Equal(t, "skipped skipped", s.getStates())
 	}
+}
+
+func TestAccountDeletionDoesNotDeadlockWithEditOfSeveralSavedEvents(t *testing.T) {
+	t.Parallel()
+	s := newScenario(t)
+	eventIDs := []uuid.UUID{s.event.ID}
+	for day := 5; day < 15; day++ {
+		event := fixtures.CreateEvent(t, s.Store, s.venue, "Tour", getJuneDate(day), getJuneDate(day))
+		s.member.Put("/saved/"+event.ID.String(), nil).RequireStatus(http.StatusOK)
+		eventIDs = append(eventIDs, event.ID)
+	}
+	var firstLockedEventID uuid.UUID
+	require.NoError(t, s.SQL.QueryRowContext(t.Context(), "SELECT event_id FROM saved_events ORDER BY id LIMIT 1").Scan(&firstLockedEventID))
+	deletionResult := make(chan error, 1)
+
+	editError := s.Store.Transaction(t.Context(), func(tx *store.Store) error {
+		_, err := tx.LockSavedEventsOfEvents(t.Context(), []uuid.UUID{firstLockedEventID})
+		require.NoError(t, err)
+		go func() { deletionResult <- s.Store.DeleteUser(t.Context(), &s.member.User) }()
+		s.waitUntil(s.hasBlockedTransaction)
+		_, err = tx.LockSavedEventsOfEvents(t.Context(), eventIDs)
+		return err
+	})
+
+	assert.NoError(t, editError)
+	assert.NoError(t, <-deletionResult)
 }
 
 func TestDateMovedWhileReminderIsInFlightStaysPending(t *testing.T) {

@@ -118,14 +118,3 @@ func (s *Store) UpdateSchedules(ctx context.Context, saves []model.SavedEvent) e
 		FROM jsonb_populate_recordset(NULL::saved_events, ?) AS changed
 		WHERE saved_events.id = changed.id`, string(encodedRows)).Error)
 }
-
-// FindUserIDByUnsubscribeToken returns the id of the member whose emails carry token.
-func (s *Store) FindUserIDByUnsubscribeToken(ctx context.Context, token uuid.UUID) (id uuid.UUID, err error) {
-	err = s.db.WithContext(ctx).Raw("SELECT id FROM users WHERE unsubscribe_token = ?", token).Row().Scan(&id)
-	return id, translateError(err)
-}
-
-// DisableReminderEmails sets emailRemindersOn to false, without deriving schedules.
-func (s *Store) DisableReminderEmails(ctx context.Context, userID uuid.UUID) error {
-	return requireAffectedRow(s.db.WithContext(ctx).Exec("UPDATE users SET email_reminders_on = false WHERE id = ?", userID))
-}

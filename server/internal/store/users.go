@@ -34,6 +34,17 @@ func (s *Store) UpdateProfile(ctx context.Context, user *model.User) error {
 		Select("display_name", "default_reminder", "email_reminders_on", "ending_soon_emails_on").Updates(user))
 }
 
+// FindUserIDByUnsubscribeToken returns the id of the member whose emails carry token.
+func (s *Store) FindUserIDByUnsubscribeToken(ctx context.Context, token uuid.UUID) (id uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Raw("SELECT id FROM users WHERE unsubscribe_token = ?", token).Row().Scan(&id)
+	return id, translateError(err)
+}
+
+// DisableReminderEmails sets emailRemindersOn to false, without deriving schedules.
+func (s *Store) DisableReminderEmails(ctx context.Context, userID uuid.UUID) error {
+	return requireAffectedRow(s.db.WithContext(ctx).Exec("UPDATE users SET email_reminders_on = false WHERE id = ?", userID))
+}
+
 // SetEditorFlag sets or clears the editor flag of the member with the normalised email.
 func (s *Store) SetEditorFlag(ctx context.Context, email string, isEditor bool) error {
 	return requireAffectedRow(s.db.WithContext(ctx).Model(&model.User{}).Where("email = ?", email).Update("is_editor", isEditor))
@@ -48,6 +59,10 @@ func (s *Store) DeleteUser(ctx context.Context, user *model.User) error {
 		}
 		// The row lock keeps feedback from being added between the statements below.
 		if _, err := tx.GetUserForUpdate(ctx, user.ID); err != nil {
+			return err
+		}
+		// The cascade would lock the saves in no fixed order, and could deadlock with an edit.
+		if _, err := tx.LockSavedEventsOfUser(ctx, user.ID); err != nil {
 			return err
 		}
 		if err := tx.db.Model(&model.Feedback{}).Where("user_id = ?", user.ID).Update("reply_email", "").Error; err != nil {
