@@ -16,7 +16,7 @@ const metricsQueryTimeout = 3 * time.Second
 
 var (
 	overdueRemindersMetric = prometheus.NewDesc("hereabouts_reminders_overdue",
-		"Saved events with an email still pending more than 10 minutes after it was due.", nil, nil)
+		"Saved events with an email neither sent nor refused more than 10 minutes after it was due.", nil, nil)
 	failedRemindersMetric = prometheus.NewDesc("hereabouts_reminders_failed",
 		"Saved events with an email that failed in the last 24 hours.", nil, nil)
 )

@@ -66,10 +66,12 @@ func (schedule *EmailSchedule) FindNextAttempt(kinds []EmailKind) (earliest *tim
 	return earliest
 }
 
-// FindNextDueTime returns the earliest DueAt among the pending emails, or nil.
+// FindNextDueTime returns the earliest DueAt among the pending emails, or nil. It ignores an email
+// that was refused, since one full mailbox does not mean that delivery is late.
 func (schedule *EmailSchedule) FindNextDueTime() (earliest *time.Time) {
 	for _, kind := range EmailKinds {
-		if email := schedule.GetEmail(kind); email.State == ReminderPending && (earliest == nil || email.DueAt.Before(*earliest)) {
+		email := schedule.GetEmail(kind)
+		if email.State == ReminderPending && email.RefusalCount == 0 && (earliest == nil || email.DueAt.Before(*earliest)) {
 			earliest = new(email.DueAt)
 		}
 	}

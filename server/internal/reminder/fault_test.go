@@ -63,6 +63,17 @@ func TestRefusedReminderIsSentOnRetry(t *testing.T) {
 	assert.Equal(t, "sent pending", s.getStates())
 }
 
+func TestRefusedReminderIsNotCountedAsOverdue(t *testing.T) {
+	t.Parallel()
+	s := newScenario(t)
+	s.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550})
+	s.deliverAt(getJuneTime(4, 8, 0))
+
+	s.Clock.Set(getJuneTime(4, 8, 15))
+
+	assert.Zero(t, s.countProblems())
+}
+
 func TestRefusedRecipientDoesNotStopOthers(t *testing.T) {
 	t.Parallel()
 	s := newScenario(t)
@@ -85,7 +96,9 @@ func TestUnavailableProviderUsesNoRetry(t *testing.T) {
 			t.Parallel()
 			s := newScenario(t)
 			s.Mail.SetFault(fault)
-			s.smtpTimeout = 100 * time.Millisecond
+			if fault.Hangs {
+				s.smtpTimeout = 100 * time.Millisecond
+			}
 			for minute := range 5 {
 				_, err := s.runDispatcher(getJuneTime(4, 8, minute))
 				require.Error(t, err)

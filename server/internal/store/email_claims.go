@@ -73,7 +73,7 @@ func (s *Store) CompleteClaim(ctx context.Context, claim EmailClaim, update func
 
 // ReminderProblemCounts counts the saved events whose emails need an operator's attention.
 type ReminderProblemCounts struct {
-	OverdueCount int // An email is still pending more than 10 minutes after it was due.
+	OverdueCount int // An email is neither sent nor refused more than 10 minutes after it was due.
 	FailedCount  int // An email failed in the last 24 hours.
 }
 
