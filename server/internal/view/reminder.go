@@ -10,7 +10,7 @@ import (
 // follows today, so it is true however late it is sent. event.Venue must be set.
 func NewReminderEmail(links Links, event *model.Event, today model.Date, isEndingSoon bool) Content {
 	content := describeSavedEvent(links, event)
-	startDay, endDay := event.StartDate.UTCMidnight().Format(dayLayout), event.EndDate.UTCMidnight().Format(dayLayout)
+	startDay, endDay := formatDay(event.StartDate, today), formatDay(event.EndDate, today)
 	switch {
 	case event.StartDate == event.EndDate:
 		content.Tag = &Tag{Label: "Today", Tone: TonePrimary}
@@ -30,6 +30,14 @@ func NewReminderEmail(links Links, event *model.Event, today model.Date, isEndin
 	}
 	content.Title = content.Tag.Label + ": " + content.Heading
 	return content
+}
+
+// formatDay omits the year of date only when it is the year of today.
+func formatDay(date, today model.Date) string {
+	if date.UTCMidnight().Year() == today.UTCMidnight().Year() {
+		return date.UTCMidnight().Format(dayLayout)
+	}
+	return date.UTCMidnight().Format(fullDateLayout)
 }
 
 // NewChangeNotice returns the email that tells a member how an event differs from previous.
