@@ -20,11 +20,15 @@ func (s *Server) UpdateProfile(ctx context.Context, request UpdateProfileRequest
 		if user, err = tx.GetUserForUpdate(ctx, getCurrentUser(ctx).ID); err != nil {
 			return err
 		}
+		before := user
 		if err := applyProfileUpdate(&user, request.Body); err != nil {
 			return err
 		}
 		if err := tx.UpdateProfile(ctx, &user); err != nil {
 			return err
+		}
+		if user.EmailRemindersOn == before.EmailRemindersOn && user.EndingSoonEmailsOn == before.EndingSoonEmailsOn {
+			return nil // No other field affects the saved events.
 		}
 		return reminder.ApplyProfileChange(ctx, tx, s.now(), user.ID)
 	})

@@ -126,7 +126,7 @@ func TestOverdueReminderIsSentWithEditedTitle(t *testing.T) {
 	s.Clock.Set(getJuneTime(4, 9, 0))
 
 	s.editEvent(func(event *model.Event) { event.Title = "Silk Roads" })
-	s.setProfileSwitch("emailRemindersOn", true)
+	s.setProfileSwitch("endingSoonEmailsOn", true)
 
 	assert.Equal(t, []string{"Starts today: Silk Roads"}, s.deliverAt(getJuneTime(4, 9, 0)))
 }
