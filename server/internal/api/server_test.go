@@ -67,6 +67,7 @@ func TestAnUploadMayOutlastTheServersDefaultDeadlines(t *testing.T) {
 	const serverTimeout = 500 * time.Millisecond
 	server := httptest.NewUnstartedServer(h.App.Handler)
 	server.Config.ReadTimeout, server.Config.WriteTimeout = serverTimeout, serverTimeout
+	server.Config.ReadHeaderTimeout = time.Minute // Otherwise serverTimeout would limit the headers too.
 	server.Start()
 	defer server.Close()
 	body, bodyWriter := io.Pipe()

@@ -133,7 +133,9 @@ func TestProviderFaultIsNotRefusal(t *testing.T) {
 			server := startServer(t, smtpfake.Options{})
 			server.SetFault(fault)
 			mailer := newMailer(t, server.URL())
-			mailer.timeout = 200 * time.Millisecond
+			if fault.Hangs {
+				mailer.timeout = 200 * time.Millisecond
+			}
 
 			err := mailer.SendTest(t.Context(), recipient)
 

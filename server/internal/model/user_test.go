@@ -10,6 +10,7 @@ import (
 	"pgregory.net/rapid"
 
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 func TestNormalizeEmailAcceptsRealAddresses(t *testing.T) {
@@ -37,7 +38,7 @@ func TestNormalizeEmailRefusesAnythingButOneBareAddress(t *testing.T) {
 }
 
 func TestANormalizedEmailIsItsOwnMailHeaderValue(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		input := rapid.StringMatching(` ?[a-bA.+'"<(, ]{1,3}@[a-b.-]{1,3}\.[a-bA]{2}\n?`).Draw(t, "input")
 		email, err := model.NormalizeEmail("email", input)
 		if err != nil {

@@ -9,10 +9,11 @@ import (
 	"pgregory.net/rapid"
 
 	"hereabouts/server/internal/store"
+	"hereabouts/server/test/property"
 )
 
 func TestFollowingCursorsVisitsEveryRowOnce(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		rows := rapid.SliceOfNDistinct(rapid.String(), 1, 20, rapid.ID).Draw(t, "rows")
 		limit := rapid.IntRange(1, 8).Draw(t, "limit")
 
