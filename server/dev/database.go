@@ -17,13 +17,13 @@ const (
 	codeUnknownDatabase = "3D000"
 )
 
-const connectionAdvice = `Start PostgreSQL 15 or later, or set DATABASE_URL to a server and a role that may create databases:
+const connectionHelpText = `Start PostgreSQL 15 or later, or set DATABASE_URL to a server and a role that may create databases:
   DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/hereabouts_dev npm run dev`
 
 func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("DATABASE_URL is not a PostgreSQL URL.\n%s", connectionAdvice)
+		return fmt.Errorf("DATABASE_URL is not a PostgreSQL URL.\n%s", connectionHelpText)
 	}
 	config := poolConfig.ConnConfig
 	config.ConnectTimeout = connectTimeout
@@ -39,7 +39,7 @@ func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
 		// pgx lists one failure for each address that it tried; the last line is enough.
 		lines := strings.Split(err.Error(), "\n")
 		return fmt.Errorf("cannot use PostgreSQL at %s:%d (%s).\n%s",
-			config.Host, config.Port, strings.TrimSpace(lines[len(lines)-1]), connectionAdvice)
+			config.Host, config.Port, strings.TrimSpace(lines[len(lines)-1]), connectionHelpText)
 	}
 	return nil
 }

@@ -39,7 +39,6 @@ type Server struct {
 	imports *importer.Uploads
 	auth    *auth.Service
 	now     func() time.Time
-	logger  *slog.Logger
 	links   view.Links
 }
 
@@ -52,7 +51,6 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		imports: dependencies.Imports,
 		auth:    dependencies.Auth,
 		now:     dependencies.Now,
-		logger:  dependencies.Logger,
 		links:   dependencies.Links,
 	}
 	operations, err := loadOperations()

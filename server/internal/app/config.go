@@ -44,18 +44,18 @@ func LoadConfig(environment []string) (Config, error) {
 		return config, err
 	}
 	_, mailError := config.NewMailer()
-	problems := []error{mailError, validateListenAddress("HTTP_ADDR", config.HTTPAddress)}
+	validationErrors := []error{mailError, validateListenAddress("HTTP_ADDR", config.HTTPAddress)}
 	if config.MetricsAddress != "" {
-		problems = append(problems, validateListenAddress("METRICS_ADDR", config.MetricsAddress))
+		validationErrors = append(validationErrors, validateListenAddress("METRICS_ADDR", config.MetricsAddress))
 	}
 	if len(config.JWTSecret) < minJWTSecretBytes {
-		problems = append(problems, fmt.Errorf("JWT_SECRET must be at least %d bytes", minJWTSecretBytes))
+		validationErrors = append(validationErrors, fmt.Errorf("JWT_SECRET must be at least %d bytes", minJWTSecretBytes))
 	}
 	for index, proxy := range config.TrustedProxies {
 		config.TrustedProxies[index] = strings.TrimSpace(proxy)
-		problems = append(problems, validateProxy(config.TrustedProxies[index]))
+		validationErrors = append(validationErrors, validateProxy(config.TrustedProxies[index]))
 	}
-	return config, errors.Join(problems...)
+	return config, errors.Join(validationErrors...)
 }
 
 // NewMailer validates the settings and returns their mailer.

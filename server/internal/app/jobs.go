@@ -43,13 +43,13 @@ func (app *App) deliverReminders(ctx context.Context) error {
 
 // RunJobsOnce runs every periodic job now, one after another.
 func (app *App) RunJobsOnce(ctx context.Context) error {
-	var failures []error
+	var jobErrors []error
 	for _, job := range app.listJobs() {
 		if err := job.run(ctx); err != nil {
-			failures = append(failures, fmt.Errorf("%s: %w", job.name, err))
+			jobErrors = append(jobErrors, fmt.Errorf("%s: %w", job.name, err))
 		}
 	}
-	return errors.Join(failures...)
+	return errors.Join(jobErrors...)
 }
 
 // runScheduler runs each job at once, since cron does not catch up after downtime, and then on its

@@ -29,7 +29,7 @@ func countRuns(t *testing.T, run func(context.Context) error, otherJobs ...job) 
 	return int(runCount.Load())
 }
 
-func returnAtOnce(context.Context) error { return nil }
+func returnImmediately(context.Context) error { return nil }
 
 func waitForShutdown(ctx context.Context) error {
 	<-ctx.Done()
@@ -37,7 +37,7 @@ func waitForShutdown(ctx context.Context) error {
 }
 
 func TestAJobRunsAtStartUpAndThenEveryMinute(t *testing.T) {
-	assert.Equal(t, 4, countRuns(t, returnAtOnce))
+	assert.Equal(t, 4, countRuns(t, returnImmediately))
 }
 
 func TestAJobRunsAgainAfterAnError(t *testing.T) {
@@ -53,7 +53,7 @@ func TestAJobNeverOverlapsItself(t *testing.T) {
 }
 
 func TestASlowJobDoesNotDelayAnother(t *testing.T) {
-	assert.Equal(t, 4, countRuns(t, returnAtOnce, job{"slow", everyMinute, waitForShutdown}))
+	assert.Equal(t, 4, countRuns(t, returnImmediately, job{"slow", everyMinute, waitForShutdown}))
 }
 
 func TestShutdownWaitsForARunningJob(t *testing.T) {

@@ -9,9 +9,9 @@ import (
 )
 
 const (
-	maxRetryCount    = 3
-	refusalRetryWait = 20 * time.Minute
-	outageRetryWait  = time.Minute
+	maxRetryCount     = 3
+	refusalRetryDelay = 20 * time.Minute
+	outageRetryDelay  = time.Minute
 )
 
 // outcome is the result of an attempt.
@@ -96,10 +96,10 @@ func advanceEmail(email model.ScheduledEmail, result outcome, now time.Time) mod
 		if email.RefusalCount > maxRetryCount {
 			email.State = model.ReminderFailed
 		} else {
-			email.AttemptAt = email.AttemptAt.Add(refusalRetryWait)
+			email.AttemptAt = email.AttemptAt.Add(refusalRetryDelay)
 		}
 	case outcomeUnavailable:
-		email.AttemptAt = email.AttemptAt.Add(outageRetryWait)
+		email.AttemptAt = email.AttemptAt.Add(outageRetryDelay)
 	case outcomeExpired:
 		email.State = model.ReminderFailed
 	case outcomeObsolete:

@@ -24,7 +24,7 @@ const (
 	// LeaseDuration is how long the emails of a worker that died stay claimed. It exceeds mail.DefaultTimeout.
 	LeaseDuration = 2 * time.Minute
 
-	completionRetryWait = time.Second
+	completionRetryDelay = time.Second
 )
 
 // Report counts the emails of one DeliverDue call.
@@ -67,7 +67,7 @@ func (d *Dispatcher) DeliverDue(ctx context.Context, getTime func() time.Time) (
 	report := Report{outcomeCounts[outcomeSent], outcomeCounts[outcomeRefused], outcomeCounts[outcomeExpired]}
 	if report != (Report{}) {
 		d.logger.InfoContext(ctx, "delivered due emails",
-			"sentCount", report.SentCount, "refusedCount", report.RefusedCount, "expiredCount", report.ExpiredCount)
+			"sent_count", report.SentCount, "refused_count", report.RefusedCount, "expired_count", report.ExpiredCount)
 	}
 	return report, err
 }
@@ -105,40 +105,40 @@ func (d *Dispatcher) deliverNext(
 		return false, ignoreNotFound(err)
 	}
 
-	planned := planAttempt(saved, now)
-	isEligible, result := planned.checkEligibility()
+	emailAttempt := planAttempt(saved, now)
+	isEligible, result := emailAttempt.checkEligibility()
 	var sendErr error
 	if isEligible {
-		result, sendErr = d.sendEmail(ctx, session, planned, claim)
+		result, sendErr = d.sendEmail(ctx, session, emailAttempt, claim)
 	}
 	countOutcome(result)
 
 	// Retrying through a database restart avoids sending the email again when the lease expires.
 	for {
-		err := d.store.CompleteClaim(ctx, claim, func(schedule *model.EmailSchedule) { planned.recordOutcome(schedule, result) })
+		err := d.store.CompleteClaim(ctx, claim, func(schedule *model.EmailSchedule) { emailAttempt.recordOutcome(schedule, result) })
 		if !model.HasErrorCode(err, model.CodeUnavailable) || ctx.Err() != nil || runCtx.Err() != nil {
 			return false, errors.Join(sendErr, ignoreNotFound(err))
 		}
-		time.Sleep(completionRetryWait)
+		time.Sleep(completionRetryDelay)
 	}
 }
 
 // sendEmail returns an error only with outcomeUnavailable.
-func (d *Dispatcher) sendEmail(ctx context.Context, session *mail.Session, planned attempt, claim store.EmailClaim) (outcome, error) {
-	content, err := d.buildContent(ctx, planned)
+func (d *Dispatcher) sendEmail(ctx context.Context, session *mail.Session, emailAttempt attempt, claim store.EmailClaim) (outcome, error) {
+	content, err := d.buildContent(ctx, emailAttempt)
 	if err != nil {
 		return outcomeUnavailable, err
 	}
 	unsubscribeURL := d.mailer.Links.BuildUnsubscribeURL(claim.UnsubscribeToken)
 	err = session.Send(ctx, mail.Message{
-		To:             planned.saved.User.Email,
-		ID:             planned.buildMessageID(),
+		To:             emailAttempt.saved.User.Email,
+		ID:             emailAttempt.buildMessageID(),
 		Content:        view.AddUnsubscribeFooter(content, unsubscribeURL),
 		UnsubscribeURL: unsubscribeURL,
 	})
 	if refusal, isRefusal := errors.AsType[*mail.RefusalError](err); isRefusal {
 		// The reply's text is left out because it usually quotes the member's address.
-		d.logger.WarnContext(ctx, "email refused", "messageId", planned.buildMessageID(), "replyCode", refusal.ReplyCode)
+		d.logger.WarnContext(ctx, "email refused", "message_id", emailAttempt.buildMessageID(), "reply_code", refusal.ReplyCode)
 		return outcomeRefused, nil
 	}
 	if err != nil {
@@ -147,11 +147,11 @@ func (d *Dispatcher) sendEmail(ctx context.Context, session *mail.Session, plann
 	return outcomeSent, nil
 }
 
-func (d *Dispatcher) buildContent(ctx context.Context, planned attempt) (view.Content, error) {
-	event, baseline := planned.saved.Event, planned.saved.Schedule.Baseline
-	today := model.ToLondonDate(planned.startedAt)
-	if !planned.includesKind(model.EmailChangeNotice) {
-		return view.NewReminderEmail(d.mailer.Links, event, today, planned.includesKind(model.EmailEndingSoon)), nil
+func (d *Dispatcher) buildContent(ctx context.Context, emailAttempt attempt) (view.Content, error) {
+	event, baseline := emailAttempt.saved.Event, emailAttempt.saved.Schedule.Baseline
+	today := model.ToLondonDate(emailAttempt.startedAt)
+	if !emailAttempt.includesKind(model.EmailChangeNotice) {
+		return view.NewReminderEmail(d.mailer.Links, event, today, emailAttempt.includesKind(model.EmailEndingSoon)), nil
 	}
 	previousVenue := event.Venue
 	if baseline.VenueID != event.VenueID {

@@ -39,14 +39,14 @@ func DeriveSchedule(saved *model.SavedEvent, now time.Time) model.EmailSchedule 
 
 func deriveReminder(current model.ScheduledEmail, date model.Date, isEnabled bool, now time.Time) model.ScheduledEmail {
 	dueAt := date.At(reminderTime)
-	isUnmoved, isAhead := current.DueAt.Equal(dueAt), dueAt.After(now)
-	isFinished := current.State == model.ReminderSent || current.State == model.ReminderFailed
+	hasSameDueTime, isInFuture := current.DueAt.Equal(dueAt), dueAt.After(now)
+	isTerminal := current.State == model.ReminderSent || current.State == model.ReminderFailed
 	switch {
-	case isFinished && (isUnmoved || !isAhead):
+	case isTerminal && (hasSameDueTime || !isInFuture):
 		return current
-	case isEnabled && current.State == model.ReminderPending && isUnmoved:
+	case isEnabled && current.State == model.ReminderPending && hasSameDueTime:
 		return current // It may be overdue or between retries.
-	case isEnabled && isAhead:
+	case isEnabled && isInFuture:
 		return newPendingEmail(dueAt)
 	default:
 		return skippedEmail
@@ -55,13 +55,13 @@ func deriveReminder(current model.ScheduledEmail, date model.Date, isEnabled boo
 
 func deriveChangeNotice(saved *model.SavedEvent, now time.Time) (model.ScheduledEmail, *model.EventSnapshot) {
 	current, baseline, event := saved.Schedule.ChangeNotice, saved.Schedule.Baseline, saved.Event
-	isHidden := event.Status == model.StatusDraft || (event.Status == model.StatusPublished && event.Venue.Archived)
+	isUnlisted := event.Status == model.StatusDraft || (event.Status == model.StatusPublished && event.Venue.Archived)
 	switch {
 	case baseline == nil && (current.State == model.ReminderSent || current.State == model.ReminderFailed):
 		return current, nil
 	case baseline == nil || !saved.User.EmailRemindersOn:
 		return skippedEmail, nil
-	case isHidden:
+	case isUnlisted:
 		return skippedEmail, baseline // The notice is deferred until the event is listed again.
 	case current.State == model.ReminderPending:
 		return current, baseline

@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 // simulation applies random edits, delays and deliveries to one save.
@@ -44,14 +45,14 @@ func (s *simulation) advanceClock(t *rapid.T) {
 }
 
 func (s *simulation) deliver(t *rapid.T) {
-	planned := planAttempt(new(*s.saved), s.now)
-	isEligible, result := planned.checkEligibility()
+	emailAttempt := planAttempt(new(*s.saved), s.now)
+	isEligible, result := emailAttempt.checkEligibility()
 	if isEligible {
 		result = rapid.SampledFrom([]outcome{outcomeSent, outcomeRefused, outcomeUnavailable}).Draw(t, "outcome")
-		require.False(t, s.sentMessageIDs[planned.buildMessageID()], "an email is sent at most once")
-		s.sentMessageIDs[planned.buildMessageID()] = result == outcomeSent
+		require.False(t, s.sentMessageIDs[emailAttempt.buildMessageID()], "an email is sent at most once")
+		s.sentMessageIDs[emailAttempt.buildMessageID()] = result == outcomeSent
 	}
-	planned.recordOutcome(&s.saved.Schedule, result)
+	emailAttempt.recordOutcome(&s.saved.Schedule, result)
 }
 
 func (s *simulation) checkInvariants(t *rapid.T) {
@@ -77,7 +78,7 @@ func (s *simulation) checkInvariants(t *rapid.T) {
 }
 
 func TestScheduleInvariantsHoldForAnyHistory(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		s := &simulation{saved: newSave(), now: firstOfJune, sentMessageIDs: map[string]bool{}}
 		t.Repeat(map[string]func(*rapid.T){
 			"editProfile": s.editProfile, "editEvent": s.editEvent, "advanceClock": s.advanceClock, "deliver": s.deliver,

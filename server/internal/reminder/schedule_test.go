@@ -10,15 +10,15 @@ import (
 )
 
 var (
-	firstOfJune   = time.Date(2027, time.June, 1, 12, 0, 0, 0, time.UTC)
-	exhibitionRun = [2]model.Date{model.NewDate(2027, time.June, 5), model.NewDate(2027, time.June, 20)}
+	firstOfJune     = time.Date(2027, time.June, 1, 12, 0, 0, 0, time.UTC)
+	exhibitionDates = [2]model.Date{model.NewDate(2027, time.June, 5), model.NewDate(2027, time.June, 20)}
 )
 
-// newSave returns a save, made on firstOfJune with both reminders, of an event over exhibitionRun.
+// newSave returns a save, made on firstOfJune with both reminders, of an event over exhibitionDates.
 func newSave() *model.SavedEvent {
 	event := model.NewEvent()
 	event.Status, event.Venue = model.StatusPublished, new(model.NewVenue())
-	event.StartDate, event.EndDate = exhibitionRun[0], exhibitionRun[1]
+	event.StartDate, event.EndDate = exhibitionDates[0], exhibitionDates[1]
 	saved := &model.SavedEvent{User: new(model.NewUser("member@example.com", firstOfJune)), Event: &event, Reminder: model.ReminderBoth}
 	saved.Schedule = DeriveSchedule(saved, firstOfJune)
 	return saved
@@ -90,7 +90,7 @@ func TestIneligibleRemindersAreSkippedUntilRestored(t *testing.T) {
 }
 
 func TestMovedDateRecomputesReminder(t *testing.T) {
-	now := exhibitionRun[0].At(model.NewTimeOfDay(12, 0))
+	now := exhibitionDates[0].At(model.NewTimeOfDay(12, 0))
 	for _, testCase := range []struct {
 		state    model.ReminderState
 		dayCount int

@@ -26,9 +26,7 @@ func NewEventPage(links Links, event *model.Event, today model.Date) Content {
 	content.CanonicalURL = links.BuildEventURL(event.ID)
 	content.Links = []Link{newLink("Open in the app", appURLPrefix+"events/"+event.ID.String())}
 	content.Footer = "Hereabouts shows what’s on near you in London."
-	if event.Description != "" {
-		content.Paragraphs = []string{event.Description}
-	}
+	content.Description = event.Description
 
 	switch {
 	case event.Status == model.StatusCancelled:

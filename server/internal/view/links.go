@@ -45,6 +45,7 @@ func buildMapsURL(venue *model.Venue) string {
 	return fmt.Sprintf("https://www.google.com/maps/dir/?api=1&destination=%.6f%%2C%.6f&travelmode=walking", venue.Lat, venue.Lon)
 }
 
+// newLink bypasses the template's scheme filter, so trustedURL must have a fixed or validated scheme.
 func newLink(label, trustedURL string) Link {
-	return Link{Label: label, URL: template.URL(trustedURL)} //nolint:gosec // Callers pass a fixed scheme or a validated https URL.
+	return Link{Label: label, URL: template.URL(trustedURL)}
 }

@@ -67,7 +67,7 @@ type Content struct {
 	Facts        []Fact
 	Links        []Link // The first is the primary button.
 	SubmitLabel  string // Adds a form that posts to the page's own URL.
-	Paragraphs   []string
+	Description  string // Only pages show it.
 	Footer       string
 	FooterLink   *Link
 }

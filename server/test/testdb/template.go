@@ -26,12 +26,12 @@ var getTemplateName = sync.OnceValues(func() (_ string, err error) {
 	if err != nil {
 		return "", err
 	}
-	lockHolder, err := adminPool.BeginTx(ctx, nil)
+	lockTransaction, err := adminPool.BeginTx(ctx, nil)
 	if err != nil {
 		return "", err
 	}
-	defer func() { err = errors.Join(err, lockHolder.Rollback()) }()
-	if _, err := lockHolder.ExecContext(ctx, "SELECT pg_advisory_xact_lock(hashtext($1))", name); err != nil {
+	defer func() { err = errors.Join(err, lockTransaction.Rollback()) }()
+	if _, err := lockTransaction.ExecContext(ctx, "SELECT pg_advisory_xact_lock(hashtext($1))", name); err != nil {
 		return "", err
 	}
 

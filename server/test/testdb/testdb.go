@@ -20,8 +20,8 @@ import (
 	"hereabouts/server/internal/store"
 )
 
-// DefaultURL is the database that development uses when DATABASE_URL is not set.
-const DefaultURL = "postgres://postgres:postgres@localhost:5432/hereabouts_dev?sslmode=disable"
+// defaultServerURL names the server that tests use when DATABASE_URL is not set.
+const defaultServerURL = "postgres://postgres:postgres@localhost:5432?sslmode=disable"
 
 // PoolSize keeps parallel tests within PostgreSQL's default limit of 100 connections.
 const PoolSize = 5
@@ -128,7 +128,7 @@ func openPool(databaseURL string) (*sql.DB, error) {
 }
 
 func buildDatabaseURL(databaseName string) (string, error) {
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), DefaultURL))
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
 	if err != nil {
 		return "", err
 	}

@@ -8,6 +8,7 @@ CREATE TABLE users (
     default_reminder      text NOT NULL CHECK (default_reminder IN ('none', 'start', 'end', 'both')),
     email_reminders_on    boolean NOT NULL,
     ending_soon_emails_on boolean NOT NULL,
+    unsubscribe_token     uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
     created_at            timestamptz NOT NULL
 );
 

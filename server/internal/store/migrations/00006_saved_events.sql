@@ -1,6 +1,4 @@
 -- +goose Up
-ALTER TABLE users ADD COLUMN unsubscribe_token uuid NOT NULL UNIQUE DEFAULT gen_random_uuid();
-
 -- A row is also the queue entry of its own emails, so one row lock orders every change to them and
 -- deleting it leaves nothing to send. The free space lets a claim update a row within its page.
 CREATE TABLE saved_events (

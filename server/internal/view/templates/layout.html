@@ -92,7 +92,7 @@
 {{- with .SubmitLabel}}
 <form method="post" style="margin:20px 0 0"><button class="button" style="width:100%;padding:14px;border:0;border-radius:12px;background:#17708A;font:inherit;font-size:16px;font-weight:600;color:#FFFFFF;cursor:pointer">{{.}}</button></form>
 {{- end}}
-{{- range .Paragraphs}}
+{{- with .Description}}
 <p class="text" style="margin:20px 0 0;white-space:pre-line;color:#2A2A2A">{{.}}</p>
 {{- end}}
 </div>
