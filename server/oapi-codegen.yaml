@@ -7,6 +7,7 @@ generate:
   embedded-spec: true
 compatibility:
   always-prefix-enum-values: true
+  schema-merging-behavior: v1 # allOf embeds the referenced struct, so one conversion serves both types.
 output-options:
   nullable-type: true
   name-normalizer: ToCamelCaseWithInitialisms

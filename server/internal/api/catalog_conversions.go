@@ -46,10 +46,13 @@ func toVenueSummary(venue *model.Venue, hoursDate model.Date) VenueSummary {
 
 // toEvent converts an event whose Venue is set.
 func toEvent(event *model.Event, today model.Date) Event {
-	return Event{
+	return Event{EventFields: toEventFields(event, today), Venue: toVenueSummary(event.Venue, today)}
+}
+
+func toEventFields(event *model.Event, today model.Date) EventFields {
+	return EventFields{
 		ID:             event.ID,
 		VenueID:        event.VenueID,
-		Venue:          toVenueSummary(event.Venue, today),
 		SeriesID:       event.SeriesID,
 		Title:          event.Title,
 		Kind:           event.Kind,

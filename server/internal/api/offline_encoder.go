@@ -90,26 +90,10 @@ func (e *offlineEncoder) writeEvent(event *model.Event) {
 			day.EventIndexes = append(day.EventIndexes, e.eventCount)
 		}
 	}
-	e.writeElement(e.eventCount, EventFields{
-		ID:             event.ID,
-		VenueID:        event.VenueID,
-		SeriesID:       event.SeriesID,
-		Title:          event.Title,
-		Kind:           event.Kind,
-		StartDate:      event.StartDate,
-		EndDate:        event.EndDate,
-		StartTime:      event.StartTime,
-		EndTime:        event.EndTime,
-		TimeSpans:      event.ListTimeSpans(e.today),
-		PriceType:      event.PriceType,
-		PriceNote:      event.PriceNote,
-		BookingURL:     event.BookingURL,
-		AccessFeatures: event.AccessFeatures,
-		Description:    shortenText(event.Description, e.maxDescriptionLength),
-		Photo:          event.Photo,
-		Status:         event.Status,
-		UpdatedAt:      event.UpdatedAt.UTC().Truncate(time.Minute),
-	})
+	fields := toEventFields(event, e.today)
+	fields.Description = shortenText(fields.Description, e.maxDescriptionLength)
+	fields.UpdatedAt = fields.UpdatedAt.Truncate(time.Minute)
+	e.writeElement(e.eventCount, fields)
 	e.eventCount++
 }
 

@@ -26,8 +26,13 @@ func (s *Server) GetVenue(ctx context.Context, request GetVenueRequestObject) (G
 		}
 	}
 
-	detail := toVenueDetail(toVenue(venue, today))
-	detail.SearchDateHours = venue.OpeningHours.ResolveDay(searchDate)
+	detail := VenueDetail{
+		Venue:            toVenue(venue, today),
+		CurrentEvents:    []Event{},
+		UpcomingEvents:   []Event{},
+		SearchDateEvents: []Event{},
+		SearchDateHours:  venue.OpeningHours.ResolveDay(searchDate),
+	}
 	for _, event := range events {
 		event.Venue = venue
 		converted := toEvent(&event, today)
@@ -41,34 +46,6 @@ func (s *Server) GetVenue(ctx context.Context, request GetVenueRequestObject) (G
 		}
 	}
 	return GetVenue200JSONResponse(detail), nil
-}
-
-// toVenueDetail returns the venue with empty lists of events.
-func toVenueDetail(venue Venue) VenueDetail {
-	return VenueDetail{
-		ID:               venue.ID,
-		Name:             venue.Name,
-		OtherNames:       venue.OtherNames,
-		Category:         venue.Category,
-		Address:          venue.Address,
-		Postcode:         venue.Postcode,
-		Lat:              venue.Lat,
-		Lon:              venue.Lon,
-		Description:      venue.Description,
-		OpeningNotes:     venue.OpeningNotes,
-		OpeningHours:     venue.OpeningHours,
-		Hours:            venue.Hours,
-		WebsiteURL:       venue.WebsiteURL,
-		StepFreeEntry:    venue.StepFreeEntry,
-		AccessibleToilet: venue.AccessibleToilet,
-		HearingLoop:      venue.HearingLoop,
-		Photo:            venue.Photo,
-		Archived:         venue.Archived,
-		UpdatedAt:        venue.UpdatedAt,
-		CurrentEvents:    []Event{},
-		UpcomingEvents:   []Event{},
-		SearchDateEvents: []Event{},
-	}
 }
 
 // GetWalkingRoute implements StrictServerInterface.
