@@ -12,6 +12,7 @@ import (
 
 	"hereabouts/server/internal/editing"
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 var (
@@ -27,7 +28,7 @@ func newTemplate(startDate model.Date, dayCount int) model.Event {
 }
 
 func TestExpandSeriesCreatesExactlyTheChosenWeekdaysInTheRange(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		startDate := friday.AddDays(rapid.IntRange(0, 1500).Draw(t, "startOffset"))
 		repeat := editing.Repeat{
 			Weekdays: rapid.SliceOfNDistinct(rapid.SampledFrom(everyWeekday), 1, 7, rapid.ID).Draw(t, "weekdays"),

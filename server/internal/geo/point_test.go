@@ -7,6 +7,7 @@ import (
 	"pgregory.net/rapid"
 
 	"hereabouts/server/internal/geo"
+	"hereabouts/server/test/property"
 )
 
 func TestMeasureDistanceUsesMeanEarthRadius(t *testing.T) {
@@ -22,7 +23,7 @@ func TestMeasureDistanceHandlesAntipodes(t *testing.T) {
 
 func TestBoxAroundContainsEveryPointWithinRadius(t *testing.T) {
 	t.Parallel()
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		center := geo.Point{Lat: rapid.Float64Range(-80, 80).Draw(t, "lat"), Lon: rapid.Float64Range(-170, 170).Draw(t, "lon")}
 		offset := rapid.Float64Range(-0.1, 0.1)
 		point := geo.Point{Lat: center.Lat + offset.Draw(t, "latOffset"), Lon: center.Lon + offset.Draw(t, "lonOffset")}

@@ -8,10 +8,11 @@ import (
 	"pgregory.net/rapid"
 
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 func TestAdvanceUpdatedAtIncreasesInWholeMillisecondsWhateverTheClockSays(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		previous := time.Unix(1_800_000_000, rapid.Int64Range(0, 5_000_000).Draw(t, "previous"))
 		now := time.Unix(1_800_000_000, rapid.Int64Range(0, 5_000_000).Draw(t, "now"))
 

@@ -10,6 +10,7 @@ import (
 
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 func formatDateTime(dateTime cell.DateTime) string {
@@ -70,7 +71,7 @@ func TestParseDateTimeNamesTheCauseOfARefusal(t *testing.T) {
 }
 
 func TestParseDateTimeNeverSwapsDayAndMonth(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		date := model.NewDate(2000, time.January, 1).AddDays(rapid.IntRange(0, 20_000).Draw(t, "dayCount"))
 		layout := rapid.SampledFrom([]string{"02/01/2006", "2/1/06", "2006-01-02", "Mon 2 January 2006", "Jan 2, 2006"}).Draw(t, "layout")
 		dateTime, err := cell.ParseDateTime(date.UTCMidnight().Format(layout), cell.Dialect{})

@@ -10,6 +10,7 @@ import (
 
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 func TestParseWeeklyHoursReadsEachSpelling(t *testing.T) {
@@ -41,7 +42,7 @@ func TestParseWeeklyHoursRefusesTextThatItCannotReadInFull(t *testing.T) {
 
 func TestWeeklyHoursSurviveFormattingAndParsing(t *testing.T) {
 	timeOfDay := rapid.Map(rapid.IntRange(0, 24*60-1), func(minute int) model.TimeOfDay { return model.NewTimeOfDay(minute/60, minute%60) })
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		weekly := []model.WeeklyPeriod{{Opens: timeOfDay.Draw(t, "opens"), Closes: timeOfDay.Draw(t, "closes")}}
 		for weekday := range time.Weekday(7) {
 			for range rapid.IntRange(0, 2).Draw(t, "periodCount") {

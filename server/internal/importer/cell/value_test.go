@@ -11,6 +11,7 @@ import (
 
 	"hereabouts/server/internal/importer/cell"
 	"hereabouts/server/internal/model"
+	"hereabouts/server/test/property"
 )
 
 func TestReadTreatsMissingValueMarkersAsEmpty(t *testing.T) {
@@ -32,7 +33,7 @@ func TestReadComposesAccents(t *testing.T) {
 }
 
 func TestEscapedTextReadsBackAndStartsNoFormula(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		text := rapid.StringMatching(`['=+@ \t-]{0,3}(NA|SUM\(A1\)|é|)`).Draw(t, "text")
 		escaped := cell.Escape(text)
 		assert.Equal(t, cell.Clean(text), cell.Read(escaped))
