@@ -34,5 +34,9 @@ func upsertRows[Row any](ctx context.Context, s *Store, rows []Row) error {
 
 // DeleteEvents deletes the events with their saves. Call it inside EditCatalog.
 func (s *Store) DeleteEvents(ctx context.Context, ids []uuid.UUID) error {
+	// The cascade would lock the saves in heap order, and could deadlock with a profile change.
+	if _, err := s.LockSavedEventsOfEvents(ctx, ids); err != nil {
+		return err
+	}
 	return translateError(s.db.WithContext(ctx).Where("id IN ?", ids).Delete(&model.Event{}).Error)
 }
