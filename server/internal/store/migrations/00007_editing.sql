@@ -2,7 +2,8 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- Lower-case words without accents or apostrophes, each after one space. LIKE '% word%' then matches
--- a word by its prefix, which the trigram index can answer even for a single letter.
+-- a word by its prefix, which the trigram index can answer even for a single letter. It is SQL, unlike
+-- model.NormalizeName, so that generated columns keep it current for every writer.
 CREATE FUNCTION to_search_text(original text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(
     ' ' || replace(translate(lower(unaccent('unaccent', original)), '''`', ''), '&', ' and '),
@@ -14,6 +15,7 @@ ALTER TABLE venues
 CREATE INDEX venues_sort_name ON venues (sort_name, id);
 CREATE INDEX venues_search_text ON venues USING gin (search_text gin_trgm_ops);
 CREATE INDEX venues_position ON venues (lat, lon);
+CREATE INDEX venues_archived ON venues (archived); -- Counting the active venues then reads no row.
 
 -- last_starts_at is London's wall-clock time at the start of the last day's session. A site has no last day.
 ALTER TABLE events
