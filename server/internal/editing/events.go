@@ -33,7 +33,9 @@ func CreateEvent(ctx context.Context, db *store.Store, now time.Time, event mode
 
 // UpdateEvent applies edit to the event with id, provided that its UpdatedAt is still updatedAt.
 // It returns the event with its Venue set.
-func UpdateEvent(ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit EventEdit) (*model.Event, error) {
+func UpdateEvent(
+	ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit EventEdit,
+) (*model.Event, error) {
 	changes := make([]model.EventChange, 1)
 	err := db.EditCatalog(ctx, func(tx *store.Store) error {
 		before, err := tx.GetEvent(ctx, id)
@@ -60,21 +62,6 @@ func UpdateEvent(ctx context.Context, db *store.Store, now time.Time, id uuid.UU
 		return WriteEvents(ctx, tx, now, nil, changes)
 	})
 	return &changes[0].After, err
-}
-
-func editLaterOccurrences(ctx context.Context, tx *store.Store, change model.EventChange, apply func(*model.Event)) ([]model.EventChange, error) {
-	occurrences, err := tx.ListLaterOccurrences(ctx, &change.Before)
-	if err != nil {
-		return nil, err
-	}
-	changes := make([]model.EventChange, len(occurrences))
-	for index, occurrence := range occurrences {
-		changes[index] = model.EventChange{Before: occurrence, After: propagateEdit(occurrence, change, apply)}
-		if err := PrepareEvent(&changes[index].After); err != nil {
-			return nil, model.NewFieldError("scope", "would make the occurrence on %s invalid: %v", occurrence.StartDate, err)
-		}
-	}
-	return changes, nil
 }
 
 // prepareEventWithReferences also checks that event's venue and photo exist, and sets its Venue.

@@ -29,7 +29,9 @@ func CreateNewsItem(ctx context.Context, db *store.Store, now time.Time, edit Ne
 }
 
 // UpdateNewsItem applies edit to the item with id, provided that its UpdatedAt is still updatedAt.
-func UpdateNewsItem(ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit NewsEdit) (model.NewsItem, error) {
+func UpdateNewsItem(
+	ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit NewsEdit,
+) (model.NewsItem, error) {
 	var item model.NewsItem
 	err := db.Transaction(ctx, func(tx *store.Store) (err error) {
 		if item, err = tx.LockNewsItem(ctx, id); err != nil {

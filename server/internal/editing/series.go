@@ -1,11 +1,13 @@
 package editing
 
 import (
+	"context"
 	"slices"
 
 	"github.com/google/uuid"
 
 	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/store"
 )
 
 // MaxOccurrenceCount is the length of the longest series.
@@ -72,4 +74,21 @@ func propagateEdit(occurrence model.Event, change model.EventChange, edit func(*
 		edited.Status = occurrence.Status
 	}
 	return edited
+}
+
+func editLaterOccurrences(
+	ctx context.Context, tx *store.Store, change model.EventChange, apply func(*model.Event),
+) ([]model.EventChange, error) {
+	occurrences, err := tx.ListLaterOccurrences(ctx, &change.Before)
+	if err != nil {
+		return nil, err
+	}
+	changes := make([]model.EventChange, len(occurrences))
+	for index, occurrence := range occurrences {
+		changes[index] = model.EventChange{Before: occurrence, After: propagateEdit(occurrence, change, apply)}
+		if err := PrepareEvent(&changes[index].After); err != nil {
+			return nil, model.NewFieldError("scope", "would make the occurrence on %s invalid: %v", occurrence.StartDate, err)
+		}
+	}
+	return changes, nil
 }

@@ -34,7 +34,9 @@ func CreateVenue(ctx context.Context, db *store.Store, now time.Time, edit Venue
 }
 
 // UpdateVenue applies edit to the venue with id, provided that its UpdatedAt is still updatedAt.
-func UpdateVenue(ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit VenueEdit) (*model.Venue, error) {
+func UpdateVenue(
+	ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, updatedAt time.Time, edit VenueEdit,
+) (*model.Venue, error) {
 	changes := make([]model.VenueChange, 1)
 	err := db.EditCatalog(ctx, func(tx *store.Store) error {
 		before, err := tx.GetVenue(ctx, id)

@@ -127,7 +127,8 @@ func (p *eventPlanner) findEvent(r *row, candidate *model.Event, rowSchedule sch
 		isSameTitle := candidate.Title == "" || toNameKey(event.Title) == key.title
 		return isAtVenue(event) || candidate.VenueID == uuid.Nil || (isSameTitle && isSameDate)
 	})
-	if matches = preferRecords(matches, isAtVenue); len(matches) == 0 && (rowSchedule.startDate != nil || candidate.Kind == model.KindSite) {
+	matches = preferRecords(matches, isAtVenue)
+	if len(matches) == 0 && (rowSchedule.startDate != nil || candidate.Kind == model.KindSite) {
 		matches = p.findByStart(candidate, p.events.byKey[key])
 	}
 	matches = excludeClaimedForExport(r, matches, p.isClaimed)
@@ -178,7 +179,8 @@ func (p *eventPlanner) recordEvent(r *row, stored *model.Event, event model.Even
 	if stored == nil {
 		isOmitted := func(other *model.Event) bool { return !other.UpdatedAt.IsZero() && !p.isClaimed(other) }
 		if others := filterRecords(p.events.byKey[getEventKey(&event)], isOmitted); len(others) > 0 {
-			r.addWarning(column.StartTime, "This is added beside the same event at %s that day. If its time has changed, edit that one instead.",
+			r.addWarning(column.StartTime,
+				"This is added beside the same event at %s that day. If its time has changed, edit that one instead.",
 				formatOptionalTime(others[0].StartTime))
 		}
 		outcome = OutcomeCreated
