@@ -17,7 +17,7 @@ const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 const MIN_VISIBLE_HEIGHT = 80;
 
 /** Stands in for Google Maps in a browser: drag to pan, scroll to zoom, click to tap. */
-export function FakeMapView({ ref, isInteractive = true, ...props }: MapViewProps) {
+export function FakeMapView({ ref, ...props }: MapViewProps) {
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const palette = getMapPalette(useTheme().isDark);
   const [layout, setLayout] = useState({ width: 390, height: 600 });
@@ -84,7 +84,6 @@ export function FakeMapView({ ref, isInteractive = true, ...props }: MapViewProp
           isolation: 'isolate',
           touchAction: 'none',
           userSelect: 'none',
-          pointerEvents: isInteractive ? 'auto' : 'none',
         }}
         onPointerDown={(event) => {
           dragRef.current = { start: getOffset(event), camera, hasMoved: false };

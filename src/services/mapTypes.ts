@@ -37,8 +37,6 @@ export interface MapViewProps {
   padding?: MapPadding;
   /** Set only once the location permission is granted; iOS prompts for it otherwise. */
   showsUserLocation?: boolean;
-  /** False turns off panning, zooming and presses. The default is true. */
-  isInteractive?: boolean;
   /** The map fills its parent by default. */
   style?: StyleProp<ViewStyle>;
   onPress?: (position: Coordinates) => void;

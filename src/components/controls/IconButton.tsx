@@ -10,8 +10,8 @@ interface IconButtonProps {
   label: string;
   /** When this returns a promise, presses are ignored until it settles. */
   onPress: () => unknown;
-  /** `header` sits on the gradient or a cover; `floating` sits on the map. */
-  variant?: 'plain' | 'header' | 'floating';
+  /** `header` sits on the gradient or a cover. */
+  variant?: 'plain' | 'header';
   color?: ColorName;
   disabled?: boolean;
 }
@@ -31,14 +31,14 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={handlePress}
-      style={[styles.button, variant !== 'plain' && styles[variant]]}
+      style={[styles.button, variant === 'header' && styles.header]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -47,5 +47,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
   },
   header: { backgroundColor: colors.headerButton },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
 }));

@@ -20,7 +20,6 @@ export function Card({ style, ...props }: ViewProps) {
 interface PressableCardProps {
   children: ReactNode;
   onPress: () => void;
-  onLongPress?: () => void;
   /** Without this, screen readers announce the text of `children`. */
   'aria-label'?: string;
   /** A separate control beside the pressable area. */

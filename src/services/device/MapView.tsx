@@ -49,7 +49,6 @@ export function MapView({
   polyline,
   padding,
   showsUserLocation = false,
-  isInteractive = true,
   style,
   onPress,
   onRegionChange,
@@ -106,7 +105,6 @@ export function MapView({
       ref={nativeMapRef}
       accessibilityLabel={accessibilityLabel}
       style={[styles.map, style]}
-      pointerEvents={isInteractive ? 'auto' : 'none'}
       provider={getProvider()}
       customMapStyle={mapStyle}
       userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
@@ -121,8 +119,6 @@ export function MapView({
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       onMapReady={() => setReadyCount((count) => count + 1)}
       onPress={handlePress}
       // A press on a park's or station's label arrives here and not in `onPress`.
