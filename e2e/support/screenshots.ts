@@ -55,4 +55,5 @@ export async function captureVariants(page: Page, name: string) {
   const restoreText = await page.evaluateHandle(enlargeText);
   await saveScreenshot(page, `${name}-${NOTCHED_PHONE.size.width}-large-text`);
   await restoreText.evaluate((restore) => restore());
+  await page.waitForTimeout(SETTLE_TIME_MS);
 }

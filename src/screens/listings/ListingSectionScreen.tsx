@@ -10,9 +10,9 @@ import { usePageStyle } from '../../components/layout/usePageStyle';
 import { EventRow } from '../../components/listings/EventRow';
 import type { ScreenProps } from '../../navigation/types';
 
-import { useListingCriteria } from './listingScope';
 import { NoListings } from './NoListings';
 import { ScopeBar } from './ScopeBar';
+import { useListingCriteria } from './listingScope';
 import { useSectionTitle } from './useSectionTitle';
 
 /** "See all": every event of one section, a page at a time. */

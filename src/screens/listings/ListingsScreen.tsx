@@ -17,9 +17,9 @@ import { EventRow } from '../../components/listings/EventRow';
 import { radii, spacing } from '../../styles/theme';
 
 import { CAROUSEL_COVER_HEIGHT, EventCarousel } from './EventCarousel';
-import { useListingCriteria } from './listingScope';
 import { NoListings } from './NoListings';
 import { ScopeBar } from './ScopeBar';
+import { useListingCriteria } from './listingScope';
 import { useSectionTitle } from './useSectionTitle';
 
 const SECTIONS: ListingSection[] = ['endingSoon', 'tonight', 'opening', 'sites', 'all'];
