@@ -19,11 +19,11 @@ const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 interface SaveSyncOptions {
-  services: Pick<Services, 'storage' | 'crashReporter'>;
+  services: Pick<Services, 'storage' | 'fileStorage' | 'crashReporter'>;
   api: ApiClient;
   queryClient: QueryClient;
   userId: string;
-  /** Called for a change that the server refused for good, and that has left the queue. */
+  /** Called for a change that the server refused permanently, and that has left the queue. */
   onRefused: (change: SaveChange, error: ApiError) => void;
 }
 

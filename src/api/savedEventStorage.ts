@@ -1,10 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '../services/types';
+import { createSerialQueue } from '../utils/createSerialQueue';
 
 import { getSavedEventsKey, type SavedEventIndex } from './savedEvents';
 
-/** Separate from the bounded query cache, so that browsing never evicts a saved event. */
+/**
+ * A file of its own: browsing must not evict a saved event, and a long list exceeds the 2 MB that
+ * Android's AsyncStorage can read.
+ */
 export const SAVED_EVENTS_KEY = 'saved-events';
 /** Increment when `SavedEvent` changes shape; the stored copy is then ignored. */
 const STORAGE_VERSION = 1;
@@ -16,12 +20,15 @@ interface StoredSavedEvents {
   index: SavedEventIndex;
 }
 
-type StorageServices = Pick<Services, 'storage' | 'crashReporter'>;
+type StorageServices = Pick<Services, 'fileStorage' | 'crashReporter'>;
+
+/** Writes are serial so that a slow one cannot restore the file after a sign-out. */
+const enqueueWrite = createSerialQueue();
 
 /** Loads the stored saved events into `queryClient`. An unreadable copy is ignored. */
 export async function restoreSavedEvents(services: StorageServices, queryClient: QueryClient) {
   try {
-    const json = await services.storage.getItem(SAVED_EVENTS_KEY);
+    const json = await services.fileStorage.getItem(SAVED_EVENTS_KEY);
     const stored = JSON.parse(json ?? 'null') as StoredSavedEvents | null;
     if (stored?.version !== STORAGE_VERSION) return;
     const queryKey = getSavedEventsKey(stored.userId);
@@ -35,7 +42,7 @@ export async function restoreSavedEvents(services: StorageServices, queryClient:
 
 /** Stores the saved events that `queryClient` holds for `userId`. Never rejects. */
 export async function storeSavedEvents(
-  { storage, crashReporter }: StorageServices,
+  { fileStorage, crashReporter }: StorageServices,
   queryClient: QueryClient,
   userId: string,
 ) {
@@ -47,9 +54,13 @@ export async function storeSavedEvents(
     updatedAt: state.dataUpdatedAt,
     index: state.data,
   };
-  await storage.setItem(SAVED_EVENTS_KEY, JSON.stringify(stored)).catch(crashReporter.reportError);
+  await enqueueWrite(() => fileStorage.setItem(SAVED_EVENTS_KEY, JSON.stringify(stored))).catch(
+    crashReporter.reportError,
+  );
 }
 
-export async function removeStoredSavedEvents({ storage, crashReporter }: StorageServices) {
-  await storage.removeItem(SAVED_EVENTS_KEY).catch(crashReporter.reportError);
+export async function removeStoredSavedEvents({ fileStorage, crashReporter }: StorageServices) {
+  await enqueueWrite(() => fileStorage.removeItem(SAVED_EVENTS_KEY)).catch(
+    crashReporter.reportError,
+  );
 }

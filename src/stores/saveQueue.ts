@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Event, ReminderChoice, User } from '../api/types';
 import type { KeyValueStorage, Services } from '../services/types';
+import { createSerialQueue } from '../utils/createSerialQueue';
 
 import { useSessionStore } from './session';
 
@@ -26,7 +27,7 @@ const NO_CHANGES: SaveChange[] = [];
 
 const useSaveQueueStore = create<ChangesByUserId>(() => ({}));
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const enqueueWrite = createSerialQueue();
 
 export const subscribeToSaveQueue = useSaveQueueStore.subscribe;
 
@@ -59,7 +60,7 @@ function updateQueue(
   userId: string,
   update: (changes: SaveChange[]) => SaveChange[],
 ): Promise<void> {
-  const write = lastWrite.then(async () => {
+  return enqueueWrite(async () => {
     const changes = update(getQueuedChanges(userId));
     const queues = {
       ...useSaveQueueStore.getState(),
@@ -68,9 +69,6 @@ function updateQueue(
     await storage.setItem(SAVE_QUEUE_KEY, JSON.stringify(queues));
     useSaveQueueStore.setState(queues, true);
   });
-  // The caller handles a failure; the next update must still run.
-  lastWrite = write.catch(() => undefined);
-  return write;
 }
 
 function replaceChange(changes: SaveChange[], change: SaveChange): SaveChange[] {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Session, User } from '../api/types';
 import type { Services } from '../services/types';
+import { createSerialQueue } from '../utils/createSerialQueue';
 
 export const SESSION_KEY = 'session';
 
@@ -47,15 +48,13 @@ export async function restoreSession({ secureStorage, crashReporter }: SessionSe
 
 /** Writes each change of session to secure storage. Returns the unsubscribe function. */
 export function persistSession({ secureStorage, crashReporter }: SessionServices): () => void {
-  let lastWrite = Promise.resolve();
+  // Writes are serial so that a slow one cannot complete after a sign-out.
+  const enqueueWrite = createSerialQueue();
   return useSessionStore.subscribe(({ token, user }) => {
-    // Writes are chained so that a slow one cannot overtake a sign-out.
-    lastWrite = lastWrite
-      .then(() =>
-        token
-          ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ token, user }))
-          : secureStorage.removeItem(SESSION_KEY),
-      )
-      .catch((error: unknown) => crashReporter.reportError(error));
+    enqueueWrite(() =>
+      token
+        ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ token, user }))
+        : secureStorage.removeItem(SESSION_KEY),
+    ).catch(crashReporter.reportError);
   });
 }

@@ -135,7 +135,7 @@ test('deleting the account removes the member’s data from the phone', async ()
   await enqueueSave(storage, member, buildEvent());
   await recordLastChanceOffer(storage, member.id);
   const { user } = await renderProfile({
-    services: { storage },
+    services: { storage, fileStorage: storage },
     routes: {
       'GET /saved': { items: [buildSavedEvent()] },
       'PUT /saved/{eventId}': createProblem(503, 'unavailable'),

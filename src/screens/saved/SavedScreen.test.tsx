@@ -14,6 +14,7 @@ import { enqueueSave, enqueueUnsave } from '../../stores/saveQueue';
 import { SavedScreen } from './SavedScreen';
 
 const OFFLINE = { isConnected: false };
+const ANDROID_MAX_VALUE_LENGTH = 2 * 1024 * 1024;
 const member = buildUser();
 const eventA = buildEvent({ title: 'A' });
 const eventB = buildEvent({ title: 'B' });
@@ -24,12 +25,12 @@ const eventD = buildEvent({ title: 'D' });
 function createAccount(saves: (Partial<SavedEvent> & { event: Event })[]) {
   const savedServer = createSavedServer([eventA, eventB, eventC, eventD], member);
   saves.forEach((fields) => savedServer.addSave(member.id, buildSavedEvent(fields)));
-  const storage = createMemoryStorage();
+  const services = { storage: createMemoryStorage(), fileStorage: createMemoryStorage() };
   function launch(options: EnvironmentOptions = {}) {
     const routes = { ...savedServer.routes, ...options.routes };
-    return renderScreen(SavedScreen, { user: member, services: { storage }, ...options, routes });
+    return renderScreen(SavedScreen, { user: member, services, ...options, routes });
   }
-  return { launch, storage, getServerChoices: () => savedServer.getChoices(member.id) };
+  return { launch, ...services, getServerChoices: () => savedServer.getChoices(member.id) };
 }
 
 function findButton(name: string | RegExp) {
@@ -172,11 +173,29 @@ test('saved events outlast the bounded cache', async () => {
   expect(listTitles()).toEqual(['A']);
 });
 
+test('a list over 2 MB survives a restart on Android’s AsyncStorage', async () => {
+  const event = { ...eventA, description: 'x'.repeat(ANDROID_MAX_VALUE_LENGTH) };
+  const { launch, storage } = createAccount([{ event }]);
+  const { getItem } = storage;
+  storage.getItem = async (key) => {
+    const value = await getItem(key);
+    if (value && value.length > ANDROID_MAX_VALUE_LENGTH) throw new Error('Row too big');
+    return value;
+  };
+  const { unmount } = await launch();
+  await screen.findByText('A');
+  unmount();
+
+  await launch({ device: OFFLINE });
+
+  expect(listTitles()).toEqual(['A']);
+});
+
 test('an unreadable cache does not discard the queue', async () => {
-  const { launch, storage, getServerChoices } = createAccount([]);
+  const { launch, storage, fileStorage, getServerChoices } = createAccount([]);
   await enqueueSave(storage, member, eventA);
   await storage.setItem(QUERY_CACHE_KEY, '{"clientState":');
-  await storage.setItem(SAVED_EVENTS_KEY, '{"version":');
+  await fileStorage.setItem(SAVED_EVENTS_KEY, '{"version":');
 
   await launch();
 

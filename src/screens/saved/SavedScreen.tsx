@@ -16,7 +16,6 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { TabAppBar } from '../../components/layout/TabAppBar';
 import { usePageStyle } from '../../components/layout/usePageStyle';
 import { useLondonNow } from '../../components/useLondonNow';
-import { useIsOnline } from '../../stores/connectivity';
 import { useSessionStore } from '../../stores/session';
 
 import { SavedRow } from './SavedRow';
@@ -58,7 +57,6 @@ function NothingSaved() {
 function MemberSaved() {
   const { t } = useTranslation();
   const pageStyle = usePageStyle();
-  const isOnline = useIsOnline();
   const today = useLondonNow().date;
   const { query, items, changeCount } = useSavedItems();
   const sections = useMemo(() => groupSavedItems(items, today), [items, today]);
@@ -68,8 +66,6 @@ function MemberSaved() {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   async function refreshList() {
-    // While offline a refetch is paused, and would spin until reconnection.
-    if (!isOnline) return;
     const { error } = await refetch();
     if (error) showToast({ message: getErrorMessage(error), tone: 'error' });
   }

@@ -18,6 +18,11 @@ function getUpcomingSortKey({ kind, startDate, endDate, startTime }: Event, toda
   return startDate < today ? endDate : `${startDate} ${startTime ?? ''}`;
 }
 
+/** Compares ISO dates by code unit. On Hermes each `localeCompare` is a slow native call. */
+function compareDates(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
 function compareTitles(a: SavedItem, b: SavedItem): number {
   return a.event.title.localeCompare(b.event.title) || a.event.id.localeCompare(b.event.id);
 }
@@ -31,12 +36,12 @@ export function groupSavedItems(items: SavedItem[], today: string): SavedSection
     .filter(({ event }) => !isPastEvent(event, today))
     .sort(
       (a, b) =>
-        getUpcomingSortKey(a.event, today).localeCompare(getUpcomingSortKey(b.event, today)) ||
+        compareDates(getUpcomingSortKey(a.event, today), getUpcomingSortKey(b.event, today)) ||
         compareTitles(a, b),
     );
   const past = items
     .filter(({ event }) => isPastEvent(event, today))
-    .sort((a, b) => b.event.endDate.localeCompare(a.event.endDate) || compareTitles(a, b));
+    .sort((a, b) => compareDates(b.event.endDate, a.event.endDate) || compareTitles(a, b));
   const sections: SavedSection[] = [
     { key: 'upcoming', data: upcoming },
     { key: 'past', data: past },
