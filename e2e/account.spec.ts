@@ -47,16 +47,39 @@ test('a cancelled sign-in drops the save that started it', async ({
 test('a wrong code can be corrected', async ({ app, page, server }) => {
   await app.launch();
   await getButton(page, 'Account').click();
-  await app.expectAccessible();
   await requestCode(page);
   const code = await server.readSignInCode(MEMBER_EMAIL);
 
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByText('That code isn’t right.')).toBeVisible();
-  await app.expectAccessible();
   await page.getByLabel('Six-digit code').pressSequentially(code);
 
   await expect(page.getByText('Welcome to Hereabouts')).toBeVisible();
+});
+
+test('each step of Sign in is accessible', async ({ app, page, server }) => {
+  await app.launch({ link: 'sign-in/AAAAAAAAAAAAAAAAAAAAAA' });
+  await getButton(page, 'Get a new code').waitFor();
+  await app.expectAccessible();
+  await getButton(page, 'Get a new code').click();
+  await app.expectAccessible();
+  await requestCode(page);
+  await getButton(page, 'Sign in').click();
+  await app.expectAccessible();
+  await page.getByLabel('Six-digit code').fill(await server.readSignInCode(MEMBER_EMAIL));
+  await getButton(page, 'Continue').waitFor();
+  await app.expectAccessible();
+});
+
+test('Profile, its name form and its dialog are accessible', async ({ app, page, server }) => {
+  await app.launch({ session: await server.signIn() });
+  await getButton(page, 'Account').click();
+  await app.expectAccessible();
+  await getButton(page, 'Edit display name').click();
+  await app.expectAccessible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Delete account').click();
+  await app.expectAccessible();
 });
 
 test('the one-time link signs in from a cold start, once', async ({ app, page, server }) => {
@@ -77,7 +100,6 @@ test('profile changes reach the server', async ({ app, page, server }) => {
   const session = await server.signIn();
   await app.launch({ session });
   await getButton(page, 'Account').click();
-  await app.expectAccessible();
 
   await getButton(page, 'Edit display name').click();
   await page.getByRole('textbox', { name: 'Display name' }).fill('Zoë');
