@@ -35,7 +35,7 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
   const [lon, postcode] = useWatch({ control, name: ['lon', 'postcode'] });
   const position = getPosition(field.value, lon);
   const lookup = usePostcode(parsePostcode(postcode));
-  const located = lookup.data;
+  const postcodePosition = lookup.data;
 
   const mapRef = useRef<MapHandle>(null);
   const [isPinFixed, setIsPinFixed] = useState(position !== null);
@@ -46,20 +46,22 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
     ),
   );
 
-  const placePin = useCallback(
-    (target: Coordinates) => {
-      setValue('lon', target.lon, { shouldDirty: true });
-      setValue('lat', target.lat, { shouldDirty: true, shouldValidate: true });
+  const setPosition = useCallback(
+    (target: Coordinates | null) => {
+      setValue('lon', target?.lon ?? null, { shouldDirty: true });
+      setValue('lat', target?.lat ?? null, { shouldDirty: true, shouldValidate: target !== null });
     },
     [setValue],
   );
 
+  // An unknown postcode removes the pin, which would otherwise keep the previous one's position.
   useEffect(() => {
-    if (located && !isPinFixed) {
-      placePin(located);
-      mapRef.current?.animateToRegion(getRegionAround(located, STREET_RADIUS_METERS));
+    if (isPinFixed) return;
+    setPosition(postcodePosition ?? null);
+    if (postcodePosition) {
+      mapRef.current?.animateToRegion(getRegionAround(postcodePosition, STREET_RADIUS_METERS));
     }
-  }, [isPinFixed, located, placePin]);
+  }, [isPinFixed, postcodePosition, setPosition]);
 
   const markers: MapMarker[] = position
     ? [
@@ -72,7 +74,8 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
         },
       ]
     : [];
-  const offsetMeters = isPinFixed && located && position ? getDistanceMeters(located, position) : 0;
+  const offsetMeters =
+    isPinFixed && postcodePosition && position ? getDistanceMeters(postcodePosition, position) : 0;
 
   return (
     <>
@@ -83,7 +86,9 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {located === null && <Notice tone="warning" message={t('editor.venues.postcodeNotFound')} />}
+      {postcodePosition === null && (
+        <Notice tone="warning" message={t('editor.venues.postcodeNotFound')} />
+      )}
       {lookup.isError && (
         <Notice
           tone="warning"
@@ -91,12 +96,12 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
           action={{ label: t('common.retry'), onPress: () => void lookup.refetch() }}
         />
       )}
-      {located && offsetMeters > STREET_RADIUS_METERS && (
+      {postcodePosition && offsetMeters > STREET_RADIUS_METERS && (
         <Notice
           tone="warning"
           message={t('editor.venues.pinFarFromPostcode', {
             distance: formatDistance(offsetMeters),
-            postcode: located.postcode,
+            postcode: postcodePosition.postcode,
           })}
           action={{ label: t('editor.venues.movePin'), onPress: () => setIsPinFixed(false) }}
         />
@@ -114,7 +119,7 @@ export function PositionFields({ form }: { form: UseFormReturn<VenueValues> }) {
             markers={markers}
             onPress={(target) => {
               setIsPinFixed(true);
-              placePin(target);
+              setPosition(target);
             }}
           />
         </View>

@@ -66,6 +66,17 @@ test('only offers to move a pin that was placed by hand', async () => {
   expect(getPinPosition()?.lon).toBe(POSTCODE.lon);
 });
 
+test('does not keep a postcode’s pin once it is corrected to an unknown postcode', async () => {
+  await renderForm();
+  fillField('Postcode', 'SW7 2DD');
+  await waitFor(() => expect(getPinPosition()).toBeDefined());
+
+  fillField('Postcode', 'E1 9ZZ');
+
+  await screen.findByText(/^Postcode not found/);
+  expect(getPinPosition()).toBeUndefined();
+});
+
 test('asks for a position when the postcode is unknown', async () => {
   const { pressButton, server } = await renderForm();
   fillField('Postcode', 'M1 1AE');
