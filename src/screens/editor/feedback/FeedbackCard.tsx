@@ -10,7 +10,6 @@ import { Chip } from '../../../components/controls/Chip';
 import { showToast } from '../../../components/feedback/toast';
 import { Card } from '../../../components/layout/Card';
 import { IconTile } from '../../../components/primitives/IconTile';
-import { Tag } from '../../../components/primitives/Tag';
 import { Text } from '../../../components/primitives/Text';
 import { useLondonNow } from '../../../components/useLondonNow';
 import { useOpenUrl } from '../../../components/useOpenUrl';
@@ -57,8 +56,8 @@ export function FeedbackCard({ feedback }: { feedback: Schemas['Feedback'] }) {
             `${formatRelativeDay(received.date, today)}, ${received.time}`,
             replyEmail ?? t('editor.feedback.noReplyAddress'),
           ])}
+          tags={handled ? [{ tone: 'success', label: t('editor.feedback.handled') }] : []}
         />
-        {handled && <Tag tone="success" label={t('editor.feedback.handled')} />}
       </View>
       <View>
         {venueName ? <Text variant="bodyStrong">{venueName}</Text> : null}

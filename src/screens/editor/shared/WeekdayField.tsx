@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Touchable } from '../../../components/controls/Touchable';
 import { Field, type FormFieldProps } from '../../../components/form/Field';
@@ -15,7 +15,6 @@ export function WeekdayField<Values extends FieldValues>({
 }: FormFieldProps<Values>) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
-  const minWidth = sizes.touchTarget * useWindowDimensions().fontScale;
   const weekdays: number[] = field.value;
 
   function toggleWeekday(toggled: number) {
@@ -34,7 +33,7 @@ export function WeekdayField<Values extends FieldValues>({
               aria-label={formatWeekday(weekday)}
               aria-checked={isChosen}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.target, { minWidth }]}
+              style={styles.target}
             >
               <View style={[styles.day, isChosen && styles.chosen]}>
                 <Text variant="tag" color={isChosen ? 'onPrimary' : 'text'}>
@@ -52,9 +51,11 @@ export function WeekdayField<Values extends FieldValues>({
 const useStyles = createThemedStyles(({ colors }) => ({
   // The negative margin lets seven 44 pt targets fit on a 360 pt screen.
   row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  target: { flexBasis: '14.2%', padding: spacing.xs / 2 },
+  target: { minWidth: '14.2%', padding: spacing.xs / 2 },
   day: {
+    minWidth: sizes.touchTarget - spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
