@@ -8,17 +8,17 @@ import { getButton } from '../support/members';
 import { requireData } from '../support/server';
 
 const EDITOR_URLS = '**/editor/**';
-const LONG_TITLE = 'Drawing the River';
+const LONG_TITLE_START = 'Drawing';
 
 /** The cards that lead from Profile to each screen that loads data. */
 const CARD_PATHS = {
   home: ['Editor area'],
   venues: ['Editor area', 'Venues'],
-  venue: ['Editor area', 'Venues', LONG_TITLE],
+  venue: ['Editor area', 'Venues', LONG_TITLE_START],
   events: ['Editor area', 'Events'],
-  event: ['Editor area', 'Events', LONG_TITLE],
+  event: ['Editor area', 'Events', LONG_TITLE_START],
   news: ['Editor area', 'News'],
-  'news-item': ['Editor area', 'News', LONG_TITLE],
+  'news-item': ['Editor area', 'News', LONG_TITLE_START],
   feedback: ['Editor area', 'Feedback inbox'],
 };
 
@@ -74,6 +74,14 @@ test('Editor screens with an empty catalogue', async ({ app, editor, page }) => 
     await app.captureScreen(`editor-${name}-empty`);
     await getButton(page, 'Back').click();
   }
+});
+
+test('Editor after a 401', async ({ app, editor, page, server }) => {
+  await openEditorArea(app, page, editor);
+  await server.runQuery('DELETE FROM sessions');
+  await getCard(page, 'Venues').click();
+  await getButton(page, 'Sign in').waitFor();
+  await app.captureScreen('editor-signed-out');
 });
 
 test('Import in each state', async ({ app, editor, page }) => {

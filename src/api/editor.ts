@@ -8,6 +8,8 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
+import { useSessionStore } from '../stores/session';
+
 import { useApi } from './ApiContext';
 import { createUploadOptions, readData } from './client';
 import { EDITOR_KEY } from './queryClient';
@@ -23,6 +25,11 @@ interface Page<Item> {
   nextCursor?: string;
 }
 
+/** Adds the account to `key`, so that a mounted query fetches again after a new sign-in. */
+export function useEditorKey(key: QueryKey): QueryKey {
+  return [...EDITOR_KEY, useSessionStore((state) => state.user?.id), ...key];
+}
+
 export function useEditorQuery<Data>(
   key: QueryKey,
   fetchData: (signal: AbortSignal) => Promise<Data>,
@@ -30,7 +37,7 @@ export function useEditorQuery<Data>(
 ) {
   return useQuery({
     ...UNCACHED,
-    queryKey: [...EDITOR_KEY, ...key],
+    queryKey: useEditorKey(key),
     queryFn: ({ signal }) => fetchData(signal),
     enabled,
   });
@@ -48,7 +55,7 @@ export function useEditorList<Item extends { id: string }>(
 ) {
   return useInfiniteQuery({
     ...UNCACHED,
-    queryKey: [...EDITOR_KEY, ...key],
+    queryKey: useEditorKey(key),
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam, limit: PAGE_LIMIT }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
@@ -56,8 +63,6 @@ export function useEditorList<Item extends { id: string }>(
     select: listUniqueItems<Item>,
   });
 }
-
-export type EditorList<Item extends { id: string }> = ReturnType<typeof useEditorList<Item>>;
 
 /**
  * Returns `write` wrapped so that it invalidates every query, since an edit can change any public

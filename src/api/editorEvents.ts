@@ -1,6 +1,6 @@
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { useEditorList, useEditorQuery, useEditorWrite } from './editor';
+import { useEditorList, useEditorWrite } from './editor';
 import type { EventStatus, Schemas } from './types';
 
 export interface EditorEventFilter {
@@ -14,13 +14,6 @@ export function useEditorEvents(filter: EditorEventFilter) {
   const api = useApi();
   return useEditorList(['events', filter], (page, signal) =>
     readData(api.GET('/editor/events', { params: { query: { ...filter, ...page } }, signal })),
-  );
-}
-
-export function useEditorEvent(id: string) {
-  const api = useApi();
-  return useEditorQuery(['event', id], (signal) =>
-    readData(api.GET('/editor/events/{id}', { params: { path: { id } }, signal })),
   );
 }
 

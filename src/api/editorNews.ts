@@ -1,19 +1,12 @@
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { useEditorList, useEditorQuery, useEditorWrite } from './editor';
+import { useEditorList, useEditorWrite } from './editor';
 import type { Schemas } from './types';
 
 export function useEditorNews() {
   const api = useApi();
   return useEditorList(['news'], (query, signal) =>
     readData(api.GET('/editor/news', { params: { query }, signal })),
-  );
-}
-
-export function useEditorNewsItem(id: string) {
-  const api = useApi();
-  return useEditorQuery(['newsItem', id], (signal) =>
-    readData(api.GET('/editor/news/{id}', { params: { path: { id } }, signal })),
   );
 }
 

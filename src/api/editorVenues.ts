@@ -12,13 +12,6 @@ export function useEditorVenues(filter: { q: string; state: Schemas['VenueState'
   );
 }
 
-export function useEditorVenue(id: string) {
-  const api = useApi();
-  return useEditorQuery(['venue', id], (signal) =>
-    readData(api.GET('/editor/venues/{id}', { params: { path: { id } }, signal })),
-  );
-}
-
 /** Lists the venues near `position` whose name resembles `name`. Idle until both are given. */
 export function useSimilarVenues(name: string, position: Coordinates | null) {
   const api = useApi();

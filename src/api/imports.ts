@@ -4,8 +4,8 @@ import type { PickedFile } from '../services/types';
 
 import { useApi } from './ApiContext';
 import { createUploadOptions, readData } from './client';
-import { hasStatus, isTransientError } from './errors';
-import { EDITOR_KEY } from './queryClient';
+import { useEditorKey } from './editor';
+import { ApiError, hasStatus, isTransientError } from './errors';
 import type { Schemas } from './types';
 
 export type ImportSubject = Schemas['ImportSubject'];
@@ -17,8 +17,9 @@ export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 const PROGRESS_INTERVAL_MS = 700;
 const PROGRESS_SCOPE = 'importProgress';
+const LINE_FEED = 0x0a;
 
-export type ImportRun =
+type ImportRun =
   | { phase: 'idle' }
   | { phase: 'applying'; progress?: ImportProgress }
   | { phase: 'applied'; report: ImportReport }
@@ -42,7 +43,7 @@ export function useImportUpload() {
 export function useImportPreview(id: string, options: ImportOptions) {
   const api = useApi();
   return useQuery({
-    queryKey: [...EDITOR_KEY, 'importPreview', id, options],
+    queryKey: useEditorKey(['importPreview', id, options]),
     queryFn: ({ signal }) =>
       readData(
         api.POST('/editor/imports/{id}/preview', {
@@ -85,7 +86,7 @@ export function useImportRun(id: string) {
 
   const progress = useQuery({
     // A state read before the request failed, or during an earlier attempt, is not its outcome.
-    queryKey: [...EDITOR_KEY, PROGRESS_SCOPE, id, request.submittedAt, isRecovering],
+    queryKey: useEditorKey([PROGRESS_SCOPE, id, request.submittedAt, isRecovering]),
     queryFn: async ({ signal }) => {
       const latest = await readData(api.GET('/editor/imports/{id}', { params, signal }));
       if (latest.report) invalidateCatalog();
@@ -109,7 +110,7 @@ export function useImportRun(id: string) {
     return { phase: 'failed', error: progress.error ?? request.error };
   }
 
-  return { run: getRun(), apply: request.mutateAsync };
+  return { run: getRun(), applyImport: request.mutateAsync };
 }
 
 /** Returns a function that downloads every venue or event as CSV. */
@@ -121,6 +122,9 @@ export function useExportDownload() {
       params: { path: { subject } },
       parseAs: 'arrayBuffer',
     });
-    return new Uint8Array(await readData(call));
+    const bytes = new Uint8Array(await readData(call));
+    // Android's fetch resolves with the bytes received when a connection drops during the body.
+    if (bytes.at(-1) !== LINE_FEED) throw new ApiError(0);
+    return bytes;
   };
 }

@@ -13,7 +13,7 @@ import type { Event, ReminderChoice, SavedEvent } from './types';
 export type SavedEventIndex = Record<string, SavedEvent>;
 
 /** A save that the server has yet to confirm, so its reminders have no state. */
-export type QueuedSave = Pick<SavedEvent, 'event' | 'reminder'>;
+type QueuedSave = Pick<SavedEvent, 'event' | 'reminder'>;
 
 /** A saved event as the member sees it. */
 export type SavedItem = SavedEvent | QueuedSave;

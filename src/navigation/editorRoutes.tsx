@@ -6,6 +6,7 @@ import { FeedbackInboxScreen } from '../screens/editor/feedback/FeedbackInboxScr
 import { EditorHomeScreen } from '../screens/editor/home/EditorHomeScreen';
 import { NewsFormScreen } from '../screens/editor/news/NewsFormScreen';
 import { NewsListScreen } from '../screens/editor/news/NewsListScreen';
+import { EditorSession } from '../screens/editor/shared/EditorSession';
 import { VenueFormScreen } from '../screens/editor/venues/VenueFormScreen';
 import { VenueListScreen } from '../screens/editor/venues/VenueListScreen';
 
@@ -25,19 +26,15 @@ export type EditorParamList = {
 };
 
 export const editorRoutes = (
-  <>
+  <Stack.Group screenLayout={({ children }) => <EditorSession>{children}</EditorSession>}>
     <Stack.Screen name="EditorHome" component={EditorHomeScreen} />
     <Stack.Screen name="EditorVenues" component={VenueListScreen} />
-    <Stack.Screen
-      name="EditorVenue"
-      component={VenueFormScreen}
-      getId={({ params }) => params?.venueId}
-    />
+    <Stack.Screen name="EditorVenue" component={VenueFormScreen} />
     <Stack.Screen name="EditorEvents" component={EventListScreen} />
     <Stack.Screen name="EditorEvent" component={EventFormScreen} />
     <Stack.Screen name="EditorEventPreview" component={EventPreviewScreen} />
     <Stack.Screen name="EditorNews" component={NewsListScreen} />
     <Stack.Screen name="EditorNewsItem" component={NewsFormScreen} />
     <Stack.Screen name="EditorFeedback" component={FeedbackInboxScreen} />
-  </>
+  </Stack.Group>
 );

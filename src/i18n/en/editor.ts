@@ -17,6 +17,10 @@ export const editor = {
     emptyTitle: 'The catalogue is empty',
     emptyMessage: 'Add a venue, then publish something there to put it on the map.',
   },
+  signedOut: {
+    title: 'You’ve been signed out',
+    message: 'Sign in again to carry on where you left off. Anything you typed is still here.',
+  },
   list: {
     noMatchesTitle: 'Nothing matches',
     noMatchesMessage: 'Try fewer words or another filter.',

@@ -5,12 +5,12 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Field } from '../../../components/form/Field';
 import { PickerButton } from '../../../components/form/PickerButton';
 import { TextField } from '../../../components/form/TextField';
-import { FormSection } from '../shared/FormScreen';
+import { FormSection } from '../shared/FormSection';
 import { PhotoField } from '../shared/PhotoField';
+import { VenueSearch } from '../shared/VenueSearch';
 import { URL_INPUT_PROPS } from '../shared/fieldSchemas';
 
 import { ScheduleFields } from './ScheduleFields';
-import { VenueSearch } from './VenueSearch';
 import type { EventValues } from './eventValues';
 
 const KINDS = ['event', 'exhibition', 'site'] as const;

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEvent } from '../../../../test/factories';
-import { createProblem, type Routes } from '../../../../test/fakeServer';
+import { createProblem, neverRespond, type Routes } from '../../../../test/fakeServer';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Event } from '../../../api/types';
 
@@ -78,6 +78,29 @@ test('reinstates a cancelled event', async () => {
 
   await waitUntilClosed();
   expect(readUpdateBody()).toMatchObject({ status: 'published' });
+});
+
+test('sends one request when an action is pressed twice', async () => {
+  const { server } = await renderForm(buildEvent({ status: 'cancelled' }));
+  const row = screen.getByRole('button', { name: /^Reinstate/ });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+
+  await waitUntilClosed();
+  expect(server.getRequests('PATCH /editor/events/{id}')).toHaveLength(1);
+});
+
+test('asks before leaving while a save may still fail', async () => {
+  const { pressButton } = await renderForm(buildEvent(), {
+    routes: { 'PATCH /editor/events/{id}': neverRespond },
+  });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'New title');
+  await pressButton('Save changes');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
 test('deletes a draft even while its form is invalid', async () => {

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorEvent, useEventActions } from '../../../api/editorEvents';
+import { useEventActions } from '../../../api/editorEvents';
 import type { Event } from '../../../api/types';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TagList } from '../../../components/primitives/Tag';
 import type { ScreenProps } from '../../../navigation/types';
-import { FormFallback, FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../shared/FormScreen';
+import { RecordLoader } from '../shared/RecordLoader';
 import { useRecordForm } from '../shared/useRecordForm';
 
 import { EventFields } from './EventFields';
@@ -17,15 +18,15 @@ import { createEventSchema, toEventValues, toPreviewEvent } from './eventValues'
 import { useEventSaving } from './useEventSaving';
 
 export function EventFormScreen({ route: { params } }: ScreenProps<'EditorEvent'>) {
-  if (params?.eventId) return <StoredEventForm id={params.eventId} />;
-  return <EventForm template={params?.original ?? { venue: params?.venue }} />;
-}
-
-function StoredEventForm({ id }: { id: string }) {
   const { t } = useTranslation();
-  const query = useEditorEvent(id);
-  if (!query.data) return <FormFallback title={t('editor.events.editTitle')} query={query} />;
-  return <EventForm event={query.data} />;
+  const { fetchEvent } = useEventActions();
+  const id = params?.eventId;
+  if (!id) return <EventForm template={params?.original ?? { venue: params?.venue }} />;
+  return (
+    <RecordLoader title={t('editor.events.editTitle')} fetchRecord={() => fetchEvent(id)}>
+      {(event) => <EventForm event={event} />}
+    </RecordLoader>
+  );
 }
 
 /** Edits `event` or, without one, creates an event that starts from `template`. */
@@ -40,12 +41,12 @@ function EventForm({ event, template = {} }: { event?: Event; template?: Partial
     toValues: toEventValues,
     fetchRecord: fetchEvent,
   });
-  const { form, stored, submit, discard, finish } = recordForm;
+  const { form, stored, submitForm, runAction, closeForm } = recordForm;
   const { startAction, prompts } = useEventSaving(recordForm);
   const isDraft = !stored || stored.status === 'draft';
 
   function openPreview() {
-    return submit((values) => {
+    return submitForm((values) => {
       if (values.venue) {
         navigation.navigate('EditorEventPreview', {
           event: toPreviewEvent(values, values.venue, stored),
@@ -55,9 +56,9 @@ function EventForm({ event, template = {} }: { event?: Event; template?: Partial
   }
 
   function deleteDraft(id: string) {
-    return discard(async () => {
+    return runAction(async () => {
       await deleteEvent(id);
-      finish({ message: t('editor.events.deleted', { count: 1 }) });
+      closeForm({ message: t('editor.events.deleted', { count: 1 }) });
     });
   }
 

@@ -50,6 +50,14 @@ test('keeps the selection when publishing fails', async () => {
   expect(screen.getByText('1 selected')).toBeVisible();
 });
 
+test('Back clears the selection and stays on the list', async () => {
+  const { user } = await renderListWithSelection();
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Select Draft talk' })).not.toBeChecked();
+});
+
 test('drops a selected draft that a filter hides', async () => {
   const { user } = await renderListWithSelection();
 

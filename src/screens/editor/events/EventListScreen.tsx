@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +10,14 @@ import { AppBar } from '../../../components/layout/AppBar';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
+import { PagedList } from '../../../components/listings/PagedList';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { ListFilters, NoMatchesState } from '../shared/ListFilters';
-import { PagedList } from '../shared/PagedList';
+import { VenueSearch } from '../shared/VenueSearch';
 
 import { EditorEventRow } from './EditorEventRow';
 import { SelectionActions } from './SelectionActions';
-import { VenueSearch } from './VenueSearch';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -51,6 +52,8 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
       ),
     [],
   );
+  // Back, whether the button, a gesture or Android's, first clears the selection.
+  usePreventRemove(selectedIds.length > 0, () => setCheckedIds([]));
   const addAction = {
     label: t('editor.events.add'),
     onPress: () => navigation.navigate('EditorEvent', { venue }),
@@ -60,7 +63,6 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
     selectedIds.length > 0 ? (
       <AppBar
         title={t('editor.events.selected', { count: selectedIds.length })}
-        onBack={() => setCheckedIds([])}
         actions={
           <IconButton
             variant="header"
@@ -121,6 +123,7 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
         </ScrollPage>
       ) : (
         <PagedList
+          key={[q, filterName, venue?.id].join()}
           list={list}
           renderItem={(event) => (
             <EditorEventRow

@@ -36,7 +36,7 @@ interface Withdrawal {
  * Runs an action on an event's form. It first asks which dates of a series should change, and
  * confirms a cancellation or an unpublication with its impact. Render `prompts` in the screen.
  */
-export function useEventSaving({ stored, submit, finish }: RecordForm<Event, EventValues>) {
+export function useEventSaving({ stored, submitForm, closeForm }: RecordForm<Event, EventValues>) {
   const { t } = useTranslation();
   const { createEvent, updateEvent, fetchEventImpact } = useEventActions();
   const [actionAwaitingScope, setActionAwaitingScope] = useState<EventAction>();
@@ -52,7 +52,7 @@ export function useEventSaving({ stored, submit, finish }: RecordForm<Event, Eve
     } else {
       await createEvent({ ...input, status, repeat: toRepeat(values) });
     }
-    finish({ message: t(`editor.events.done.${action}`) });
+    closeForm({ message: t(`editor.events.done.${action}`) });
   }
 
   async function confirmOrSave(values: EventValues, action: EventAction, scope: Scope) {
@@ -64,7 +64,7 @@ export function useEventSaving({ stored, submit, finish }: RecordForm<Event, Eve
   }
 
   function startAction(action: EventAction) {
-    return submit((values) =>
+    return submitForm((values) =>
       stored?.seriesId
         ? setActionAwaitingScope(action)
         : confirmOrSave(values, action, 'occurrence'),
@@ -80,7 +80,7 @@ export function useEventSaving({ stored, submit, finish }: RecordForm<Event, Eve
           message={t('editor.events.scopeMessage')}
           options={SCOPES.map((value) => ({ value, label: t(`editor.events.scopes.${value}`) }))}
           onSelect={(scope) =>
-            void submit((values) => confirmOrSave(values, actionAwaitingScope, scope))
+            void submitForm((values) => confirmOrSave(values, actionAwaitingScope, scope))
           }
           onClose={() => setActionAwaitingScope(undefined)}
         />
@@ -96,8 +96,8 @@ export function useEventSaving({ stored, submit, finish }: RecordForm<Event, Eve
           confirmLabel={t(`editor.events.${withdrawal.action}`)}
           cancelLabel={t('editor.events.keep')}
           onConfirm={() =>
-            submit((values) => saveEvent(values, withdrawal.action, withdrawal.scope)).finally(() =>
-              setWithdrawal(undefined),
+            submitForm((values) => saveEvent(values, withdrawal.action, withdrawal.scope)).finally(
+              () => setWithdrawal(undefined),
             )
           }
           onCancel={() => setWithdrawal(undefined)}

@@ -4,7 +4,7 @@ import { useFeedbackInbox } from '../../../api/editorFeedback';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { AppBar } from '../../../components/layout/AppBar';
 import { Screen } from '../../../components/layout/Screen';
-import { PagedList } from '../shared/PagedList';
+import { PagedList } from '../../../components/listings/PagedList';
 
 import { FeedbackCard } from './FeedbackCard';
 

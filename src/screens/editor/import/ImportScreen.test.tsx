@@ -7,7 +7,7 @@ import { MAX_IMPORT_BYTES } from '../../../api/imports';
 
 import { ImportScreen } from './ImportScreen';
 
-const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x61]);
+const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x61, 0x0d, 0x0a]);
 
 function renderImport({
   sizeBytes = CONTENT.length,
@@ -73,6 +73,15 @@ it('shares an export with its byte order mark', async () => {
       { name: 'hereabouts-events-2027-01-10.csv', mimeType: 'text/csv', bytes: CONTENT },
     ]),
   );
+});
+
+it('does not share an export that was cut short', async () => {
+  const routes = { 'GET /editor/exports/{subject}': () => new Response(CONTENT.slice(0, -2)) };
+  const { user, device } = await renderImport({ routes });
+  await user.press(screen.getByRole('button', { name: /Export events/ }));
+
+  await screen.findByText(/Check your connection/);
+  expect(device.log.sharedFiles).toEqual([]);
 });
 
 it('reports a failed export', async () => {

@@ -58,7 +58,7 @@ async function renderUpload(routes: Routes = {}, subject = 'venues') {
   });
   return {
     ...rendered,
-    press: async (role: 'button' | 'radio', name: string | RegExp) =>
+    pressControl: async (role: 'button' | 'radio', name: string | RegExp) =>
       rendered.user.press(await screen.findByRole(role, { name })),
     expectPreviewOptions: (expected: ImportOptions) =>
       waitFor(() => expect(rendered.server.getRequests(PREVIEW).at(-1)?.body).toEqual(expected)),
@@ -87,38 +87,38 @@ describe('the preview', () => {
   });
 
   it('reloads with a corrected column', async () => {
-    const { press, expectPreviewOptions } = await renderUpload();
-    await press('button', '1 column not imported');
-    await press('button', /Notes/);
-    await press('radio', 'Description');
+    const { pressControl, expectPreviewOptions } = await renderUpload();
+    await pressControl('button', '1 column not imported');
+    await pressControl('button', /Notes/);
+    await pressControl('radio', 'Description');
 
     await expectPreviewOptions({ columns: [{ index: 1, field: 'description' }] });
   });
 
   it('reloads with the chosen venue and the publish option', async () => {
     const venue = buildVenue({ name: 'Assembly Hall' });
-    const { press, expectPreviewOptions } = await renderUpload(
+    const { pressControl, expectPreviewOptions } = await renderUpload(
       { 'GET /editor/venues': { items: [venue] } },
       'events',
     );
-    await press('button', /Choose a venue/);
-    await press('button', /Assembly Hall/);
+    await pressControl('button', /Choose a venue/);
+    await pressControl('button', /Assembly Hall/);
     fireEvent(screen.getByLabelText('Publish new events'), 'valueChange', true);
 
     await expectPreviewOptions({ venue: venue.id, publish: true });
   });
 
   it('asks for the encoding, then shows the text and offers the other encoding', async () => {
-    const { press, expectPreviewOptions } = await renderUpload({
+    const { pressControl, expectPreviewOptions } = await renderUpload({
       [PREVIEW]: ({ body }: RecordedRequest) =>
         (body as ImportOptions).encoding
           ? buildReport()
           : createProblem(400, 'encoding_required', { detail: 'Line 9 is not UTF-8.' }),
     });
     expect(await screen.findByText('Line 9 is not UTF-8.')).toBeOnTheScreen();
-    await press('button', 'Excel on Windows');
+    await pressControl('button', 'Excel on Windows');
     expect(await screen.findByText('Café Hall')).toBeOnTheScreen();
-    await press('button', 'Try Excel on Mac');
+    await pressControl('button', 'Try Excel on Mac');
 
     await expectPreviewOptions({ encoding: 'macintosh' });
   });
@@ -139,11 +139,11 @@ describe('the preview', () => {
   });
 
   it('cannot be applied until it reflects the changed options', async () => {
-    const { server, press } = await renderUpload();
+    const { server, pressControl } = await renderUpload();
     const siteListingsSwitch = await screen.findByLabelText('Publish site listings');
     server.setRoutes({ [PREVIEW]: neverRespond });
     fireEvent(siteListingsSwitch, 'valueChange', true);
-    await press('button', 'Updating the preview');
+    await pressControl('button', 'Updating the preview');
 
     expect(server.getRequests(APPLY)).toHaveLength(0);
   });
@@ -151,10 +151,12 @@ describe('the preview', () => {
 
 describe('applying', () => {
   it('sends the previewed options and summarises the result', async () => {
-    const { server, press } = await renderUpload({ [APPLY]: buildReport({ unlistedVenues: 2 }) });
-    await press('button', /Category for new venues/);
-    await press('radio', 'Museum');
-    await press('button', 'Import 2 venues');
+    const { server, pressControl } = await renderUpload({
+      [APPLY]: buildReport({ unlistedVenues: 2 }),
+    });
+    await pressControl('button', /Category for new venues/);
+    await pressControl('radio', 'Museum');
+    await pressControl('button', 'Import 2 venues');
 
     expect(await screen.findByText('2 venues have nothing listed')).toBeOnTheScreen();
     expect(server.getRequests(APPLY)).toMatchObject([{ body: { category: 'museum' } }]);
@@ -162,8 +164,8 @@ describe('applying', () => {
 
   it('shows the progress', async () => {
     const progress = { state: 'applying', processedRowCount: 1000, totalRowCount: 4000 };
-    const { press } = await renderUpload({ [APPLY]: neverRespond, [PROGRESS]: progress });
-    await press('button', 'Import 2 venues');
+    const { pressControl } = await renderUpload({ [APPLY]: neverRespond, [PROGRESS]: progress });
+    await pressControl('button', 'Import 2 venues');
 
     expect(await screen.findByText('1,000 of 4,000 rows')).toBeOnTheScreen();
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
@@ -173,7 +175,7 @@ describe('applying', () => {
     ['a gateway timeout', () => createProblem(504, 'unavailable')],
     ['a conflict with an earlier attempt', () => createProblem(409, 'conflict')],
   ])('recovers the outcome after %s', async (_cause, failRequest) => {
-    const { server, press } = await renderUpload({
+    const { server, pressControl } = await renderUpload({
       [PROGRESS]: { state: 'uploaded', processedRowCount: 0, totalRowCount: 0 },
       [APPLY]: () => {
         server.setRoutes({
@@ -187,18 +189,18 @@ describe('applying', () => {
         return failRequest();
       },
     });
-    await press('button', 'Import 2 venues');
+    await pressControl('button', 'Import 2 venues');
 
     expect(await screen.findByText('Import finished')).toBeOnTheScreen();
   });
 
   it('does not report a failure while the connection is lost', async () => {
-    const { press } = await renderUpload({
+    const { pressControl } = await renderUpload({
       [APPLY]: dropConnection,
       [PROGRESS]: dropConnection,
       'GET /healthz': dropConnection,
     });
-    await press('button', 'Import 2 venues');
+    await pressControl('button', 'Import 2 venues');
 
     expect(
       await screen.findByText(/The result will show when you’re back online/),
@@ -206,14 +208,14 @@ describe('applying', () => {
   });
 
   it('returns to the preview after a failure, and can be tried again', async () => {
-    const { server, press } = await renderUpload({
+    const { server, pressControl } = await renderUpload({
       [APPLY]: createProblem(503, 'unavailable'),
       [PROGRESS]: { state: 'failed', processedRowCount: 0, totalRowCount: 2 },
     });
-    await press('button', 'Import 2 venues');
+    await pressControl('button', 'Import 2 venues');
     expect(await screen.findByText('Nothing was imported')).toBeOnTheScreen();
     server.setRoutes({ [APPLY]: buildReport() });
-    await press('button', 'Import 2 venues');
+    await pressControl('button', 'Import 2 venues');
 
     expect(await screen.findByText('Import finished')).toBeOnTheScreen();
   });

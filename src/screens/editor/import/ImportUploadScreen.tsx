@@ -15,10 +15,10 @@ export function ImportUploadScreen({ navigation, route }: ScreenProps<'ImportUpl
   const { t } = useTranslation();
   const { uploadId, subject, fileName } = route.params;
   const [settings, setSettings] = useState<ImportSettings>({});
-  const { run, apply } = useImportRun(uploadId);
+  const { run, applyImport } = useImportRun(uploadId);
 
   async function applyUpload() {
-    const toastName = await apply(toImportOptions(settings)).then(
+    const toastName = await applyImport(toImportOptions(settings)).then(
       () => 'finishedToast' as const,
       (error: unknown) => (isOutcomeUnknown(error) ? 'unknownToast' : 'failedToast'),
     );

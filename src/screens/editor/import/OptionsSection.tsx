@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportReport, ImportSubject } from '../../../api/imports';
-import type { VenueCategory } from '../../../api/types';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
@@ -11,11 +10,10 @@ import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { VenueSearch } from '../events/VenueSearch';
+import { VenueSearch } from '../shared/VenueSearch';
+import { listCategoryOptions } from '../shared/categoryOptions';
 
 import type { SettingsProps } from './settings';
-
-const CATEGORIES = Object.keys(CATEGORY_ICONS) as VenueCategory[];
 
 interface OptionsSectionProps extends SettingsProps {
   subject: ImportSubject;
@@ -106,11 +104,7 @@ function CategoryRow({ settings: { category = 'other' }, onChange }: SettingsPro
         visible={isChoosing}
         title={t('imports.options.category')}
         message={t('imports.options.categoryHint')}
-        options={CATEGORIES.map((value) => ({
-          value,
-          label: t(`catalog.categories.${value}`),
-          icon: CATEGORY_ICONS[value],
-        }))}
+        options={listCategoryOptions()}
         value={category}
         onSelect={(value) => onChange({ category: value })}
         onClose={() => setIsChoosing(false)}

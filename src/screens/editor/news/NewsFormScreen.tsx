@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorNewsItem, useNewsActions } from '../../../api/editorNews';
+import { useNewsActions } from '../../../api/editorNews';
 import type { NewsItem } from '../../../api/types';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { TextField } from '../../../components/form/TextField';
@@ -11,7 +11,9 @@ import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { useLondonNow } from '../../../components/useLondonNow';
 import type { ScreenProps } from '../../../navigation/types';
-import { FormFallback, FormScreen, FormSection } from '../shared/FormScreen';
+import { FormScreen } from '../shared/FormScreen';
+import { FormSection } from '../shared/FormSection';
+import { RecordLoader } from '../shared/RecordLoader';
 import { pickChanges } from '../shared/changes';
 import { useRecordForm } from '../shared/useRecordForm';
 
@@ -25,14 +27,15 @@ const WINDOW_FIELDS = [
 ] as const;
 
 export function NewsFormScreen({ route: { params } }: ScreenProps<'EditorNewsItem'>) {
-  return params?.newsItemId ? <StoredNewsForm id={params.newsItemId} /> : <NewsForm />;
-}
-
-function StoredNewsForm({ id }: { id: string }) {
   const { t } = useTranslation();
-  const query = useEditorNewsItem(id);
-  if (!query.data) return <FormFallback title={t('editor.news.editTitle')} query={query} />;
-  return <NewsForm item={query.data} />;
+  const { fetchNewsItem } = useNewsActions();
+  const id = params?.newsItemId;
+  if (!id) return <NewsForm />;
+  return (
+    <RecordLoader title={t('editor.news.editTitle')} fetchRecord={() => fetchNewsItem(id)}>
+      {(item) => <NewsForm item={item} />}
+    </RecordLoader>
+  );
 }
 
 function NewsForm({ item }: { item?: NewsItem }) {
@@ -46,18 +49,18 @@ function NewsForm({ item }: { item?: NewsItem }) {
     toValues: toNewsValues,
     fetchRecord: fetchNewsItem,
   });
-  const { form, stored, submit, finish } = recordForm;
+  const { form, stored, submitForm, closeForm } = recordForm;
   const { control } = form;
 
   function saveItem(endNow?: true) {
-    return submit(async (values) => {
+    return submitForm(async (values) => {
       if (!stored) {
         await createNewsItem(toNewsInput(values));
-        return finish({ message: t('editor.news.created') });
+        return closeForm({ message: t('editor.news.created') });
       }
       const changes = pickChanges(toNewsInput(toNewsValues(stored)), toNewsInput(values));
       await updateNewsItem({ ...changes, endNow, id: stored.id, updatedAt: stored.updatedAt });
-      finish({ message: t(endNow ? 'editor.news.ended' : 'editor.form.saved') });
+      closeForm({ message: t(endNow ? 'editor.news.ended' : 'editor.form.saved') });
     });
   }
 

@@ -6,12 +6,12 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { AppBar } from '../../../components/layout/AppBar';
 import { PressableCard } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
+import { PagedList } from '../../../components/listings/PagedList';
 import { Icon } from '../../../components/primitives/Icon';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { useLondonNow } from '../../../components/useLondonNow';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatShortDate, getLondonDateTime } from '../../../utils/dates';
-import { PagedList } from '../shared/PagedList';
 import { RowText } from '../shared/RowText';
 
 const STATE_TONES = { scheduled: 'primary', showing: 'success', ended: 'neutral' } as const;

@@ -8,7 +8,7 @@ import { createOptionalTextSchema, MAX_DESCRIPTION_LENGTH } from '../shared/fiel
 const DEFAULT_WINDOW_DAYS = 7;
 
 /** `activeFrom` and `activeTo` hold dates, so that the server's errors show beside them. */
-export interface NewsValues {
+interface NewsValues {
   title: string;
   body: string;
   activeFrom: string;

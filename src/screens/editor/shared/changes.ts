@@ -1,5 +1,5 @@
 /** Lists the keys whose JSON values differ between `before` and `after`. */
-export function listChangedKeys<Values extends object>(before: Values, after: Values) {
+function listChangedKeys<Values extends object>(before: Values, after: Values) {
   return (Object.keys(after) as (keyof Values & string)[]).filter(
     (key) => JSON.stringify(before[key]) !== JSON.stringify(after[key]),
   );

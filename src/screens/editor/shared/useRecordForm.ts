@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type Joi from 'joi';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -28,11 +28,12 @@ export interface RecordForm<Stored, Values extends FieldValues> {
   conflictingKeys: string[] | undefined;
   acceptRemoteValues: () => void;
   /** Validates the form and runs `action`. A failure shows in the form, which keeps its values. */
-  submit: (action: (values: Values) => unknown) => Promise<void>;
-  /** Like `submit`, for an action that needs no valid values, such as deleting the record. */
-  discard: (action: () => unknown) => Promise<void>;
-  /** Leaves the screen. Call it inside `submit` or `discard`, where the discard guard is off. */
-  finish: (toast: ToastOptions) => void;
+  submitForm: (action: (values: Values) => unknown) => Promise<void>;
+  /** Like `submitForm`, for an action that needs no valid values, such as deleting the record. */
+  runAction: (action: () => unknown) => Promise<void>;
+  /** Leaves the screen without asking to discard its changes. */
+  closeForm: (toast: ToastOptions) => void;
+  isClosing: boolean;
 }
 
 /** A form for a shared record. After a conflict it merges the other editor's changes in. */
@@ -46,8 +47,17 @@ export function useRecordForm<Stored extends { id: string }, Values extends Fiel
   const navigation = useNavigation();
   const [stored, setStored] = useState(record);
   const [conflictingKeys, setConflictingKeys] = useState<string[]>();
+  const [isClosing, setIsClosing] = useState(false);
+  const isRunningRef = useRef(false);
   const initialValues = stored ? toValues(stored) : newValues;
   const form = useValidatedForm(schema, initialValues as DefaultValues<Values>);
+
+  // An effect, so that the discard guard is off before the screen is removed.
+  useFocusEffect(
+    useCallback(() => {
+      if (isClosing) navigation.goBack();
+    }, [isClosing, navigation]),
+  );
 
   function replaceValues(values: Values) {
     form.reset(values, { keepDefaultValues: true });
@@ -62,16 +72,31 @@ export function useRecordForm<Stored extends { id: string }, Values extends Fiel
     setConflictingKeys(merge.conflictingKeys);
   }
 
+  async function handleFailure(error: unknown) {
+    const showError = (cause: unknown) => showServerErrors(form, cause);
+    // `EditorSession` reports a 401.
+    if (hasStatus(error, 401)) return;
+    if (stored && hasStatus(error, 409)) await mergeLatestVersion(stored).catch(showError);
+    else showError(error);
+  }
+
   async function runAction(action: () => unknown) {
-    const showError = (error: unknown) => showServerErrors(form, error);
+    // A failure's notice shows only while the keyboard is closed.
     Keyboard.dismiss();
     setConflictingKeys(undefined);
     try {
       await action();
     } catch (error) {
-      if (stored && hasStatus(error, 409)) await mergeLatestVersion(stored).catch(showError);
-      else showError(error);
+      await handleFailure(error);
     }
+  }
+
+  /** Ignores a call while another is running, since rows and notices submit as well as buttons. */
+  async function submitForm(action: (values: Values) => unknown) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    await form.handleSubmit((values) => runAction(() => action(values)))();
+    isRunningRef.current = false;
   }
 
   return {
@@ -82,14 +107,12 @@ export function useRecordForm<Stored extends { id: string }, Values extends Fiel
       replaceValues({ ...form.getValues(), ...pickKeys(initialValues, conflictingKeys ?? []) });
       setConflictingKeys([]);
     },
-    submit: (action) => form.handleSubmit((values) => runAction(() => action(values)))(),
-    discard(action) {
-      const run = () => runAction(action);
-      return form.handleSubmit(run, run)();
-    },
-    finish(toast) {
+    submitForm,
+    runAction,
+    closeForm(toast) {
       showToast(toast);
-      if (navigation.isFocused()) navigation.goBack();
+      setIsClosing(true);
     },
+    isClosing,
   };
 }

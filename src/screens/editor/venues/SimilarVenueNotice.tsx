@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +39,8 @@ export function SimilarVenueNotice({ control, venueId }: SimilarVenueNoticeProps
       message={lines.join('\n')}
       action={{
         label: t('editor.venues.openSimilar', { name: bestMatch.name }),
-        onPress: () => navigation.navigate('EditorVenue', { venueId: bestMatch.id }),
+        onPress: () =>
+          navigation.dispatch(StackActions.push('EditorVenue', { venueId: bestMatch.id })),
       }}
     />
   );

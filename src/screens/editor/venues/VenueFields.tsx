@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
-import { CATEGORY_ICONS } from '../../../components/listings/categoryIcons';
-import { FormSection } from '../shared/FormScreen';
+import { FormSection } from '../shared/FormSection';
 import { PhotoField } from '../shared/PhotoField';
+import { listCategoryOptions } from '../shared/categoryOptions';
 import { URL_INPUT_PROPS } from '../shared/fieldSchemas';
 
 import { HoursFields } from './HoursFields';
@@ -14,7 +14,6 @@ import { PositionFields } from './PositionFields';
 import { SimilarVenueNotice } from './SimilarVenueNotice';
 import type { VenueValues } from './venueValues';
 
-const CATEGORIES = ['museum', 'gallery', 'theatre', 'music', 'site', 'other'] as const;
 const FACILITIES = ['stepFreeEntry', 'accessibleToilet', 'hearingLoop'] as const;
 const AVAILABILITIES = ['yes', 'no', 'unknown'] as const;
 
@@ -38,14 +37,7 @@ export function VenueFields({ form, venueId }: VenueFieldsProps) {
     <>
       <FormSection>
         <TextField {...bindField('name')} autoCapitalize="words" />
-        <ChoiceField
-          {...bindField('category')}
-          options={CATEGORIES.map((value) => ({
-            value,
-            label: t(`catalog.categories.${value}`),
-            icon: CATEGORY_ICONS[value],
-          }))}
-        />
+        <ChoiceField {...bindField('category')} options={listCategoryOptions()} />
         {!venueId && category === 'site' && (
           <SwitchField
             {...bindField('publishSiteListing')}

@@ -2,32 +2,30 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorVenue, useVenueActions } from '../../../api/editorVenues';
+import { useVenueActions } from '../../../api/editorVenues';
 import type { Schemas, Venue } from '../../../api/types';
 import { Notice } from '../../../components/feedback/Notice';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { ScreenProps } from '../../../navigation/types';
-import { FormFallback, FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../shared/FormScreen';
+import { RecordLoader } from '../shared/RecordLoader';
 import { useRecordForm } from '../shared/useRecordForm';
 
 import { VenueFields } from './VenueFields';
 import { createVenueSchema, toVenueInput, toVenueValues } from './venueValues';
 
 export function VenueFormScreen({ route: { params } }: ScreenProps<'EditorVenue'>) {
-  return params?.venueId ? (
-    <StoredVenueForm id={params.venueId} />
-  ) : (
-    <VenueForm name={params?.name} />
-  );
-}
-
-function StoredVenueForm({ id }: { id: string }) {
   const { t } = useTranslation();
-  const query = useEditorVenue(id);
-  if (!query.data) return <FormFallback title={t('editor.venues.editTitle')} query={query} />;
-  return <VenueForm venue={query.data} />;
+  const { fetchVenue } = useVenueActions();
+  const id = params?.venueId;
+  if (!id) return <VenueForm name={params?.name} />;
+  return (
+    <RecordLoader title={t('editor.venues.editTitle')} fetchRecord={() => fetchVenue(id)}>
+      {(venue) => <VenueForm venue={venue} />}
+    </RecordLoader>
+  );
 }
 
 function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
@@ -42,17 +40,17 @@ function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
     toValues: toVenueValues,
     fetchRecord: fetchVenue,
   });
-  const { form, stored, submit, finish } = recordForm;
+  const { form, stored, submitForm, closeForm } = recordForm;
 
   function addVenue() {
-    return submit(async (values) => {
+    return submitForm(async (values) => {
       const publishSiteListing = values.category === 'site' && values.publishSiteListing;
       const created = await createVenue({ ...toVenueInput(values), publishSiteListing });
       const addEvent = {
         label: t('editor.events.add'),
         onPress: () => navigation.dispatch(StackActions.push('EditorEvent', { venue: created })),
       };
-      finish({
+      closeForm({
         message: t('editor.venues.created'),
         action: publishSiteListing ? undefined : addEvent,
       });
@@ -61,9 +59,9 @@ function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
 
   /** Archiving and restoring save the form too, so that neither discards what was typed. */
   function saveVenue({ id, updatedAt }: Venue, message: string, archived?: boolean) {
-    return submit(async (values) => {
+    return submitForm(async (values) => {
       await updateVenue({ ...toVenueInput(values), archived, id, updatedAt });
-      finish({ message });
+      closeForm({ message });
     });
   }
 
@@ -115,7 +113,9 @@ function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
             tone="error"
             icon="archive-outline"
             title={t('editor.venues.archive')}
-            onPress={() => void submit(() => fetchVenueImpact(stored.id).then(setArchiveImpact))}
+            onPress={() =>
+              void submitForm(() => fetchVenueImpact(stored.id).then(setArchiveImpact))
+            }
           />
         </RowGroup>
       )}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildVenue } from '../../../../test/factories';
@@ -25,6 +25,27 @@ test('loads the next page at the end of the list, without repeating a venue', as
 
   expect(await screen.findByText('Tate Modern')).toBeVisible();
   expect(screen.getAllByText('Barbican')).toHaveLength(1);
+});
+
+test('loads the next page when the end is reached during a refetch', async () => {
+  const firstPage = { items: [barbican], nextCursor: 'next' };
+  const { server, queryClient } = await renderScreen(VenueListScreen, {
+    routes: { 'GET /editor/venues': firstPage },
+  });
+  await screen.findByText('Barbican');
+  let finishRefetch = () => {};
+  const refetchedPage = new Promise<object>(
+    (resolve) => (finishRefetch = () => resolve(firstPage)),
+  );
+  server.setRoutes({
+    'GET /editor/venues': ({ query }) => (query.cursor ? { items: [tate] } : refetchedPage),
+  });
+  await act(async () => void queryClient.invalidateQueries());
+
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  finishRefetch();
+
+  expect(await screen.findByText('Tate Modern')).toBeVisible();
 });
 
 test('searches within the state that the screen opened on', async () => {

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { AppBar } from '../../../components/layout/AppBar';
 import { PressableCard } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
+import { PagedList } from '../../../components/listings/PagedList';
 import { CATEGORY_ICONS } from '../../../components/listings/categoryIcons';
 import { Icon } from '../../../components/primitives/Icon';
 import { IconTile } from '../../../components/primitives/IconTile';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '../../../navigation/types';
 import { formatAddress } from '../../../utils/address';
 import { joinDetails } from '../../../utils/text';
 import { ListFilters, NoMatchesState } from '../shared/ListFilters';
-import { PagedList } from '../shared/PagedList';
 import { RowText } from '../shared/RowText';
 
 const STATES = ['active', 'unlisted', 'archived'] as const;
@@ -57,6 +57,7 @@ export function VenueListScreen({ navigation, route }: ScreenProps<'EditorVenues
         ))}
       </ListFilters>
       <PagedList
+        key={[q, state].join()}
         list={list}
         skeletonLeading="tile"
         renderItem={(venue) => (
