@@ -68,15 +68,15 @@ test.each([
   ['Reminder emails', { emailRemindersOn: false }, false],
   ['Last chance', { endingSoonEmailsOn: true }, true],
 ])('the switch "%s" moves before the server answers', async (name, expectedBody, value) => {
-  let respond: (user: object) => void = () => {};
-  const response = new Promise<object>((resolve) => (respond = resolve));
+  let sendResponse: (user: object) => void = () => {};
+  const response = new Promise<object>((resolve) => (sendResponse = resolve));
   const { server } = await renderProfile({ routes: { 'PATCH /me': () => response } });
 
   fireEvent(getSwitch(name), 'valueChange', value);
 
   await waitFor(() => expect(isSwitchOn(name)).toBe(value));
   expect(server.getRequests('PATCH /me')[0]?.body).toEqual(expectedBody);
-  await act(async () => respond({ ...member, ...expectedBody }));
+  await act(async () => sendResponse({ ...member, ...expectedBody }));
 });
 
 test('a switch moves back when its change fails', async () => {

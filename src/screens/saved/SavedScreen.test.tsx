@@ -13,6 +13,11 @@ import { enqueueSave, enqueueUnsave } from '../../stores/saveQueue';
 
 import { SavedScreen } from './SavedScreen';
 
+// Metro resolves the source. Jest resolves a CommonJS build, whose worklets Babel cannot recognise.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const OFFLINE = { isConnected: false };
 const ANDROID_MAX_VALUE_LENGTH = 2 * 1024 * 1024;
 const member = buildUser();
@@ -26,11 +31,11 @@ function createAccount(saves: (Partial<SavedEvent> & { event: Event })[]) {
   const savedServer = createSavedServer([eventA, eventB, eventC, eventD], member);
   saves.forEach((fields) => savedServer.addSave(member.id, buildSavedEvent(fields)));
   const services = { storage: createMemoryStorage(), fileStorage: createMemoryStorage() };
-  function launch(options: EnvironmentOptions = {}) {
+  function launchApp(options: EnvironmentOptions = {}) {
     const routes = { ...savedServer.routes, ...options.routes };
     return renderScreen(SavedScreen, { user: member, services, ...options, routes });
   }
-  return { launch, ...services, getServerChoices: () => savedServer.getChoices(member.id) };
+  return { launchApp, ...services, getServerChoices: () => savedServer.getChoices(member.id) };
 }
 
 function findButton(name: string | RegExp) {
@@ -50,19 +55,19 @@ test('a guest is invited to sign in', async () => {
 });
 
 test('an empty list says how to fill it', async () => {
-  await createAccount([]).launch();
+  await createAccount([]).launchApp();
 
   expect(await screen.findByText('Save events with the star to see them here.')).toBeOnTheScreen();
 });
 
 test('a list that was never downloaded does not read as empty', async () => {
-  await createAccount([{ event: eventA }]).launch({ device: OFFLINE });
+  await createAccount([{ event: eventA }]).launchApp({ device: OFFLINE });
 
   expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {
-  const { user, server } = await createAccount([]).launch({
+  const { user, server } = await createAccount([]).launchApp({
     routes: { 'GET /saved': createProblem(503, 'unavailable') },
   });
   const retryButton = await findButton('Retry');
@@ -78,7 +83,7 @@ test.each([
   ['2027-06-20T22:59:00Z', 'Upcoming'],
   ['2027-06-20T23:00:00Z', 'Past'],
 ])('at %s an exhibition ending on 20 June is under %s', async (now, heading) => {
-  await createAccount([{ event: buildEvent({ endDate: '2027-06-20' }) }]).launch({ now });
+  await createAccount([{ event: buildEvent({ endDate: '2027-06-20' }) }]).launchApp({ now });
 
   expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
 });
@@ -88,21 +93,21 @@ test.each([
   ['No longer listed', buildEvent({ venue: buildVenue({ archived: true }) })],
   ['Site', buildEvent({ kind: 'site' })],
 ])('the tag "%s" replaces the reminder choice', async (label, event) => {
-  await createAccount([{ event }]).launch();
+  await createAccount([{ event }]).launchApp();
 
   expect(await screen.findByText(label)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Reminder for/ })).toBeNull();
 });
 
 test('a failed reminder is tagged', async () => {
-  await createAccount([{ event: eventA, startReminderState: 'failed' }]).launch();
+  await createAccount([{ event: eventA, startReminderState: 'failed' }]).launchApp();
 
   expect(await screen.findByText('Email failed')).toBeOnTheScreen();
 });
 
 test('a new reminder choice shows on the row and reaches the server', async () => {
-  const { launch, getServerChoices } = createAccount([{ event: eventA }]);
-  const { user } = await launch();
+  const { launchApp, getServerChoices } = createAccount([{ event: eventA }]);
+  const { user } = await launchApp();
 
   await user.press(await findButton('Reminder for A: Both'));
   await user.press(screen.getByRole('radio', { name: /At end/ }));
@@ -112,8 +117,8 @@ test('a new reminder choice shows on the row and reaches the server', async () =
 });
 
 test('Undo restores an unsaved event with its reminder choice', async () => {
-  const { launch, getServerChoices } = createAccount([{ event: eventA, reminder: 'start' }]);
-  const { user } = await launch();
+  const { launchApp, getServerChoices } = createAccount([{ event: eventA, reminder: 'start' }]);
+  const { user } = await launchApp();
   await user.press(await findButton('Unsave A'));
   await waitFor(() => expect(getServerChoices()).toEqual({}));
 
@@ -124,7 +129,7 @@ test('Undo restores an unsaved event with its reminder choice', async () => {
 });
 
 test('the Offline banner counts the changes to send', async () => {
-  const { user, device } = await createAccount([{ event: eventA }]).launch();
+  const { user, device } = await createAccount([{ event: eventA }]).launchApp();
   const star = await findButton('Unsave A');
   act(() => device.updateSettings(OFFLINE));
 
@@ -134,11 +139,11 @@ test('the Offline banner counts the changes to send', async () => {
 });
 
 test('offline changes keep their order across a restart and reconnection', async () => {
-  const { launch, storage, getServerChoices } = createAccount([
+  const { launchApp, storage, getServerChoices } = createAccount([
     { event: eventA },
     { event: eventB },
   ]);
-  const firstLaunch = await launch();
+  const firstLaunch = await launchApp();
   await screen.findByText('A');
   await act(async () => {
     firstLaunch.device.updateSettings(OFFLINE);
@@ -150,7 +155,7 @@ test('offline changes keep their order across a restart and reconnection', async
   expect(listTitles()).toEqual(['B', 'C']);
 
   firstLaunch.unmount();
-  const { device, queryClient } = await launch({ device: OFFLINE });
+  const { device, queryClient } = await launchApp({ device: OFFLINE });
   expect(listTitles()).toEqual(['B', 'C']);
 
   act(() => device.updateSettings({ isConnected: true }));
@@ -162,42 +167,42 @@ test('offline changes keep their order across a restart and reconnection', async
 });
 
 test('saved events outlast the bounded cache', async () => {
-  const { launch, storage } = createAccount([{ event: eventA }]);
-  const { unmount } = await launch();
+  const { launchApp, storage } = createAccount([{ event: eventA }]);
+  const { unmount } = await launchApp();
   await screen.findByText('A');
   unmount();
   await storage.removeItem(QUERY_CACHE_KEY);
 
-  await launch({ device: OFFLINE });
+  await launchApp({ device: OFFLINE });
 
   expect(listTitles()).toEqual(['A']);
 });
 
 test('a list over 2 MB survives a restart on Android’s AsyncStorage', async () => {
   const event = { ...eventA, description: 'x'.repeat(ANDROID_MAX_VALUE_LENGTH) };
-  const { launch, storage } = createAccount([{ event }]);
+  const { launchApp, storage } = createAccount([{ event }]);
   const { getItem } = storage;
   storage.getItem = async (key) => {
     const value = await getItem(key);
     if (value && value.length > ANDROID_MAX_VALUE_LENGTH) throw new Error('Row too big');
     return value;
   };
-  const { unmount } = await launch();
+  const { unmount } = await launchApp();
   await screen.findByText('A');
   unmount();
 
-  await launch({ device: OFFLINE });
+  await launchApp({ device: OFFLINE });
 
   expect(listTitles()).toEqual(['A']);
 });
 
 test('an unreadable cache does not discard the queue', async () => {
-  const { launch, storage, fileStorage, getServerChoices } = createAccount([]);
+  const { launchApp, storage, fileStorage, getServerChoices } = createAccount([]);
   await enqueueSave(storage, member, eventA);
   await storage.setItem(QUERY_CACHE_KEY, '{"clientState":');
   await fileStorage.setItem(SAVED_EVENTS_KEY, '{"version":');
 
-  await launch();
+  await launchApp();
 
   await waitFor(() => expect(getServerChoices()).toEqual({ A: 'both' }));
 });

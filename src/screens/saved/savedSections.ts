@@ -3,7 +3,7 @@ import type { Event } from '../../api/types';
 
 const LAST_DATE = '9999-12-31';
 
-export interface SavedSection {
+interface SavedSection {
   key: 'upcoming' | 'past';
   data: SavedItem[];
 }
