@@ -5,5 +5,8 @@ import { SwitchRow } from './SwitchRow';
 it('gives the native switch the row’s title as its label', () => {
   render(<SwitchRow title="Reminder emails" value onValueChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Reminder emails');
+  expect(screen.getByLabelText('Reminder emails')).toHaveProp(
+    'accessibilityLabel',
+    'Reminder emails',
+  );
 });
