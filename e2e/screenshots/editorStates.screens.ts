@@ -102,9 +102,10 @@ test('Import in each state', async ({ app, editor, page }) => {
   await capturePreview('loading', 'Preview');
   await interceptRequests(page, '**/preview', 500);
   await capturePreview('error', 'Retry');
+  await app.setDevice({ isConnected: false });
+  await app.captureScreen('import-offline');
+  await app.setDevice({ isConnected: true });
   await interceptRequests(page, EDITOR_URLS, 403);
   await chooseImportFile(page, fileName, Buffer.from(content));
   await app.captureScreen('import-not-allowed');
-  await app.setDevice({ isConnected: false });
-  await app.captureScreen('import-offline');
 });

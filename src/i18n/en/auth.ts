@@ -4,7 +4,7 @@ export const auth = {
   offline: 'Signing in needs a connection. It will work again as soon as you’re back online.',
   email: {
     title: 'Sign in or sign up',
-    message: 'No password needed. We’ll email you a code, and set up your account if you’re new.',
+    message: 'No password needed, whether or not you’re new. We’ll email you a code.',
     label: 'Email',
     placeholder: 'name@example.com',
     submit: 'Send code',
@@ -26,7 +26,7 @@ export const auth = {
   },
   link: {
     verifying: 'Signing you in…',
-    failed: 'That link didn’t sign you in',
+    failed: 'That link didn’t work',
     signedInTitle: 'You’re already signed in',
     signedInMessage:
       'This phone is signed in as {{email}}. Using the link switches to the account it was sent to.',

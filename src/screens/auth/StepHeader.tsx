@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { radii, sizes, spacing } from '../../styles/theme';
 
-/** On a shorter window the disc would push the step's field and button under the keyboard. */
+/** With less height or larger text, the disc would push the step's field under the keyboard. */
 const MIN_HEIGHT_FOR_DISC = 800;
 
 interface StepHeaderProps {
@@ -17,10 +17,10 @@ interface StepHeaderProps {
 }
 
 export function StepHeader({ icon, title, message, emphasis }: StepHeaderProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      {height >= MIN_HEIGHT_FOR_DISC && (
+      {height / fontScale >= MIN_HEIGHT_FOR_DISC && (
         <BrandGradient style={styles.disc}>
           <Icon name={icon} size="xl" />
         </BrandGradient>

@@ -49,7 +49,7 @@ export function ColumnsSection({
       onPress={() => setEditedColumn(column)}
       trailing={
         <View style={styles.field}>
-          <View>
+          <View style={styles.tag}>
             <Tag tone={column.field ? 'primary' : 'neutral'} label={getFieldLabel(column.field)} />
           </View>
           <Icon name="chevron-forward" size="sm" color="textSecondary" />
@@ -96,5 +96,6 @@ export function ColumnsSection({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '55%' },
+  tag: { flexShrink: 1 },
 });

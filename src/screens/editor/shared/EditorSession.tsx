@@ -1,7 +1,8 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { AppBar } from '../../../components/layout/AppBar';
@@ -12,6 +13,8 @@ import { useSessionStore } from '../../../stores/session';
 function SignedOutScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The toast for a 401 would repeat this screen and cover its button.
+  useEffect(() => Toast.hide(), []);
   return (
     <Screen header={<AppBar title={t('editor.home.title')} />}>
       <ScrollPage>
