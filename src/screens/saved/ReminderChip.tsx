@@ -35,7 +35,12 @@ export function ReminderChip({ item }: { item: SavedItem }) {
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -spacing.sm },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
