@@ -38,8 +38,7 @@ func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
 	if err != nil {
 		// pgx lists one failure for each address that it tried; the last line is enough.
 		lines := strings.Split(err.Error(), "\n")
-		return fmt.Errorf("cannot use PostgreSQL at %s:%d (%s).\n%s",
-			config.Host, config.Port, strings.TrimSpace(lines[len(lines)-1]), connectionHelpText)
+		return fmt.Errorf("cannot use PostgreSQL: %s\n%s", strings.TrimSpace(lines[len(lines)-1]), connectionHelpText)
 	}
 	return nil
 }
