@@ -19,16 +19,14 @@ interface AppBarProps {
   /** `IconButton`s of the `header` variant. */
   actions?: ReactNode;
   showBack?: boolean;
-  /** Replaces the back button's default, which pops the screen. */
-  onBack?: () => void;
 }
 
 /** The gradient bar at the top of a screen. It covers the status bar's inset. */
-export function AppBar({ title, children, actions, showBack = true, onBack }: AppBarProps) {
+export function AppBar({ title, children, actions, showBack = true }: AppBarProps) {
   const { top } = useSafeAreaInsets();
   return (
     <BrandGradient style={[styles.bar, { paddingTop: top + spacing.sm }]}>
-      {showBack && <BackButton onPress={onBack} />}
+      {showBack && <BackButton />}
       <View style={styles.title}>
         {children ?? (
           <Text
@@ -46,7 +44,7 @@ export function AppBar({ title, children, actions, showBack = true, onBack }: Ap
   );
 }
 
-export function BackButton({ onPress }: { onPress?: () => void }) {
+export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -54,7 +52,7 @@ export function BackButton({ onPress }: { onPress?: () => void }) {
       icon="arrow-back"
       label={t('common.back')}
       variant="header"
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 }
