@@ -31,5 +31,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screens.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testMatch: '**/*.benchmark.ts', timeout: 600_000 },
   ],
 });
