@@ -10,8 +10,14 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const { t } = useTranslation();
   const message = getErrorMessage(error);
   useAnnouncement(message);
-  if (hasStatus(error, 403)) return <EmptyState icon="lock-closed-outline" message={message} />;
-  if (hasStatus(error, 404)) return <EmptyState icon="trail-sign-outline" message={message} />;
+  if (hasStatus(error, 403))
+    return (
+      <EmptyState icon="lock-closed-outline" title={message} message={t('errors.forbiddenHint')} />
+    );
+  if (hasStatus(error, 404))
+    return (
+      <EmptyState icon="trail-sign-outline" title={message} message={t('errors.notFoundHint')} />
+    );
   return (
     <EmptyState
       icon="rainy-outline"
