@@ -47,6 +47,8 @@ export async function captureVariants(page: Page, name: string) {
   for (const { size, insets } of [SMALL_PHONE, NOTCHED_PHONE]) {
     await page.setViewportSize(size);
     await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // A change of scheme while the resize is still rendering can miss the app.
+    await page.waitForTimeout(SETTLE_TIME_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}-${size.width}-${colorScheme}`);
