@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
 import { radii, sizes, spacing } from '../../styles/theme';
-import { formatEventSchedule } from '../../utils/eventLabels';
-import { joinDetails } from '../../utils/text';
 import { PressableCard } from '../layout/Card';
 import { TagList, type TagProps } from '../primitives/Tag';
-import { Text } from '../primitives/Text';
 import { StarButton } from '../saving/StarButton';
 import { useLondonNow } from '../useLondonNow';
 
+import { EventHeading } from './EventHeading';
 import { getEventPicture, ListingImage } from './ListingImage';
 import { listEventTags } from './eventTags';
 
@@ -39,13 +36,8 @@ export const EventRow = memo(function EventRow({
   footer,
   onOpen,
 }: EventRowProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useLondonNow();
-  const schedule = formatEventSchedule(event, now.date);
-  const details = showVenue
-    ? [schedule, event.venue.name]
-    : [t(`catalog.kinds.${event.kind}`), schedule];
 
   function openEvent() {
     onOpen?.();
@@ -56,12 +48,7 @@ export const EventRow = memo(function EventRow({
     <PressableCard onPress={openEvent} accessory={accessory} footer={footer}>
       <ListingImage picture={getEventPicture(event)} size="thumbnail" style={styles.thumbnail} />
       <View style={styles.text}>
-        <View>
-          <Text variant="rowTitle">{event.title}</Text>
-          <Text variant="meta" color="textSecondary">
-            {joinDetails(details)}
-          </Text>
-        </View>
+        <EventHeading event={event} showVenue={showVenue} />
         <TagList tags={tags ?? listEventTags(event, now, showVenue)} />
       </View>
     </PressableCard>

@@ -3,15 +3,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
 import { PressableCard } from '../../components/layout/Card';
+import { EventHeading } from '../../components/listings/EventHeading';
 import { getEventPicture, ListingImage } from '../../components/listings/ListingImage';
 import { listEventTags } from '../../components/listings/eventTags';
 import { TagList } from '../../components/primitives/Tag';
-import { Text } from '../../components/primitives/Text';
 import { StarButton } from '../../components/saving/StarButton';
 import { useLondonNow } from '../../components/useLondonNow';
 import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
-import { formatEventSchedule } from '../../utils/eventLabels';
-import { joinDetails } from '../../utils/text';
 
 const CARD_WIDTH = 272;
 const MAX_TAG_COUNT = 2;
@@ -29,12 +27,7 @@ function EventCard({ event }: { event: Event }) {
         contentStyle={styles.content}
       >
         <ListingImage picture={getEventPicture(event)} size="cover" style={styles.cover} />
-        <View style={styles.text}>
-          <Text variant="rowTitle">{event.title}</Text>
-          <Text variant="meta" color="textSecondary">
-            {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
-          </Text>
-        </View>
+        <EventHeading event={event} style={styles.text} />
         <View style={styles.tags}>
           <TagList tags={listEventTags(event, now).slice(0, MAX_TAG_COUNT)} />
         </View>

@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SavedItem } from '../../api/savedEvents';
 import { PressableCard } from '../../components/layout/Card';
+import { EventHeading } from '../../components/listings/EventHeading';
 import { getEventPicture, ListingImage } from '../../components/listings/ListingImage';
 import { Tag } from '../../components/primitives/Tag';
-import { Text } from '../../components/primitives/Text';
 import { StarButton } from '../../components/saving/StarButton';
 import { canHaveReminders, hasFailedReminder } from '../../components/saving/reminderText';
 import { useSaveActions } from '../../components/saving/useSaveActions';
 import { useLondonNow } from '../../components/useLondonNow';
 import { radii, sizes, spacing, typography } from '../../styles/theme';
-import { formatEventSchedule, getEventStatusLabel } from '../../utils/eventLabels';
-import { joinDetails } from '../../utils/text';
+import { getEventStatusLabel } from '../../utils/eventLabels';
 
 import { ReminderChip } from './ReminderChip';
 import { SwipeToUnsave } from './SwipeToUnsave';
@@ -53,12 +52,7 @@ export const SavedRow = memo(function SavedRow({ item }: { item: SavedItem }) {
         contentStyle={styles.content}
       >
         <ListingImage picture={getEventPicture(event)} size="thumbnail" style={styles.thumbnail} />
-        <View style={styles.text}>
-          <Text variant="rowTitle">{event.title}</Text>
-          <Text variant="meta" color="textSecondary">
-            {joinDetails([formatEventSchedule(event, now.date), event.venue.name])}
-          </Text>
-        </View>
+        <EventHeading event={event} style={styles.text} />
       </PressableCard>
     </SwipeToUnsave>
   );
