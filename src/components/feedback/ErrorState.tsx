@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, hasStatus } from '../../api/errors';
@@ -28,14 +29,17 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
+/** Replaces the words of `NotDownloadedState` in an area whose data is never stored. */
+export const OfflineTextContext = createContext<{ title: string; message: string } | undefined>(
+  undefined,
+);
+
 /** Data that was never downloaded and cannot be while offline. It loads by itself on reconnection. */
 export function NotDownloadedState() {
   const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title={t('common.offline.notDownloadedTitle')}
-      message={t('common.offline.notDownloadedMessage')}
-    />
-  );
+  const text = useContext(OfflineTextContext) ?? {
+    title: t('common.offline.notDownloadedTitle'),
+    message: t('common.offline.notDownloadedMessage'),
+  };
+  return <EmptyState icon="cloud-offline-outline" {...text} />;
 }

@@ -33,8 +33,8 @@ export function Field({
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
-        <Text variant="label" style={styles.fill}>
+      <View style={styles.labelRow}>
+        <Text variant="label" style={styles.label}>
           {label}
         </Text>
         {optional && (
@@ -45,9 +45,9 @@ export function Field({
       </View>
       {children}
       {error ? (
-        <View role="alert" style={styles.row}>
+        <View role="alert" style={styles.errorRow}>
           <Icon name="alert-circle" size="sm" color="error" />
-          <Text variant="meta" color="error" style={styles.fill}>
+          <Text variant="meta" color="error" style={styles.error}>
             {error}
           </Text>
         </View>
@@ -63,6 +63,13 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.xs },
-  fill: { flex: 1 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+  errorRow: { flexDirection: 'row', gap: spacing.xs },
+  error: { flex: 1 },
 });
