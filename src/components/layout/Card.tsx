@@ -62,7 +62,7 @@ export function PressableCard({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: { borderRadius: radii.card, backgroundColor: colors.surface, boxShadow: shadows.card },
   padded: { gap: spacing.md, padding: spacing.lg },
-  row: { flexDirection: 'row' },
+  row: { flexGrow: 1, flexDirection: 'row' },
   content: {
     flex: 1,
     flexDirection: 'row',
