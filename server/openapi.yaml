@@ -8,6 +8,9 @@ info:
     An operation needs a session token unless it sets `security`, and every `/editor/` operation needs
     the editor flag. When a token is renewed, the response carries its replacement in `X-Session-Token`.
 
+    A create that carries an `id` is safe to retry. If a record has that id, nothing is written: the answer
+    is 201 with the record when it is what the request describes, and 409 when it differs.
+
     `x-max-body-bytes` and `x-timeout-seconds` raise an operation's body limit and deadline.
 security:
   - sessionToken: []
@@ -222,7 +225,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/SignInRequest' } } }
       responses:
         '200':
-          description: The same answer for known and unknown addresses.
+          description: The same answer for known and unknown addresses. One that the mail provider refuses answers 400.
           content: { application/json: { schema: { $ref: '#/components/schemas/SignInChallenge' } } }
         default: { $ref: '#/components/responses/Problem' }
   /auth/verify:
@@ -472,9 +475,9 @@ paths:
       summary: Page through events of any status
       parameters:
         - $ref: '#/components/parameters/TextFilter'
-        - { name: venueId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/VenueFilter'
         - { name: status, in: query, schema: { $ref: '#/components/schemas/EventStatus' } }
-        - { name: period, in: query, schema: { $ref: '#/components/schemas/EventPeriod' } }
+        - $ref: '#/components/parameters/PeriodFilter'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -537,10 +540,25 @@ paths:
           description: The counts.
           content: { application/json: { schema: { $ref: '#/components/schemas/Impact' } } }
         default: { $ref: '#/components/responses/Problem' }
+  /editor/draft-ids:
+    get:
+      operationId: listDraftIds
+      summary: List the ids of all the drafts that match a filter, for a batch
+      parameters:
+        - $ref: '#/components/parameters/TextFilter'
+        - $ref: '#/components/parameters/VenueFilter'
+        - $ref: '#/components/parameters/PeriodFilter'
+      responses:
+        '200':
+          description: The first 100,000 ids, in the order of the event list.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IdList' } } }
+        default: { $ref: '#/components/responses/Problem' }
   /editor/event-batches:
     post:
       operationId: applyEventBatch
       summary: Publish or delete a selection of drafts in one transaction
+      x-max-body-bytes: 4194304
+      x-timeout-seconds: 300
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/EventBatch' } } }
@@ -702,6 +720,11 @@ paths:
       responses:
         '200':
           description: UTF-8 with a byte order mark.
+          headers:
+            X-Export-Bytes:
+              description: The size of the whole file. Unlike Content-Length, it is unchanged by compression.
+              required: true
+              schema: { type: integer, format: int64 }
           content: { text/csv: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -744,6 +767,8 @@ components:
     StepFree:
       { name: stepFree, in: query, description: Only venues known to be step-free., schema: { type: boolean } }
     TextFilter: { name: q, in: query, schema: { type: string, maxLength: 150 } }
+    VenueFilter: { name: venueId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    PeriodFilter: { name: period, in: query, schema: { $ref: '#/components/schemas/EventPeriod' } }
     Cursor:
       name: cursor
       in: query
@@ -1178,10 +1203,13 @@ components:
 
     FeedbackCreate:
       type: object
-      description: A member's reply address is their own.
+      description: |
+        A member's reply address is their own. Requests with the same idempotencyKey and the same content
+        store one message, so they are safe to retry.
       additionalProperties: false
       required: [type, message]
       properties:
+        idempotencyKey: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/FeedbackType' }
         message: { type: string, minLength: 1, maxLength: 2000 }
         venueName: { type: string, nullable: true, maxLength: 120 }
@@ -1218,11 +1246,13 @@ components:
       type: object
       additionalProperties: false
       required: [title, body, activeFrom, activeTo]
-      properties: &newsInputProperties
-        title: { type: string, minLength: 1, maxLength: 100 }
-        body: { type: string, maxLength: 5000 }
-        activeFrom: { $ref: '#/components/schemas/NewsTime' }
-        activeTo: { $ref: '#/components/schemas/NewsTime' }
+      properties:
+        <<: &newsInputProperties
+          title: { type: string, minLength: 1, maxLength: 100 }
+          body: { type: string, maxLength: 5000 }
+          activeFrom: { $ref: '#/components/schemas/NewsTime' }
+          activeTo: { $ref: '#/components/schemas/NewsTime' }
+        id: { $ref: '#/components/schemas/Id' }
     NewsUpdate:
       type: object
       additionalProperties: false
@@ -1295,6 +1325,7 @@ components:
           hearingLoop: { $ref: '#/components/schemas/Availability' }
           photo: { <<: *photo, nullable: true }
           archived: { type: boolean }
+        id: { $ref: '#/components/schemas/Id' }
         publishSiteListing: { type: boolean, description: Also publishes the venue as a site. }
     VenueUpdate:
       type: object
@@ -1352,6 +1383,7 @@ components:
           description: { type: string, maxLength: 5000 }
           photo: { <<: *photo, nullable: true }
           status: { $ref: '#/components/schemas/EventStatus' }
+        id: { $ref: '#/components/schemas/Id' } # In a series, that of the first occurrence.
         repeat: { $ref: '#/components/schemas/Repeat' }
     Repeat:
       type: object
@@ -1370,13 +1402,18 @@ components:
         <<: *eventInputProperties
         scope: { $ref: '#/components/schemas/SeriesScope' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+    IdList:
+      type: object
+      required: [ids]
+      properties:
+        ids: { type: array, items: { $ref: '#/components/schemas/Id' } }
     EventBatch:
       type: object
       additionalProperties: false
       required: [action, eventIds]
       properties:
         action: { type: string, enum: [publish, delete] }
-        eventIds: { type: array, minItems: 1, maxItems: 500, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
+        eventIds: { type: array, minItems: 1, maxItems: 100000, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
 
     # Importing
 

@@ -13,13 +13,7 @@ import (
 // ListEditorEvents pages through events of any status.
 func (s *Server) ListEditorEvents(ctx context.Context, request ListEditorEventsRequestObject) (ListEditorEventsResponseObject, error) {
 	params, today := request.Params, model.ToLondonDate(s.now())
-	filter := store.EventFilter{Text: toTextFilter(params.Q), VenueID: params.VenueID, Status: params.Status}
-	if isEqualTo(params.Period, EventPeriodCurrent) {
-		filter.NotEndedOn = &today
-	}
-	if isEqualTo(params.Period, EventPeriodPast) {
-		filter.EndedBefore = &today
-	}
+	filter := toEventFilter(params, today)
 	page, err := s.store.ListEditorEvents(ctx, filter, store.NewPageRequest(params.Cursor, params.Limit))
 	if err != nil {
 		return nil, err
@@ -44,7 +38,7 @@ func (s *Server) CreateEvent(ctx context.Context, request CreateEventRequestObje
 	}
 	today := model.ToLondonDate(now)
 	event := model.NewEvent()
-	event.StartDate = today
+	event.ID, event.StartDate = getOrGenerateID(body.ID), today
 	assignEventFields(&event, &EventUpdate{
 		VenueID: &body.VenueID, Title: &body.Title, Kind: &body.Kind, Status: body.Status,
 		StartDate: body.StartDate, EndDate: body.EndDate, StartTime: body.StartTime, EndTime: body.EndTime,
@@ -78,29 +72,6 @@ func (s *Server) UpdateEvent(ctx context.Context, request UpdateEventRequestObje
 	return UpdateEvent200JSONResponse(toEvent(event, model.ToLondonDate(now))), nil
 }
 
-// DeleteEvent deletes a draft.
-func (s *Server) DeleteEvent(ctx context.Context, request DeleteEventRequestObject) (DeleteEventResponseObject, error) {
-	if err := editing.DeleteDrafts(ctx, s.store, []uuid.UUID{request.ID}); err != nil {
-		return nil, err
-	}
-	return DeleteEvent204Response{}, nil
-}
-
-// ApplyEventBatch publishes or deletes a selection of drafts.
-func (s *Server) ApplyEventBatch(ctx context.Context, request ApplyEventBatchRequestObject) (ApplyEventBatchResponseObject, error) {
-	var err error
-	switch request.Body.Action {
-	case EventBatchActionPublish:
-		err = editing.PublishDrafts(ctx, s.store, s.now(), request.Body.EventIds)
-	case EventBatchActionDelete:
-		err = editing.DeleteDrafts(ctx, s.store, request.Body.EventIds)
-	}
-	if err != nil {
-		return nil, err
-	}
-	return ApplyEventBatch204Response{}, nil
-}
-
 // GetEventImpact counts what cancelling an event would affect.
 func (s *Server) GetEventImpact(ctx context.Context, request GetEventImpactRequestObject) (GetEventImpactResponseObject, error) {
 	event, err := s.store.GetEvent(ctx, request.ID)
@@ -122,6 +93,17 @@ func (s *Server) GetEventImpact(ctx context.Context, request GetEventImpactReque
 		return nil, err
 	}
 	return GetEventImpact200JSONResponse(impact), nil
+}
+
+func toEventFilter(params ListEditorEventsParams, today model.Date) store.EventFilter {
+	filter := store.EventFilter{Text: toTextFilter(params.Q), VenueID: params.VenueID, Status: params.Status}
+	if isEqualTo(params.Period, EventPeriodCurrent) {
+		filter.NotEndedOn = &today
+	}
+	if isEqualTo(params.Period, EventPeriodPast) {
+		filter.EndedBefore = &today
+	}
+	return filter
 }
 
 func assignEventFields(event *model.Event, body *EventUpdate) {

@@ -16,8 +16,9 @@ import (
 )
 
 func mergeObjects(defaults, overrides apitest.Object) apitest.Object {
-	maps.Copy(defaults, overrides)
-	return defaults
+	merged := maps.Clone(defaults)
+	maps.Copy(merged, overrides)
+	return merged
 }
 
 func postEditorVenue(editor *apitest.Client, fields apitest.Object) *apitest.Response {

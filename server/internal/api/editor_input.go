@@ -1,6 +1,17 @@
 package api
 
-import "github.com/oapi-codegen/nullable"
+import (
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+)
+
+// getOrGenerateID returns the UUID that the client chose, or a random one when the field is absent.
+func getOrGenerateID(field *uuid.UUID) uuid.UUID {
+	if field != nil {
+		return *field
+	}
+	return uuid.New()
+}
 
 // assignIfPresent sets target to an optional field's value, unless the field is absent.
 func assignIfPresent[Value any](target, field *Value) {

@@ -56,7 +56,7 @@ func (s *Server) CreateVenue(ctx context.Context, request CreateVenueRequestObje
 	if err != nil {
 		return nil, err
 	}
-	venue, err := editing.CreateVenue(ctx, s.store, now, edit, isEqualTo(body.PublishSiteListing, true))
+	venue, err := editing.CreateVenue(ctx, s.store, now, getOrGenerateID(body.ID), edit, isEqualTo(body.PublishSiteListing, true))
 	if err != nil {
 		return nil, err
 	}

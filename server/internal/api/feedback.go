@@ -4,22 +4,17 @@ import (
 	"context"
 	"strings"
 
-	"github.com/google/uuid"
-
 	"hereabouts/server/internal/auth"
 	"hereabouts/server/internal/model"
 )
 
-// SendFeedback implements StrictServerInterface.
+// SendFeedback stores a guest's or a member's message for the editors.
 func (s *Server) SendFeedback(ctx context.Context, request SendFeedbackRequestObject) (SendFeedbackResponseObject, error) {
-	// Get fails only for an absent or null field, for which it returns "".
-	venueName, _ := request.Body.VenueName.Get()
-	replyEmail, _ := request.Body.ReplyEmail.Get()
+	body := request.Body
 	feedback := model.Feedback{
-		ID:        uuid.New(),
-		Type:      request.Body.Type,
-		Message:   strings.TrimSpace(request.Body.Message),
-		VenueName: strings.TrimSpace(venueName),
+		Type:      body.Type,
+		Message:   strings.TrimSpace(body.Message),
+		VenueName: strings.TrimSpace(body.VenueName.GetOrEmpty()),
 		CreatedAt: s.now(),
 	}
 	err := feedback.Validate()
@@ -28,16 +23,20 @@ func (s *Server) SendFeedback(ctx context.Context, request SendFeedbackRequestOb
 	}
 	if user := getCurrentUser(ctx); user != nil {
 		feedback.UserID, feedback.ReplyEmail = &user.ID, user.Email
-	} else if strings.TrimSpace(replyEmail) != "" {
+	} else if replyEmail := body.ReplyEmail.GetOrEmpty(); strings.TrimSpace(replyEmail) != "" {
 		if feedback.ReplyEmail, err = model.NormalizeEmail("replyEmail", replyEmail); err != nil {
 			return nil, err
 		}
 	}
+	feedback.ID = feedback.DeriveID(getOrGenerateID(body.IdempotencyKey))
 
 	if err := s.enforceIPLimit(ctx, auth.FeedbackLimit); err != nil {
 		return nil, err
 	}
-	return SendFeedback201JSONResponse(toFeedback(&feedback)), s.store.CreateFeedback(ctx, &feedback)
+	if err := s.store.CreateFeedback(ctx, &feedback); err != nil {
+		return nil, err
+	}
+	return SendFeedback201JSONResponse(toFeedback(&feedback)), nil
 }
 
 func toFeedback(feedback *model.Feedback) Feedback {

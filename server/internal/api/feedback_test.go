@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"hereabouts/server/internal/api"
@@ -70,4 +71,26 @@ func TestInvalidFeedbackNamesTheField(t *testing.T) {
 func TestFeedbackRefusesAnInvalidToken(t *testing.T) {
 	t.Parallel()
 	postSuggestion(apitest.New(t).Guest().WithToken("invalid")).RequireProblem(http.StatusUnauthorized)
+}
+
+func TestRetriedFeedbackIsStoredOnce(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	body := apitest.Object{"idempotencyKey": uuid.New(), "type": "improvement", "message": "More jazz"}
+
+	h.Guest().Post("/feedback", body).RequireStatus(http.StatusCreated)
+	h.Guest().Post("/feedback", body).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, 1, h.CountRows(t, "feedback"))
+}
+
+func TestFeedbackChangedBetweenAttemptsIsStored(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	body := apitest.Object{"idempotencyKey": uuid.New(), "type": "improvement", "message": "More jazz"}
+
+	h.Guest().Post("/feedback", body).RequireStatus(http.StatusCreated)
+	h.Guest().Post("/feedback", mergeObjects(body, apitest.Object{"message": "More folk"})).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, 1, h.CountRows(t, "feedback WHERE message = 'More folk'"))
 }

@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"io"
 
 	"hereabouts/server/internal/importer"
 	"hereabouts/server/internal/importer/column"
@@ -56,15 +55,6 @@ func (s *Server) GetImportProgress(ctx context.Context, request GetImportProgres
 		response.Report = new(toImportReport(report))
 	}
 	return response, nil
-}
-
-// ExportCatalog implements GET /editor/exports/{subject}. The response closes the reader, which stops the export.
-func (s *Server) ExportCatalog(ctx context.Context, request ExportCatalogRequestObject) (ExportCatalogResponseObject, error) {
-	reader, writer := io.Pipe()
-	go func() {
-		writer.CloseWithError(importer.Export(ctx, s.store, importer.Subject(request.Subject), writer))
-	}()
-	return ExportCatalog200TextCsvResponse{Body: reader}, nil
 }
 
 func toImporterOptions(body *ImportOptions) importer.Options {

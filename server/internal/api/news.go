@@ -40,7 +40,7 @@ func (s *Server) GetNewsItem(ctx context.Context, request GetNewsItemRequestObje
 // CreateNewsItem stores a news item.
 func (s *Server) CreateNewsItem(ctx context.Context, request CreateNewsItemRequestObject) (CreateNewsItemResponseObject, error) {
 	body, now := request.Body, s.now()
-	item, err := editing.CreateNewsItem(ctx, s.store, now, editing.NewsEdit{
+	item, err := editing.CreateNewsItem(ctx, s.store, now, getOrGenerateID(body.ID), editing.NewsEdit{
 		Title: &body.Title, Body: &body.Body, ActiveFrom: &body.ActiveFrom, ActiveTo: &body.ActiveTo,
 	})
 	if err != nil {

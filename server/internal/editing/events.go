@@ -17,7 +17,7 @@ type EventEdit struct {
 }
 
 // CreateEvent stores event, or its series when repeat is not nil. It returns the event or the first
-// occurrence, with its Venue set.
+// occurrence, with its Venue set. It is safe to retry with the same event.ID.
 func CreateEvent(ctx context.Context, db *store.Store, now time.Time, event model.Event, repeat *Repeat) (*model.Event, error) {
 	err := prepareEventWithReferences(ctx, db, &event)
 	events := []model.Event{event}
@@ -27,7 +27,18 @@ func CreateEvent(ctx context.Context, db *store.Store, now time.Time, event mode
 	if err != nil {
 		return nil, err
 	}
-	err = db.EditCatalog(ctx, func(tx *store.Store) error { return WriteEvents(ctx, tx, now, events, nil) })
+	err = db.EditCatalog(ctx, func(tx *store.Store) error {
+		stored, err := tx.GetEvent(ctx, event.ID)
+		if model.HasErrorCode(err, model.CodeNotFound) {
+			return WriteEvents(ctx, tx, now, events, nil)
+		}
+		if err != nil {
+			return err
+		}
+		err = checkEventRetry(ctx, tx, stored, events)
+		events[0] = *stored
+		return err
+	})
 	return &events[0], err
 }
 
@@ -78,46 +89,4 @@ func prepareEventWithReferences(ctx context.Context, db *store.Store, event *mod
 	}
 	event.Venue = venue
 	return checkPhotoExists(ctx, db, event.Photo)
-}
-
-// PublishDrafts publishes every event in ids, or none if one is missing or is not a draft.
-func PublishDrafts(ctx context.Context, db *store.Store, now time.Time, ids []uuid.UUID) error {
-	return db.EditCatalog(ctx, func(tx *store.Store) error {
-		drafts, err := requireDrafts(ctx, tx, ids)
-		if err != nil {
-			return err
-		}
-		changes := make([]model.EventChange, len(drafts))
-		for index, draft := range drafts {
-			changes[index] = model.EventChange{Before: draft, After: draft}
-			changes[index].After.Status = model.StatusPublished
-		}
-		return WriteEvents(ctx, tx, now, nil, changes)
-	})
-}
-
-// DeleteDrafts deletes every event in ids, or none if one is missing or is not a draft.
-func DeleteDrafts(ctx context.Context, db *store.Store, ids []uuid.UUID) error {
-	return db.EditCatalog(ctx, func(tx *store.Store) error {
-		if _, err := requireDrafts(ctx, tx, ids); err != nil {
-			return err
-		}
-		return tx.DeleteEvents(ctx, ids)
-	})
-}
-
-func requireDrafts(ctx context.Context, tx *store.Store, ids []uuid.UUID) ([]model.Event, error) {
-	events, err := tx.ListEventsByID(ctx, ids)
-	if err != nil {
-		return nil, err
-	}
-	if len(events) < len(ids) {
-		return nil, model.NewError(model.CodeNotFound, "%d of the %d events do not exist", len(ids)-len(events), len(ids))
-	}
-	for _, event := range events {
-		if event.Status != model.StatusDraft {
-			return nil, model.NewError(model.CodeConflict, "event %s is %s, not a draft", event.ID, event.Status)
-		}
-	}
-	return events, nil
 }

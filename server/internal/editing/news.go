@@ -19,13 +19,20 @@ type NewsEdit struct {
 	EndNow     bool
 }
 
-// CreateNewsItem stores a new item. edit must set every text and time.
-func CreateNewsItem(ctx context.Context, db *store.Store, now time.Time, edit NewsEdit) (model.NewsItem, error) {
-	item := model.NewsItem{ID: uuid.New()}
+// CreateNewsItem stores a new item. edit must set every text and time. It is safe to retry with the same id.
+func CreateNewsItem(ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, edit NewsEdit) (model.NewsItem, error) {
+	item := model.NewsItem{ID: id}
 	if err := edit.apply(&item, now); err != nil {
 		return item, err
 	}
-	return item, db.CreateNewsItem(ctx, &item)
+	if err := db.CreateNewsItem(ctx, &item); err != nil {
+		return item, err
+	}
+	stored, err := db.GetNewsItem(ctx, id)
+	if err != nil {
+		return item, err
+	}
+	return stored, checkNewsItemRetry(stored, item)
 }
 
 // UpdateNewsItem applies edit to the item with id, provided that its UpdatedAt is still updatedAt.

@@ -19,8 +19,8 @@ type Repeat struct {
 	Until    model.Date
 }
 
-// ExpandSeries returns one copy of template for each date of repeat, in order. The copies have new
-// IDs, one new SeriesID and the template's length in days.
+// ExpandSeries returns one copy of template for each date of repeat, in order. The copies have one
+// new SeriesID and the template's length in days. The first keeps the template's ID.
 func ExpandSeries(template model.Event, repeat Repeat) ([]model.Event, error) {
 	if template.Kind == model.KindSite {
 		return nil, model.NewFieldError("repeat", "does not apply to a site, which is always on")
@@ -41,6 +41,7 @@ func ExpandSeries(template model.Event, repeat Repeat) ([]model.Event, error) {
 		occurrence.StartDate, occurrence.EndDate = startDate, startDate.AddDays(template.CountDays()-1)
 		occurrences[index] = occurrence
 	}
+	occurrences[0].ID = template.ID
 	return occurrences, nil
 }
 

@@ -17,14 +17,27 @@ type VenueEdit struct {
 	Position *geo.Point         // Nil takes the position of a new or changed postcode.
 }
 
-// CreateVenue stores a new venue and, when publishSiteListing is true, its site listing.
-func CreateVenue(ctx context.Context, db *store.Store, now time.Time, edit VenueEdit, publishSiteListing bool) (*model.Venue, error) {
-	venue, err := applyVenueEdit(ctx, db, model.NewVenue(), edit)
+// CreateVenue stores a new venue and, when publishSiteListing is true, its site listing. It is safe
+// to retry with the same id.
+func CreateVenue(
+	ctx context.Context, db *store.Store, now time.Time, id uuid.UUID, edit VenueEdit, publishSiteListing bool,
+) (*model.Venue, error) {
+	venue := model.NewVenue()
+	venue.ID = id
+	venue, err := applyVenueEdit(ctx, db, venue, edit)
 	if err != nil {
 		return nil, err
 	}
 	venues := []model.Venue{venue}
 	err = db.EditCatalog(ctx, func(tx *store.Store) error {
+		stored, err := tx.GetVenue(ctx, id)
+		if err == nil {
+			venues[0] = *stored
+			return checkVenueRetry(ctx, tx, stored, venue, publishSiteListing)
+		}
+		if !model.HasErrorCode(err, model.CodeNotFound) {
+			return err
+		}
 		if err := WriteVenues(ctx, tx, now, venues, nil); err != nil || !publishSiteListing {
 			return err
 		}

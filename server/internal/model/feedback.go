@@ -1,6 +1,7 @@
 package model
 
 import (
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,6 +30,13 @@ type Feedback struct {
 
 // TableName tells GORM that the table's name is not a plural.
 func (Feedback) TableName() string { return "feedback" }
+
+// DeriveID returns an ID that depends on idempotencyKey and the content. A retry therefore has the
+// ID of the first attempt, and a message that was changed between attempts has a new one.
+func (feedback *Feedback) DeriveID(idempotencyKey uuid.UUID) uuid.UUID {
+	content := []string{string(feedback.Type), feedback.Message, feedback.VenueName, feedback.ReplyEmail}
+	return uuid.NewSHA1(idempotencyKey, []byte(strings.Join(content, "\x00")))
+}
 
 // Validate checks the text fields.
 func (feedback *Feedback) Validate() error {

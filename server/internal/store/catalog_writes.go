@@ -3,7 +3,6 @@ package store
 import (
 	"context"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
 	"hereabouts/server/internal/model"
@@ -32,11 +31,7 @@ func upsertRows[Row any](ctx context.Context, s *Store, rows []Row) error {
 		CreateInBatches(rows, upsertBatchSize).Error)
 }
 
-// DeleteEvents deletes the events with their saves. Call it inside EditCatalog.
-func (s *Store) DeleteEvents(ctx context.Context, ids []uuid.UUID) error {
-	// The cascade would lock the saves in heap order, and could deadlock with a profile change.
-	if _, err := s.LockSavedEventsOfEvents(ctx, ids); err != nil {
-		return err
-	}
-	return translateError(s.db.WithContext(ctx).Where("id IN ?", ids).Delete(&model.Event{}).Error)
+// DeleteEvents deletes the events with their saves. Call it inside EditCatalog, after LockSavedEventsOfEvents.
+func (s *Store) DeleteEvents(ctx context.Context, events []model.Event) error {
+	return translateError(s.db.WithContext(ctx).Delete(&events).Error)
 }

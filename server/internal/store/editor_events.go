@@ -33,28 +33,54 @@ type eventSortKey struct {
 // time. Sites come last.
 func (s *Store) ListEditorEvents(ctx context.Context, filter EventFilter, request PageRequest) (Page[model.Event], error) {
 	page, err := findPage(ctx, s, request, func(tx *gorm.DB, after *eventSortKey) *gorm.DB {
-		query := filterByWordPrefixes(tx.Table("events"), filter.Text)
-		if filter.VenueID != nil {
-			query = query.Where("venue_id = ?", *filter.VenueID)
-		}
-		if filter.Status != nil {
-			query = query.Where("status = ?", *filter.Status)
-		}
-		if filter.NotEndedOn != nil {
-			query = query.Where("last_starts_at >= ?::date", *filter.NotEndedOn)
-		}
-		order, isAfterKey := "last_starts_at, id", "(last_starts_at, id) > (?, ?)"
-		if filter.EndedBefore != nil {
-			query = query.Where("last_starts_at < ?::date", *filter.EndedBefore)
-			order, isAfterKey = "last_starts_at DESC, id DESC", "(last_starts_at, id) < (?, ?)"
-		}
-		if after != nil {
-			query = query.Where(isAfterKey, after.LastStartsAt, after.ID)
-		}
-		pageIDs := query.Select("id").Order(order).Limit(request.Limit + 1) // An index alone can answer this.
-		return tx.Table("events").Where("id IN (?)", pageIDs).Order(order).Preload("Venue")
+		pageIDs := filter.selectIDs(tx, after).Limit(request.Limit + 1)
+		return tx.Table("events").Where("id IN (?)", pageIDs).Order(filter.getOrder()).Preload("Venue")
 	}, func(row sortedEvent) eventSortKey { return eventSortKey{row.LastStartsAt, row.ID} })
 	return mapPage(page, func(row sortedEvent) model.Event { return row.Event }), err
+}
+
+// ListEventIDs returns the IDs of the first limit events of ListEditorEvents.
+func (s *Store) ListEventIDs(ctx context.Context, filter EventFilter, limit int) ([]uuid.UUID, error) {
+	ids := []uuid.UUID{}
+	err := filter.selectIDs(s.db.WithContext(ctx), nil).Limit(limit).Find(&ids).Error
+	return ids, translateError(err)
+}
+
+// selectIDs returns the query for the IDs that follow after, in order. An index alone can answer it.
+func (filter EventFilter) selectIDs(db *gorm.DB, after *eventSortKey) *gorm.DB {
+	query := filterByWordPrefixes(db.Table("events"), filter.Text)
+	if filter.VenueID != nil {
+		query = query.Where("venue_id = ?", *filter.VenueID)
+	}
+	if filter.Status != nil {
+		query = query.Where("status = ?", *filter.Status)
+	}
+	if filter.NotEndedOn != nil {
+		query = query.Where("last_starts_at >= ?::date", *filter.NotEndedOn)
+	}
+	isAfterKey := "(last_starts_at, id) > (?, ?)"
+	if filter.EndedBefore != nil {
+		query = query.Where("last_starts_at < ?::date", *filter.EndedBefore)
+		isAfterKey = "(last_starts_at, id) < (?, ?)"
+	}
+	if after != nil {
+		query = query.Where(isAfterKey, after.LastStartsAt, after.ID)
+	}
+	return query.Select("id").Order(filter.getOrder())
+}
+
+func (filter EventFilter) getOrder() string {
+	if filter.EndedBefore != nil {
+		return "last_starts_at DESC, id DESC"
+	}
+	return "last_starts_at, id"
+}
+
+// HasSiteEvent reports whether the venue has an event of kind site, in any status.
+func (s *Store) HasSiteEvent(ctx context.Context, venueID uuid.UUID) (bool, error) {
+	var rowCount int64
+	err := s.db.WithContext(ctx).Table("events").Where("venue_id = ? AND kind = 'site'", venueID).Count(&rowCount).Error
+	return rowCount > 0, translateError(err)
 }
 
 // ListEventsByID returns the events that exist among ids, in no particular order.

@@ -16,9 +16,9 @@ type newsSortKey struct {
 	ID         uuid.UUID
 }
 
-// CreateNewsItem inserts item.
+// CreateNewsItem inserts item unless a row has its ID.
 func (s *Store) CreateNewsItem(ctx context.Context, item *model.NewsItem) error {
-	return translateError(s.db.WithContext(ctx).Create(item).Error)
+	return translateError(s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(item).Error)
 }
 
 // UpdateNewsItem overwrites the row with item's ID.
