@@ -17,7 +17,7 @@ func allowPreviewOrigins(next http.Handler) http.Handler {
 			return
 		}
 		header.Set("Access-Control-Allow-Origin", origin.String())
-		header.Set("Access-Control-Expose-Headers", "Content-Disposition, ETag, Retry-After, X-Request-Id, X-Session-Token")
+		header.Set("Access-Control-Expose-Headers", "Content-Disposition, ETag, Retry-After, X-Export-Bytes, X-Request-Id, X-Session-Token")
 		if request.Method != http.MethodOptions {
 			next.ServeHTTP(writer, request)
 			return

@@ -64,3 +64,13 @@ func NewInvalidUnsubscribePage() Content {
 		Introduction: "Part of it may be missing, or the account may have been deleted. You can also switch reminder emails off in your profile in the app.",
 	}
 }
+
+// NewBrokenLinkPage returns the page for a truncated sign-in link or an unknown path.
+func NewBrokenLinkPage() Content {
+	return Content{
+		Title:        "This link doesn’t work",
+		Heading:      "This link doesn’t work",
+		Introduction: "Part of it may be missing. Open it again from the email or message that it came in.",
+		Links:        []Link{newLink("Open the app", appURLPrefix)},
+	}
+}
