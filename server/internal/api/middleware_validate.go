@@ -41,6 +41,7 @@ func validateRequest(c *gin.Context) {
 		abortWithProblem(c, model.NewError(model.CodeInvalidRequest, "the query string is not percent-encoded"))
 		return
 	}
+	c.Set(queryKey, query)
 	input := &openapi3filter.RequestValidationInput{
 		Request: c.Request, QueryParams: query, PathParams: map[string]string{}, Options: validationOptions,
 	}
@@ -68,6 +69,9 @@ func validateRequest(c *gin.Context) {
 		abortWithProblem(c, model.NewValidationError(fieldErrors[:min(len(fieldErrors), maxFieldErrorCount)]...))
 	}
 }
+
+// getQuery returns the query string that validateRequest parsed. The generated code calls it.
+func getQuery(c *gin.Context) url.Values { return c.MustGet(queryKey).(url.Values) }
 
 func validateParameter(input *openapi3filter.RequestValidationInput, parameter *openapi3.Parameter) []model.FieldError {
 	values := input.QueryParams[parameter.Name]

@@ -21,6 +21,7 @@ type contextKey int
 
 const (
 	operationKey contextKey = iota
+	queryKey
 	sessionKey
 )
 
