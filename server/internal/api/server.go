@@ -88,7 +88,19 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	RegisterHandlersWithOptions(routes, handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { refuseUndecodableRequest(c, err) },
 	})
-	return router, nil
+	return routeHeadAsGet(router), nil
+}
+
+// routeHeadAsGet answers HEAD, which link previews and uptime monitors send. net/http omits the body,
+// since it reads the method of the original request.
+func routeHeadAsGet(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if request.Method == http.MethodHead {
+			request = request.Clone(request.Context())
+			request.Method = http.MethodGet
+		}
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // detachFromPool gives the handler a copy of the Gin context. Gin reuses the original for the next
