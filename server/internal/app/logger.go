@@ -1,6 +1,7 @@
 package app
 
 import (
+	"bytes"
 	"io"
 	"log/slog"
 	"regexp"
@@ -8,17 +9,20 @@ import (
 
 var emailAddressPattern = regexp.MustCompile(`[^\s<>"(),:;]+@[A-Za-z0-9.-]+\.[A-Za-z][A-Za-z0-9-]+`)
 
-// NewLogger returns a logger that writes JSON lines. It removes email addresses from errors, because
+// NewLogger returns a logger that writes JSON lines. It removes email addresses from them, because
 // a mail provider's reply often quotes the recipient.
 func NewLogger(output io.Writer, level slog.Level) *slog.Logger {
-	return slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: level, ReplaceAttr: redactError}))
+	return slog.New(slog.NewJSONHandler(redactingWriter{output}, &slog.HandlerOptions{Level: level}))
 }
 
-func redactError(_ []string, attribute slog.Attr) slog.Attr {
-	if attribute.Value.Kind() == slog.KindAny {
-		if err, isError := attribute.Value.Any().(error); isError {
-			attribute.Value = slog.StringValue(emailAddressPattern.ReplaceAllString(err.Error(), "[address]"))
-		}
+// redactingWriter relies on slog writing each line in one call.
+type redactingWriter struct{ output io.Writer }
+
+func (w redactingWriter) Write(line []byte) (int, error) {
+	redactedLine := line
+	if bytes.ContainsRune(line, '@') { // The pattern is slow, and every request logs a line.
+		redactedLine = emailAddressPattern.ReplaceAll(line, []byte("[address]"))
 	}
-	return attribute
+	_, err := w.output.Write(redactedLine)
+	return len(line), err
 }
