@@ -22,7 +22,8 @@ const (
 var (
 	bufferPool     = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 	compressorPool = sync.Pool{New: func() any {
-		compressor, _ := gzip.NewWriterLevel(nil, gzip.BestSpeed) // Only an invalid level is an error.
+		// Its small tables stay in the processor's cache, which makes it the fastest for a usual body.
+		compressor, _ := gzip.NewWriterLevel(nil, gzip.StatelessCompression) // Only an invalid level is an error.
 		return compressor
 	}}
 )
