@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -73,4 +74,45 @@ func TestRestoredBackupReplacesCachedCatalog(t *testing.T) {
 	h.editWithSQL("TRUNCATE venues, venue_versions CASCADE; UPDATE catalog_version SET version = 1")
 
 	assert.Empty(t, h.listNearbyNames(""))
+}
+
+// newHarnessWithUnversionedEdit returns a loaded catalogue on the next day. Its one venue has been
+// renamed without the triggers, so only a full load shows the new name.
+func newHarnessWithUnversionedEdit(t *testing.T) *catalogHarness {
+	t.Helper()
+	h := newCatalogHarness(t)
+	h.createListedVenue("Loaded yesterday")
+	h.listNearbyNames("")
+	h.editWithSQL(`ALTER TABLE venues DISABLE TRIGGER record_update;
+		UPDATE venues SET name = 'Loaded today';
+		ALTER TABLE venues ENABLE TRIGGER record_update`)
+	h.Clock.Advance(24 * time.Hour)
+	return h
+}
+
+func TestFirstRequestOfDayDoesNotLoadWholeCatalog(t *testing.T) {
+	t.Parallel()
+	h := newHarnessWithUnversionedEdit(t)
+
+	assert.Equal(t, []string{"Loaded yesterday"}, h.listNearbyNames(""))
+}
+
+func TestDailyJobLoadsWholeCatalog(t *testing.T) {
+	t.Parallel()
+	h := newHarnessWithUnversionedEdit(t)
+
+	h.RunJobs()
+
+	assert.Equal(t, []string{"Loaded today"}, h.listNearbyNames(""))
+}
+
+func TestEditAfterDailyLoadReachesCachedPins(t *testing.T) {
+	t.Parallel()
+	h := newHarnessWithUnversionedEdit(t)
+	h.Guest().Get("/pins")
+	h.RunJobs()
+
+	h.createListedVenue("Added")
+
+	assert.Len(t, getPublic[api.PinList](h, "/pins").Pins, 2)
 }

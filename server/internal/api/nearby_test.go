@@ -44,6 +44,26 @@ func TestNearbyEncodesNameAndEveryPartOfHours(t *testing.T) {
 	assert.Equal(t, venue.OpeningHours.ResolveDay(h.getDate(0)), listed.Hours)
 }
 
+func TestNearbyHoursFollowEachWeekdayAndException(t *testing.T) {
+	t.Parallel()
+	h := newCatalogHarness(t)
+	venue := h.createListedVenue("Club", func(venue *model.Venue) {
+		venue.OpeningHours = &model.OpeningHours{
+			Weekly: []model.WeeklyPeriod{
+				{Weekday: time.Tuesday, Opens: model.NewTimeOfDay(10, 0), Closes: model.NewTimeOfDay(18, 0)},
+				{Weekday: time.Saturday, Opens: model.NewTimeOfDay(22, 0), Closes: model.NewTimeOfDay(3, 0)},
+			},
+			Exceptions: []model.HoursException{{Date: model.NewDate(2027, time.June, 12)}},
+		}
+	})
+
+	for dayIndex := range 14 {
+		date := h.getDate(dayIndex)
+		listed := h.getNearby(fixtures.SouthKensington, "&date="+date.String()).Venues[0]
+		assert.Equal(t, venue.OpeningHours.ResolveDay(date), listed.Hours, date)
+	}
+}
+
 func TestNearbyEncodesLongList(t *testing.T) {
 	t.Parallel()
 	h := newCatalogHarness(t)

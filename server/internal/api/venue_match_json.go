@@ -30,16 +30,15 @@ type nearbyResponse struct {
 func (response *nearbyResponse) VisitListNearbyVenuesResponse(writer http.ResponseWriter) error {
 	writer.Header().Set("Content-Type", gin.MIMEJSON)
 	prefix := `{"insideCoverage":` + strconv.FormatBool(response.isInsideCoverage) + `,"venues":[`
-	dateText := response.date.String()
-	var day model.DayHours
+	hoursPrefix := `,"hours":{"date":"` + response.date.String() + `",`
 
 	return writeMatches(writer, prefix, response.matches, func(chunk []byte, match catalog.VenueMatch) []byte {
 		if startTime := match.GetFirstStartTime(); startTime != nil {
 			chunk = appendTimeOfDay(append(chunk, `,"firstStartTime":`...), *startTime)
 		}
-		if hours := match.Venue.OpeningHours; hours != nil {
-			hours.ResolveDayInto(&day, response.date)
-			chunk = appendDayHours(append(chunk, `,"hours":`...), &day, dateText)
+		if match.Venue.OpeningHours != nil {
+			chunk = append(append(chunk, hoursPrefix...), match.Venue.GetHoursJSON(response.date)...)
+			chunk = append(chunk, '}')
 		}
 		return appendHundredths(append(chunk, `,"distanceMeters":`...), match.DistanceMeters)
 	})
@@ -62,7 +61,7 @@ func writeMatches(
 		if index > 0 {
 			chunk = append(chunk, ',')
 		}
-		chunk = append(append(chunk, '{'), match.Venue.PinJSON...)
+		chunk = append(append(chunk, '{'), match.Venue.GetPinJSON()...)
 		chunk = strconv.AppendInt(append(chunk, `,"eventCount":`...), int64(match.EventCount), 10)
 		chunk = append(appendMembers(chunk, match), '}')
 		if len(chunk) >= jsonChunkBytes {
@@ -74,25 +73,6 @@ func writeMatches(
 	}
 	_, err := writer.Write(append(chunk, "]}"...))
 	return err
-}
-
-func appendDayHours(chunk []byte, day *model.DayHours, dateText string) []byte {
-	chunk = append(append(append(chunk, `{"date":"`...), dateText...), `","periods":[`...)
-	for index, period := range day.Periods {
-		if index > 0 {
-			chunk = append(chunk, ',')
-		}
-		chunk = appendTimeOfDay(append(chunk, `{"opens":`...), period.Opens)
-		chunk = append(appendTimeOfDay(append(chunk, `,"closes":`...), period.Closes), '}')
-	}
-	chunk = append(chunk, ']')
-	if day.IsException {
-		chunk = append(chunk, `,"isException":true`...)
-	}
-	if day.OvernightUntil != nil {
-		chunk = appendTimeOfDay(append(chunk, `,"overnightUntil":`...), *day.OvernightUntil)
-	}
-	return append(chunk, '}')
 }
 
 func appendTimeOfDay(chunk []byte, timeOfDay model.TimeOfDay) []byte {

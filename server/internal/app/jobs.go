@@ -11,6 +11,7 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"hereabouts/server/internal/editing"
+	"hereabouts/server/internal/model"
 )
 
 const (
@@ -28,6 +29,9 @@ type job struct {
 func (app *App) listJobs() []job {
 	return []job{
 		{"deliver reminders", everyMinute, app.deliverReminders},
+		{"compact the catalogue index", everyHour, func(ctx context.Context) error {
+			return app.catalog.Compact(ctx, model.ToLondonDate(app.now()))
+		}},
 		{"purge expired sign-in data", everyHour, app.Auth.PurgeExpired},
 		{"purge expired import files", everyHour, app.imports.PurgeExpired},
 		{"purge unused photos", everyHour, func(ctx context.Context) error {

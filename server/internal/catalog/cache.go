@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"runtime/debug"
+	"sync"
 	"sync/atomic"
 	"time"
 
@@ -15,16 +16,14 @@ import (
 	"hereabouts/server/internal/store"
 )
 
-const (
-	versionQueryTimeout = 5 * time.Second
-	loadTimeout         = 2 * time.Minute
-)
+const versionQueryTimeout = 5 * time.Second
 
 // Cache keeps one Snapshot in step with the database. It is safe for concurrent use.
 type Cache struct {
 	store        *store.Store
 	lease        atomic.Pointer[lease]
 	refreshGroup singleflight.Group
+	writeMutex   sync.Mutex // Held to replace lease.
 }
 
 // lease is a snapshot that may be served, without a query, to a request that arrives before expiresAt.
@@ -70,6 +69,23 @@ func (cache *Cache) GetSnapshot(ctx context.Context, today model.Date) (*Snapsho
 	}
 }
 
+// Compact drops the events that ended before today and the words that are no longer used, by loading
+// the whole catalogue once a day. Requests use the previous snapshot meanwhile.
+func (cache *Cache) Compact(ctx context.Context, today model.Date) error {
+	if current := cache.lease.Load().snapshot; !current.isUsableOn(today) || !current.loadDate.Before(today) {
+		return nil
+	}
+	snapshot, err := loadSnapshot(ctx, cache.store, &Snapshot{}, today)
+	if err != nil {
+		return err
+	}
+	cache.writeMutex.Lock()
+	defer cache.writeMutex.Unlock()
+	snapshot.Revision = cache.lease.Load().snapshot.Revision + 1
+	cache.lease.Store(&lease{snapshot: snapshot}) // Already expired, so edits made during the load are read first.
+	return nil
+}
+
 // startRefresh joins the refresh in progress, or starts one. Callers share it, so it has no caller's context.
 func (cache *Cache) startRefresh(today model.Date) <-chan singleflight.Result {
 	return cache.refreshGroup.DoChan("", func() (any, error) { return nil, cache.refresh(context.Background(), today) })
@@ -77,6 +93,8 @@ func (cache *Cache) startRefresh(today model.Date) <-chan singleflight.Result {
 
 // refresh renews the lease, after loading whatever has changed.
 func (cache *Cache) refresh(ctx context.Context, today model.Date) error {
+	cache.writeMutex.Lock()
+	defer cache.writeMutex.Unlock()
 	expiresAt := time.Now().Add(store.CatalogVersionLease)
 	versionCtx, cancelVersionQuery := context.WithTimeout(ctx, versionQueryTimeout)
 	defer cancelVersionQuery()
@@ -87,9 +105,7 @@ func (cache *Cache) refresh(ctx context.Context, today model.Date) error {
 
 	snapshot := cache.lease.Load().snapshot
 	if version != snapshot.version || !snapshot.isUsableOn(today) {
-		loadCtx, cancelLoad := context.WithTimeout(ctx, loadTimeout)
-		defer cancelLoad()
-		if snapshot, err = loadSnapshot(loadCtx, cache.store, snapshot, today); err != nil {
+		if snapshot, err = loadSnapshot(ctx, cache.store, snapshot, today); err != nil {
 			return err
 		}
 	}

@@ -9,7 +9,7 @@ import (
 	"hereabouts/server/internal/model"
 )
 
-const typicalMatchCount = 128
+const typicalMatchCount = 64
 
 // VenueQuery selects the venues with something on.
 type VenueQuery struct {

@@ -16,20 +16,20 @@ type ranking[Item any] struct {
 	firstBySeries map[uuid.UUID]Item
 }
 
-// add offers an item. Of the items that share a seriesID, only the first in the ordering counts.
-func (r *ranking[Item]) add(item Item, seriesID *uuid.UUID) {
+// add offers an item. Of the items that share a seriesID other than uuid.Nil, only the first in the ordering counts.
+func (r *ranking[Item]) add(item Item, seriesID uuid.UUID) {
 	if r.isBeyondLimit(item) {
 		return
 	}
-	if seriesID == nil {
+	if seriesID == uuid.Nil {
 		r.insert(item)
 		return
 	}
 	if r.firstBySeries == nil {
 		r.firstBySeries = map[uuid.UUID]Item{}
 	}
-	if first, isSeen := r.firstBySeries[*seriesID]; !isSeen || r.compare(item, first) < 0 {
-		r.firstBySeries[*seriesID] = item
+	if first, isSeen := r.firstBySeries[seriesID]; !isSeen || r.compare(item, first) < 0 {
+		r.firstBySeries[seriesID] = item
 	}
 }
 

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"hereabouts/server/internal/model"
 )
 
@@ -92,7 +94,7 @@ func (snapshot *Snapshot) rankVenues(matcher *nameMatcher) []scoredMatch {
 			}
 		}
 		if bestScore != math.MaxInt {
-			matches.add(scoredMatch{EventMatch{Venue: venue}, bestScore}, nil)
+			matches.add(scoredMatch{EventMatch{Venue: venue}, bestScore}, uuid.Nil)
 		}
 	}
 	return matches.listItems()
@@ -121,13 +123,13 @@ func (snapshot *Snapshot) rankEvents(matcher *nameMatcher, today model.Date) []s
 
 // ListLaterOccurrences returns the later events of the match's series at the same venue, in order.
 func (match EventMatch) ListLaterOccurrences() []*Event {
-	if match.Event.seriesID == nil {
+	if match.Event.seriesID == uuid.Nil {
 		return nil
 	}
 	var occurrences []*Event
 	for index := range match.Venue.events {
 		event := &match.Venue.events[index]
-		if event.seriesID != nil && *event.seriesID == *match.Event.seriesID && compareByStart(event, match.Event) > 0 {
+		if event.seriesID == match.Event.seriesID && compareByStart(event, match.Event) > 0 {
 			occurrences = append(occurrences, event)
 		}
 	}

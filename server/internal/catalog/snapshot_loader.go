@@ -4,15 +4,17 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"encoding/json"
 	"maps"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
 	"hereabouts/server/internal/model"
 	"hereabouts/server/internal/store"
 )
+
+const loadTimeout = 2 * time.Minute
 
 // snapshotLoader builds a snapshot from the previous one and the venues that have changed since.
 type snapshotLoader struct {
@@ -21,9 +23,11 @@ type snapshotLoader struct {
 	loadedVenues map[uuid.UUID]*Venue
 }
 
-// loadSnapshot reloads the venues that changed after previous. On a new day it reloads them all,
-// which drops the events that have ended and the words that are no longer used.
+// loadSnapshot reloads the venues that changed after previous, or all of them when previous is not
+// usable on today.
 func loadSnapshot(ctx context.Context, db *store.Store, previous *Snapshot, today model.Date) (*Snapshot, error) {
+	ctx, cancel := context.WithTimeout(ctx, loadTimeout)
+	defer cancel()
 	loader := snapshotLoader{snapshot: Snapshot{Revision: previous.Revision + 1, loadDate: today}}
 	var sinceVersion int64
 	if previous.isUsableOn(today) {
@@ -35,7 +39,7 @@ func loadSnapshot(ctx context.Context, db *store.Store, previous *Snapshot, toda
 	if err := db.ReadCatalog(ctx, sinceVersion, minEndDate, addChanges, loader.addEvent); err != nil {
 		return nil, err
 	}
-	return loader.buildSnapshot()
+	return loader.buildSnapshot(), nil
 }
 
 func (loader *snapshotLoader) addChanges(previous *Snapshot, changes store.CatalogChanges) {
@@ -71,7 +75,7 @@ func (loader *snapshotLoader) addEvent(event *model.Event) {
 	venue.events = append(venue.events, Event{
 		ID:          event.ID,
 		Dates:       event.GetRunDates(),
-		seriesID:    event.SeriesID,
+		seriesID:    *cmp.Or(event.SeriesID, &uuid.Nil),
 		titleOffset: int32(titleOffset),
 		titleLength: int16(len(venue.titleWords) - titleOffset),
 		startMinute: toOptionalMinute(event.StartTime),
@@ -81,18 +85,14 @@ func (loader *snapshotLoader) addEvent(event *model.Event) {
 	})
 }
 
-func (loader *snapshotLoader) buildSnapshot() (*Snapshot, error) {
+func (loader *snapshotLoader) buildSnapshot() *Snapshot {
 	entries := loader.keptEntries
 	// Allocating in order of position puts the data of neighbouring venues together in memory.
 	for _, loaded := range slices.SortedFunc(maps.Values(loader.loadedVenues), compareByPosition) {
-		venue, err := loader.compactVenue(loaded)
-		if err != nil {
-			return nil, err
-		}
-		entries = append(entries, positionEntry{point: venue.getPoint(), venue: venue})
+		entries = append(entries, newPositionEntry(loader.compactVenue(loaded)))
 	}
 	slices.SortFunc(entries, func(a, b positionEntry) int {
-		if order := comparePositions(a.point, b.point); order != 0 {
+		if order := a.key.compare(b.key); order != 0 {
 			return order // Most comparisons end here, without reading the venues.
 		}
 		return compareByPosition(a.venue, b.venue)
@@ -100,11 +100,11 @@ func (loader *snapshotLoader) buildSnapshot() (*Snapshot, error) {
 
 	snapshot := loader.snapshot
 	snapshot.venues, snapshot.words = entries, snapshot.vocabulary.words
-	return &snapshot, nil
+	return &snapshot
 }
 
 // compactVenue returns a complete copy of a loaded venue, without spare capacity.
-func (loader *snapshotLoader) compactVenue(loaded *Venue) (*Venue, error) {
+func (loader *snapshotLoader) compactVenue(loaded *Venue) *Venue {
 	venue := &Venue{Venue: loaded.Venue, events: slices.Clone(loaded.events), titleWords: slices.Clone(loaded.titleWords)}
 	slices.SortFunc(venue.events, func(a, b Event) int { return compareByStart(&a, &b) })
 	if hours := loaded.OpeningHours; hours != nil {
@@ -114,21 +114,13 @@ func (loader *snapshotLoader) compactVenue(loaded *Venue) (*Venue, error) {
 	for _, name := range append([]string{venue.Name}, venue.OtherNames...) {
 		venue.names = append(venue.names, loader.snapshot.vocabulary.indexName(name))
 	}
-
-	pin, err := json.Marshal(struct {
-		ID       uuid.UUID           `json:"id"`
-		Name     string              `json:"name"`
-		Category model.VenueCategory `json:"category"`
-		Lat      float64             `json:"lat"`
-		Lon      float64             `json:"lon"`
-	}{venue.ID, venue.Name, venue.Category, venue.Lat, venue.Lon})
-	venue.PinJSON = bytes.Trim(pin, "{}")
-	return venue, err
+	venue.encoded = encodeVenue(&venue.Venue)
+	return venue
 }
 
 // compareByPosition is a total order, so every replica encodes the same bytes and sends the same ETag.
 func compareByPosition(a, b *Venue) int {
-	return cmp.Or(comparePositions(a.getPoint(), b.getPoint()), compareIDs(a.ID, b.ID))
+	return cmp.Or(toPositionKey(a.getPoint()).compare(toPositionKey(b.getPoint())), compareIDs(a.ID, b.ID))
 }
 
 func compareByStart(a, b *Event) int {

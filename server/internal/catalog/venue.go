@@ -11,24 +11,22 @@ import (
 
 // Venue is an indexed venue. Its description, opening notes and website are not loaded.
 type Venue struct {
-	// PinJSON is the JSON members id, name, category, lat and lon, without braces. Encoding them
-	// once saves most of the work of answering a nearby search.
-	PinJSON []byte
-
-	events     []Event            // Sorted by first date, and then by start time.
+	events     []Event // Sorted by first date, and then by start time.
+	encoded    encodedVenue
 	hours      model.OpeningHours // What OpeningHours points to, stored here to save a cache miss.
 	titleWords []wordID           // The words of every event's title.
 	names      []indexedName
 	model.Venue
 }
 
-// Event is the part of an event that queries filter and sort by, in as few bytes as is practical.
+// Event is the part of an event that queries filter and sort by. It is small, and has no pointer
+// for the garbage collector to follow.
 type Event struct {
 	ID    uuid.UUID
 	Dates model.DateRange
 
-	seriesID    *uuid.UUID
-	titleOffset int32 // Into the venue's titleWords.
+	seriesID    uuid.UUID // uuid.Nil outside a series.
+	titleOffset int32     // Into the venue's titleWords.
 	titleLength int16
 	startMinute optionalMinute
 	endMinute   optionalMinute

@@ -46,10 +46,25 @@ func NewBoxAround(center Point, radiusMeters float64) Box {
 }
 
 // MeasureDistance returns the great-circle (haversine) distance in metres.
-func MeasureDistance(from, to Point) float64 {
-	latSine := math.Sin((to.Lat - from.Lat) * radiansPerDegree / 2)
-	lonSine := math.Sin((to.Lon - from.Lon) * radiansPerDegree / 2)
-	haversine := latSine*latSine + math.Cos(from.Lat*radiansPerDegree)*math.Cos(to.Lat*radiansPerDegree)*lonSine*lonSine
+func MeasureDistance(from, to Point) float64 { return from.ToVector().MeasureDistance(to.ToVector()) }
+
+// Vector is a position on the unit sphere. Store one for a point that is measured many times, since
+// the conversion is most of the cost of a measurement.
+type Vector struct {
+	x, y, z float64
+}
+
+// ToVector returns the point's position on the unit sphere.
+func (point Point) ToVector() Vector {
+	latSine, latCosine := math.Sincos(point.Lat * radiansPerDegree)
+	lonSine, lonCosine := math.Sincos(point.Lon * radiansPerDegree)
+	return Vector{x: latCosine * lonCosine, y: latCosine * lonSine, z: latSine}
+}
+
+// MeasureDistance returns the great-circle distance in metres.
+func (from Vector) MeasureDistance(to Vector) float64 {
+	x, y, z := to.x-from.x, to.y-from.y, to.z-from.z
+	haversine := (x*x + y*y + z*z) / 4 // The square of half the chord.
 	return 2 * earthRadiusMeters * math.Asin(math.Sqrt(min(haversine, 1)))
 }
 

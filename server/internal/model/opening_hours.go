@@ -49,25 +49,27 @@ func (hours *OpeningHours) ResolveDay(date Date) *DayHours {
 	if hours == nil {
 		return nil
 	}
-	day := &DayHours{Periods: []OpeningPeriod{}}
-	hours.ResolveDayInto(day, date)
-	return day
-}
-
-// ResolveDayInto overwrites day with the hours on date, reusing its Periods. hours must not be nil.
-func (hours *OpeningHours) ResolveDayInto(day *DayHours, date Date) {
-	day.Date, day.OvernightUntil = date, nil
-	previousPeriods, _ := hours.appendPeriods(day.Periods[:0], date.AddDays(-1))
+	day := &DayHours{Date: date}
+	day.Periods, day.IsException = hours.listPeriods(date)
+	previousPeriods, _ := hours.listPeriods(date.AddDays(-1))
 	for _, period := range previousPeriods {
 		if period.closesNextDay() && period.Closes != NewTimeOfDay(0, 0) {
 			day.OvernightUntil = new(period.Closes)
 		}
 	}
-	day.Periods, day.IsException = hours.appendPeriods(previousPeriods[:0], date)
+	return day
 }
 
-// appendPeriods adds the periods that open on date, in order, to the empty slice periods.
-func (hours *OpeningHours) appendPeriods(periods []OpeningPeriod, date Date) (_ []OpeningPeriod, isException bool) {
+// IsRegularOn reports whether the weekly periods alone decide what ResolveDay returns for date.
+func (hours *OpeningHours) IsRegularOn(date Date) bool {
+	return !slices.ContainsFunc(hours.Exceptions, func(exception HoursException) bool {
+		return exception.Date == date || exception.Date == date.AddDays(-1)
+	})
+}
+
+// listPeriods returns the periods that open on date, in order.
+func (hours *OpeningHours) listPeriods(date Date) (periods []OpeningPeriod, isException bool) {
+	periods = []OpeningPeriod{}
 	for _, exception := range hours.Exceptions {
 		if exception.Date == date {
 			isException = true
@@ -84,9 +86,7 @@ func (hours *OpeningHours) appendPeriods(periods []OpeningPeriod, date Date) (_ 
 			}
 		}
 	}
-	if len(periods) > 1 {
-		slices.SortFunc(periods, func(a, b OpeningPeriod) int { return a.Opens.Compare(b.Opens) })
-	}
+	slices.SortFunc(periods, func(a, b OpeningPeriod) int { return a.Opens.Compare(b.Opens) })
 	return periods, isException
 }
 
