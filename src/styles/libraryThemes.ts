@@ -1,32 +1,24 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as DefaultPaperTheme } from 'react-native-paper';
 
 import { fonts, type Theme } from './theme';
 
-/** Derives React Native Paper's theme from the app's. */
-export function getPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+/**
+ * Derives React Native Paper's theme from the app's. Importing `MD3LightTheme` or `MD3DarkTheme`
+ * would bundle all of Paper, because its Babel plugin maps neither.
+ */
+export function getPaperTheme({ isDark, colors }: Theme) {
   return {
-    ...base,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
     colors: {
-      ...base.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      primaryContainer: tones.primary.tint,
-      onPrimaryContainer: tones.primary.foreground,
-      background: colors.background,
-      onBackground: colors.text,
-      surface: colors.surface,
       onSurface: colors.text,
-      surfaceVariant: colors.surfaceMuted,
-      onSurfaceVariant: colors.textSecondary,
-      outline: colors.inputBorder,
-      outlineVariant: colors.border,
-      error: colors.error,
-      onError: colors.onError,
+      onSurfaceDisabled: colors.inputBorder,
       backdrop: colors.backdrop,
-      elevation: { ...base.colors.elevation, level3: colors.surface },
+      elevation: { ...DefaultPaperTheme.colors.elevation, level3: colors.surface },
     },
   };
 }

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import appIcon from '../../../assets/icon.png';
+import appIcon from '../../../assets/icon-small.png';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
