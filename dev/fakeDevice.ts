@@ -90,6 +90,7 @@ export function createFakeDevice(
       settings.isConnected
         ? sendRequest(request, init)
         : Promise.reject(new TypeError('Network request failed')),
+    generateId: () => crypto.randomUUID(),
     haptics: { playLightImpact: () => void (log.hapticCount += 1) },
     linking: {
       openUrl: async (url) => void log.openedUrls.push(url),

@@ -115,6 +115,8 @@ export interface Services {
   filePicker: FilePickerService;
   /** For downloaded values too large for `storage`. The system may evict them. */
   fileStorage: KeyValueStorage;
+  /** Returns a random UUID. Hermes has no `crypto`. */
+  generateId: () => string;
   haptics: HapticsService;
   linking: LinkingService;
   location: LocationService;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser, createId } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
@@ -24,7 +24,7 @@ it('credits the postcode data', async () => {
   expect(screen.getByText(/Contains Royal Mail data/)).toBeOnTheScreen();
 });
 
-it('sends a guest’s report of a missing venue and empties the form', async () => {
+it('sends a guest’s report of a missing venue', async () => {
   const params = { missingVenueName: 'Fan Museum' };
   const { user, pressButton, server } = await writeMessage({ params });
 
@@ -38,8 +38,17 @@ it('sends a guest’s report of a missing venue and empties the form', async () 
       message: MESSAGE,
       venueName: 'Fan Museum',
       replyEmail: 'guest@example.com',
+      idempotencyKey: expect.any(String),
     },
   ]);
+});
+
+it('empties the form after a send', async () => {
+  const { pressButton } = await writeMessage();
+
+  await pressButton('Send');
+
+  await screen.findByText(/Your message has been sent/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
@@ -63,7 +72,7 @@ it.each([
   expect(server.getRequests('POST /feedback')).toEqual([]);
 });
 
-it('keeps the text of a failed send, which can then be sent again', async () => {
+it('repeats a failed send with the same text and idempotency key', async () => {
   const routes = { 'POST /feedback': createProblem(503, 'unavailable') };
   const { pressButton, server } = await writeMessage({ routes });
   await pressButton('Send');
@@ -73,7 +82,21 @@ it('keeps the text of a failed send, which can then be sent again', async () => 
   await pressButton('Send');
 
   await screen.findByText(/Your message has been sent/);
-  expect(server.getRequests('POST /feedback').at(-1)?.body).toMatchObject({ message: MESSAGE });
+  const [firstAttempt, secondAttempt] = server.getRequests('POST /feedback');
+  expect(secondAttempt?.body).toEqual(firstAttempt?.body);
+});
+
+it('gives the next message a new idempotency key', async () => {
+  const { user, pressButton, server } = await writeMessage();
+  await pressButton('Send');
+  await screen.findByText(/Your message has been sent/);
+
+  await user.paste(screen.getByLabelText('Message'), MESSAGE);
+  await pressButton('Send');
+
+  await waitFor(() => expect(server.getRequests('POST /feedback')).toHaveLength(2));
+  const [firstMessage, secondMessage] = server.getRequests('POST /feedback');
+  expect(secondMessage?.body).not.toEqual(firstMessage?.body);
 });
 
 it('shows the server’s error about a field', async () => {

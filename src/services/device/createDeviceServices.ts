@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../types';
 
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     fetch: (request, init) => fetch(request, init),
     filePicker,
     fileStorage,
+    generateId: randomUUID,
     haptics,
     linking,
     location,
