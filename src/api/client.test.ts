@@ -105,11 +105,14 @@ test('uploads bytes unchanged', async () => {
   expect(server.getRequests('POST /editor/photos')[0]?.body).toEqual(bytes);
 });
 
-test('allows an upload longer than the server’s 120-second deadline', async () => {
-  const timeoutSpy = jest.spyOn(AbortSignal, 'timeout');
-  const { api } = setUpClient({ 'POST /editor/photos': { id: 'photo' } });
+test.each(['/editor/photos', '/editor/event-batches'] as const)(
+  'allows POST %s longer than the server’s 300-second deadline',
+  async (path) => {
+    const timeoutSpy = jest.spyOn(AbortSignal, 'timeout');
+    const { api } = setUpClient({});
 
-  await api.POST('/editor/photos', createUploadOptions(Uint8Array.of(1)));
+    await api.POST(path, { body: undefined as never });
 
-  expect(timeoutSpy.mock.lastCall?.[0]).toBeGreaterThan(120_000);
-});
+    expect(timeoutSpy.mock.lastCall?.[0]).toBeGreaterThan(300_000);
+  },
+);

@@ -15,7 +15,7 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 /** Each exceeds the operation's `x-timeout-seconds`, so that the server's own answer arrives. */
 const LONG_TIMEOUTS: [urlPattern: RegExp, timeoutMs: number][] = [
   [/\/auth\/request$/, 25_000],
-  [/\/editor\/(photos|imports|exports)\b/, 310_000],
+  [/\/editor\/(photos|imports|exports|event-batches)\b/, 310_000],
   [/\/offline-listings$/, 60_000],
 ];
 
