@@ -47,6 +47,7 @@ export const auth = {
     usedCode: 'That code has already been used. Send a new one to carry on.',
     tooManyAttempts: 'Too many wrong codes. Tap the link in the email, or send a new code.',
     addressLocked: 'Too many wrong codes today. Tap the link in the email to sign in instead.',
+    addressRefused: 'We can’t send email to this address. Check it for typos, or use another.',
     rateLimited: 'Too many requests. Try again in {{duration}}.',
     mailUnavailable: 'We can’t send email just now. Please try again in a few minutes.',
   },

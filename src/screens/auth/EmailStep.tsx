@@ -1,7 +1,6 @@
 import Joi from 'joi';
 import { useTranslation } from 'react-i18next';
 
-import { hasStatus } from '../../api/errors';
 import { Button } from '../../components/controls/Button';
 import { FormError } from '../../components/form/FormError';
 import { EMAIL_INPUT_PROPS, TextField } from '../../components/form/TextField';
@@ -12,7 +11,7 @@ import { emailSchema } from '../../utils/emailSchema';
 
 import { StepHeader } from './StepHeader';
 import { useChallengeStore, useStartChallenge } from './challenge';
-import { getSignInErrorMessage } from './signInErrors';
+import { getSignInErrorMessage, isAddressRefused } from './signInErrors';
 
 const schema = Joi.object<{ email: string }>({ email: emailSchema.required() });
 
@@ -29,11 +28,8 @@ export function EmailStep({ onCodeSent }: { onCodeSent: () => void }) {
       await startChallenge(email);
       onCodeSent();
     } catch (error) {
-      if (hasStatus(error, 400)) {
-        form.setError('email', { message: t('common.validation.email') });
-      } else {
-        form.setError('root.server', { message: getSignInErrorMessage(error) });
-      }
+      const field = isAddressRefused(error) ? 'email' : 'root.server';
+      form.setError(field, { message: getSignInErrorMessage(error) });
     }
   });
 

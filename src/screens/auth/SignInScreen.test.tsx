@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildUser, NOW } from '../../../test/factories';
@@ -116,6 +117,19 @@ test.each([
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(member.email);
+});
+
+test('an address that cannot receive email is reported as the field’s error', async () => {
+  const errors = [{ field: 'email', message: 'cannot receive email' }];
+  const problem = createProblem(400, 'invalid_request', { errors });
+  const { submitEmail } = await renderSignIn({ routes: { [REQUEST]: problem } });
+
+  await submitEmail();
+
+  await screen.findByText(/We can’t send email to this address/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Email: We can’t send email to this address/),
+  );
 });
 
 test('a new code can be sent when the countdown ends, and replaces the old one', async () => {

@@ -2,9 +2,15 @@ import { ApiError, getErrorMessage } from '../../api/errors';
 import { i18n } from '../../i18n';
 import { formatDuration } from '../../utils/dates';
 
+/** Reports an address that is malformed or that the mail provider will not deliver to. */
+export function isAddressRefused(error: unknown): boolean {
+  return error instanceof ApiError && error.fieldErrors.some(({ field }) => field === 'email');
+}
+
 /** Returns the text for a failure to request or verify a code. */
 export function getSignInErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return getErrorMessage(error);
+  if (isAddressRefused(error)) return i18n.t('auth.errors.addressRefused');
   const { code, retryAfterSeconds } = error;
   switch (code) {
     case 'wrong_code':
