@@ -12,6 +12,8 @@ import (
 	"hereabouts/server/test/testdb"
 )
 
+const macintoshContent = "name,postcode\nCaf\x8e,SW7 2DD\n"
+
 // runImportCommand imports content, with flags after the path, and returns the result.
 func runImportCommand(t *testing.T, db *testdb.Database, subject, content string, flags ...string) commandResult {
 	t.Helper()
@@ -55,15 +57,17 @@ func TestImportPublishesEventsAtTheNamedVenue(t *testing.T) {
 	assert.Equal(t, 1, db.CountRows(t, "events WHERE status = 'published'"))
 }
 
-func TestImportNamesTheEncodingFlagAndThenUsesIt(t *testing.T) {
+func TestImportNamesTheEncodingFlagForAFileThatIsNotUnicode(t *testing.T) {
 	t.Parallel()
-	db := testdb.New(t)
-	const content = "name,postcode\nCaf\x8e,SW7 2DD\n"
-	result := runImportCommand(t, db, "venues", content)
+	result := runImportCommand(t, testdb.New(t), "venues", macintoshContent)
 
 	assert.Equal(t, exitFailure, result.exitCode)
 	assert.Contains(t, result.stderr, "--encoding macintosh")
-	assert.Contains(t, runImportCommand(t, db, "venues", content, "--encoding", "macintosh").stdout, "Café")
+}
+
+func TestImportDecodesTheNamedEncoding(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, runImportCommand(t, testdb.New(t), "venues", macintoshContent, "--encoding", "macintosh").stdout, "Café")
 }
 
 func TestImportFailsWhenEveryRowIsRefused(t *testing.T) {

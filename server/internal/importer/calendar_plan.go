@@ -72,16 +72,15 @@ func toExternalID(entry calendar.Entry, occurrence calendar.Occurrence) string {
 
 // planCalendarCancellations cancels the stored events that a calendar's entries no longer produce,
 // and counts each entry that has no rows. Call it after the rows are planned.
-func (p *eventPlanner) planCalendarCancellations(storedEvents []model.Event) {
+func (p *eventPlanner) planCalendarCancellations(storedEvents []*model.Event) {
 	if len(p.source.calendarEntries) == 0 {
 		return
 	}
 	occurrencesByUID := map[string][]*model.Event{}
-	for index := range storedEvents {
-		externalID := storedEvents[index].ExternalID
-		if separatorIndex := strings.LastIndex(externalID, occurrenceSeparator); separatorIndex > 0 {
-			uid := externalID[:separatorIndex]
-			occurrencesByUID[uid] = append(occurrencesByUID[uid], &storedEvents[index])
+	for _, event := range storedEvents {
+		if separatorIndex := strings.LastIndex(event.ExternalID, occurrenceSeparator); separatorIndex > 0 {
+			uid := event.ExternalID[:separatorIndex]
+			occurrencesByUID[uid] = append(occurrencesByUID[uid], event)
 		}
 	}
 	isUIDRefused := map[string]bool{}

@@ -11,12 +11,6 @@ import (
 
 const weeklyTalk = "UID:talk@example.com|SUMMARY:Talk|DTSTART:20270326T183000|RRULE:FREQ=WEEKLY;COUNT=2"
 
-// buildCalendar wraps entries whose properties are separated by vertical bars.
-func buildCalendar(entries ...string) string {
-	text := "BEGIN:VCALENDAR|BEGIN:VEVENT|" + strings.Join(entries, "|END:VEVENT|BEGIN:VEVENT|") + "|END:VEVENT|END:VCALENDAR|"
-	return strings.ReplaceAll(text, "|", "\r\n")
-}
-
 func TestACalendarsTimesAndExclusiveEndAreStoredAsLondons(t *testing.T) {
 	c := newCatalogWithVenue(t)
 	c.importEvents(buildCalendar("SUMMARY:A|DTSTART:20270710T110000", "SUMMARY:B|DTSTART:20270710T100000Z",
@@ -32,6 +26,11 @@ func TestARepeatingEntryBecomesASeries(t *testing.T) {
 	events := c.listEvents()
 	assert.NotNil(t, events[0].SeriesID)
 	assert.Equal(t, events[0].SeriesID, events[1].SeriesID)
+}
+
+func TestASecondImportOfASeriesChangesNothing(t *testing.T) {
+	c := newCatalogWithVenue(t)
+	c.importEvents(buildCalendar(weeklyTalk))
 	assert.Equal(t, importer.Counts{Unchanged: 2}, c.importEvents(buildCalendar(weeklyTalk)).Counts)
 }
 

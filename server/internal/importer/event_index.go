@@ -20,14 +20,14 @@ type eventIndex struct {
 	byKey        map[eventKey][]*model.Event
 }
 
-func newEventIndex(events []model.Event) *eventIndex {
+func newEventIndex(events []*model.Event) *eventIndex {
 	index := &eventIndex{
 		byID:         make(map[uuid.UUID]*model.Event, len(events)),
 		byExternalID: map[string][]*model.Event{},
 		byKey:        make(map[eventKey][]*model.Event, len(events)),
 	}
-	for offset := range events {
-		index.addEvent(&events[offset])
+	for _, event := range events {
+		index.addEvent(event)
 	}
 	return index
 }
@@ -51,10 +51,9 @@ func (index *eventIndex) addEvent(event *model.Event) {
 
 // replaceEvent overwrites an indexed event and moves it to its new keys.
 func (index *eventIndex) replaceEvent(event *model.Event, replacement model.Event) {
-	isOther := func(other *model.Event) bool { return other != event }
 	key := getEventKey(event)
-	index.byKey[key] = filterRecords(index.byKey[key], isOther)
-	index.byExternalID[event.ExternalID] = filterRecords(index.byExternalID[event.ExternalID], isOther)
+	index.byKey[key] = excludeRecord(index.byKey[key], event)
+	index.byExternalID[event.ExternalID] = excludeRecord(index.byExternalID[event.ExternalID], event)
 	*event = replacement
 	index.addEvent(event)
 }

@@ -32,19 +32,19 @@ func planEvents(ctx context.Context, db *store.Store, result *plan, source *sour
 	if err != nil {
 		return err
 	}
-	storedEvents, err := db.ListAllEvents(ctx)
+	planner := &eventPlanner{
+		plan: result, source: source, venues: venues, defaultVenue: defaultVenue,
+		lineByEventID: map[uuid.UUID]int{}, isLineRefused: map[int]bool{},
+	}
+	storedEvents, err := planner.loadEvents(ctx, db)
 	if err != nil {
 		return err
 	}
-	planner := &eventPlanner{
-		plan: result, source: source, venues: venues, events: newEventIndex(storedEvents), defaultVenue: defaultVenue,
-		lineByEventID: map[uuid.UUID]int{}, isLineRefused: map[int]bool{},
-	}
-	for _, tableRow := range source.Rows {
+	planner.events = newEventIndex(storedEvents)
+	for r := range source.iterateRows() {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
-		r := source.newRow(tableRow)
 		if planner.planRow(r); r.isRefused() {
 			planner.isLineRefused[r.Line] = true
 			result.report.addRefusedRow(r, r.getLine(column.Title))

@@ -2,7 +2,6 @@ package importer
 
 import (
 	"cmp"
-	"strings"
 
 	"hereabouts/server/internal/editing"
 	"hereabouts/server/internal/importer/cell"
@@ -13,7 +12,6 @@ import (
 
 // findDefaultVenue resolves Options.Venue. It returns nil when nameOrID is empty.
 func findDefaultVenue(venues *venueIndex, nameOrID string) (*model.Venue, error) {
-	nameOrID = strings.TrimSpace(nameOrID)
 	matches := venues.findByName(nameOrID, location{})
 	if len(matches) == 0 {
 		matches = venues.findByAnyID(nameOrID)
@@ -101,7 +99,7 @@ func (p *eventPlanner) recordVenue(r *row, venue *model.Venue) {
 		r.addWarning(column.Venue, "%s",
 			cmp.Or(p.venues.describeNamesake(venue), cell.Quote(venue.Name)+" is added as a new venue."))
 		p.venues.addVenue(venue)
-		p.createdVenues = append(p.createdVenues, *venue)
+		p.createdVenues = append(p.createdVenues, venue)
 		p.report.counts.CreatedVenues++
 	case venue.Archived:
 		r.addWarning(column.Venue, "%s is archived, so visitors will not see this event.", cell.Quote(venue.Name))

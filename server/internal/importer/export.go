@@ -23,7 +23,7 @@ type exportColumn[Record any] struct {
 
 var venueColumns = []exportColumn[model.Venue]{
 	{column.Name, func(v *model.Venue) string { return v.Name }},
-	{column.OtherNames, func(v *model.Venue) string { return cell.FormatNames(v.OtherNames) }},
+	{column.OtherNames, func(v *model.Venue) string { return cell.FormatList(v.OtherNames) }},
 	{column.Category, func(v *model.Venue) string { return string(v.Category) }},
 	{column.Address, func(v *model.Venue) string { return v.Address }},
 	{column.Postcode, func(v *model.Venue) string { return v.Postcode }},
@@ -65,18 +65,15 @@ var eventColumns = []exportColumn[model.Event]{
 // Export streams every venue or event to output, as CSV that imports back unchanged.
 func Export(ctx context.Context, db *store.Store, subject Subject, output io.Writer) error {
 	if subject == SubjectVenues {
-		return writeCSV(output, venueColumns, func(visit func(*model.Venue) error) error {
-			venues, err := db.ListAllVenues(ctx)
-			for index := 0; index < len(venues) && err == nil; index++ {
-				err = visit(&venues[index])
-			}
-			return err
-		})
+		return writeCSV(ctx, output, venueColumns, db.VisitAllVenues)
 	}
-	return writeCSV(output, eventColumns, func(visit func(*model.Event) error) error { return db.ScanEvents(ctx, visit) })
+	return writeCSV(ctx, output, eventColumns, db.VisitAllEvents)
 }
 
-func writeCSV[Record any](output io.Writer, columns []exportColumn[Record], scan func(visit func(*Record) error) error) error {
+func writeCSV[Record any](
+	ctx context.Context, output io.Writer, columns []exportColumn[Record],
+	visitAll func(ctx context.Context, visit func(*Record) error) error,
+) error {
 	writer := csv.NewWriter(output)
 	writer.UseCRLF = true
 	cells := make([]string, len(columns))
@@ -88,7 +85,7 @@ func writeCSV[Record any](output io.Writer, columns []exportColumn[Record], scan
 		return err
 	}
 
-	err := scan(func(record *Record) error {
+	err := visitAll(ctx, func(record *Record) error {
 		for index, exported := range columns {
 			cells[index] = exported.getText(record)
 			if exported.field != column.Lon { // A negative longitude has to stay a number.

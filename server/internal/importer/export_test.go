@@ -2,6 +2,7 @@ package importer_test
 
 import (
 	"encoding/csv"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -104,4 +105,15 @@ func TestNoExportedCellIsAFormula(t *testing.T) {
 			}
 		}
 	}
+}
+
+func TestAnExportOfSeveralBatchesListsEveryEventByStart(t *testing.T) {
+	c := newCatalogWithVenue(t)
+	c.importEvents(string(buildEventsCSV(t, 2500, []string{c.options.Venue})))
+	records, err := csv.NewReader(strings.NewReader(c.exportCSV(importer.SubjectEvents))).ReadAll()
+	require.NoError(t, err)
+
+	dateIndex, rows := slices.Index(records[0], "start_date"), records[1:]
+	assert.Len(t, rows, 2500)
+	assert.True(t, slices.IsSortedFunc(rows, func(a, b []string) int { return strings.Compare(a[dateIndex], b[dateIndex]) }))
 }

@@ -1,6 +1,7 @@
 package importer_test
 
 import (
+	"context"
 	"fmt"
 	"strings"
 	"testing"
@@ -14,7 +15,10 @@ import (
 	"hereabouts/server/test/testdb"
 )
 
-var now = time.Date(2027, time.March, 1, 10, 0, 0, 0, time.UTC)
+var (
+	now   = time.Date(2027, time.March, 1, 10, 0, 0, 0, time.UTC)
+	today = model.ToLondonDate(now)
+)
 
 // catalog is a database into which a test imports.
 type catalog struct {
@@ -40,6 +44,14 @@ func (c *catalog) applyFile(subject importer.Subject, content string) (*importer
 	return importer.Apply(c.t.Context(), c.Store, now, file, c.options, func(int, int) {})
 }
 
+func (c *catalog) previewVenues(content string) *importer.Report {
+	c.t.Helper()
+	file := importer.File{Subject: importer.SubjectVenues, Content: []byte(content)}
+	report, err := importer.Preview(c.t.Context(), c.Store, now, file, c.options)
+	require.NoError(c.t, err)
+	return report
+}
+
 func (c *catalog) importVenues(content string) *importer.Report {
 	c.t.Helper()
 	report, err := c.applyFile(importer.SubjectVenues, content)
@@ -54,18 +66,16 @@ func (c *catalog) importEvents(content string) *importer.Report {
 	return report
 }
 
-func (c *catalog) listVenues() []model.Venue {
-	c.t.Helper()
-	venues, err := c.Store.ListAllVenues(c.t.Context())
-	require.NoError(c.t, err)
-	return venues
-}
+func (c *catalog) listVenues() []model.Venue { return collectRecords(c.t, c.Store.VisitAllVenues) }
 
-func (c *catalog) listEvents() []model.Event {
-	c.t.Helper()
-	events, err := c.Store.ListAllEvents(c.t.Context())
-	require.NoError(c.t, err)
-	return events
+func (c *catalog) listEvents() []model.Event { return collectRecords(c.t, c.Store.VisitAllEvents) }
+
+func collectRecords[Record any](t testing.TB, visitAll func(context.Context, func(*Record) error) error) (records []Record) {
+	require.NoError(t, visitAll(t.Context(), func(record *Record) error {
+		records = append(records, *record)
+		return nil
+	}))
+	return records
 }
 
 // listSchedules returns each event's dates, times and status as text.

@@ -5,17 +5,13 @@ package importer
 
 import (
 	"context"
-	"slices"
 	"time"
 
-	"hereabouts/server/internal/editing"
 	"hereabouts/server/internal/importer/column"
 	"hereabouts/server/internal/importer/table"
 	"hereabouts/server/internal/model"
 	"hereabouts/server/internal/store"
 )
-
-const writeBatchSize = 1000
 
 // Subject is the type of record that a file holds.
 type Subject string
@@ -26,7 +22,7 @@ const (
 	SubjectEvents Subject = "events"
 )
 
-// File is a file to import. Its format is detected from Content.
+// File is a file to import. Content comes from ReadContent, and its signature gives the format.
 type File struct {
 	Subject Subject
 	Content []byte
@@ -44,15 +40,6 @@ type Options struct {
 
 // ProgressFunc receives the number of rows that need no further write, and the number of all rows.
 type ProgressFunc func(processedRowCount, totalRowCount int)
-
-// plan holds the writes of an import and their report.
-type plan struct {
-	report        *reportBuilder
-	createdVenues []model.Venue
-	venueChanges  []model.VenueChange
-	createdEvents []*model.Event // Shared with the event index, so that a large file holds each once.
-	eventChanges  []model.EventChange
-}
 
 // Preview reports what Apply would do, and writes nothing.
 func Preview(ctx context.Context, db *store.Store, now time.Time, file File, options Options) (*Report, error) {
@@ -100,50 +87,4 @@ func applyFile(
 		return nil, err
 	}
 	return report, nil
-}
-
-func buildPlan(ctx context.Context, db *store.Store, source *source) (*plan, error) {
-	result := &plan{report: newReportBuilder(source)}
-	if !result.report.checkColumns() {
-		return result, nil
-	}
-	venues, err := db.ListAllVenues(ctx)
-	if err != nil {
-		return nil, err
-	}
-	if source.postcodePoints, err = db.LocatePostcodes(ctx, source.listPostcodes()); err != nil {
-		return nil, err
-	}
-	if source.subject == SubjectVenues {
-		return result, planVenues(ctx, db, result, source, newVenueIndex(venues))
-	}
-	return result, planEvents(ctx, db, result, source, newVenueIndex(venues))
-}
-
-func (p *plan) write(ctx context.Context, tx *store.Store, now time.Time, onProgress ProgressFunc) error {
-	if err := editing.WriteVenues(ctx, tx, now, p.createdVenues, p.venueChanges); err != nil {
-		return err
-	}
-	rowCount, remainingCount := p.report.counts.CountRows(), len(p.createdEvents)+len(p.eventChanges)
-	writeEvents := func(created []model.Event, changes []model.EventChange) error {
-		onProgress(max(0, rowCount-remainingCount), rowCount)
-		remainingCount -= len(created) + len(changes)
-		return editing.WriteEvents(ctx, tx, now, created, changes)
-	}
-	for batch := range slices.Chunk(p.createdEvents, writeBatchSize) {
-		created := make([]model.Event, len(batch))
-		for index, event := range batch {
-			created[index] = *event
-		}
-		if err := writeEvents(created, nil); err != nil {
-			return err
-		}
-	}
-	for batch := range slices.Chunk(p.eventChanges, writeBatchSize) {
-		if err := writeEvents(nil, batch); err != nil {
-			return err
-		}
-	}
-	onProgress(rowCount, rowCount)
-	return nil
 }

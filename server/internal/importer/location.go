@@ -13,6 +13,7 @@ import (
 )
 
 const (
+	maxMatchDistanceMeters = 300
 	// A larger distance between a row's coordinates and its postcode suggests a typing error.
 	maxPostcodeOffsetMeters = 2000
 	// A smaller move is a spreadsheet rounding the coordinates.
@@ -30,6 +31,16 @@ type location struct {
 	postcode       string     // Normalised, or "".
 	point          *geo.Point // From the coordinates, else from the postcode. Nil without either.
 	hasCoordinates bool
+}
+
+// isNear reports whether the location is at venue. The centre of a large site's postcode can be far from its pin.
+func (l location) isNear(venue *model.Venue) bool {
+	hasSamePostcode := !l.hasCoordinates && l.postcode != "" && l.postcode == venue.Postcode
+	return hasSamePostcode || (l.point != nil && geo.MeasureDistance(*l.point, getPoint(venue)) <= maxMatchDistanceMeters)
+}
+
+func (l location) isEmpty() bool {
+	return l.point == nil && l.postcode == ""
 }
 
 // splitVenueText splits text such as "Barbican Centre, Silk Street, EC2Y 8DS" after the name.

@@ -29,6 +29,10 @@ func filterRecords[T any](records []*T, isMatch func(*T) bool) (matches []*T) {
 	return matches
 }
 
+func excludeRecord[T any](records []*T, excluded *T) []*T {
+	return filterRecords(records, func(record *T) bool { return record != excluded })
+}
+
 // preferRecords returns the records that satisfy isPreferred, or all of them when none does.
 func preferRecords[T any](records []*T, isPreferred func(*T) bool) []*T {
 	if preferred := filterRecords(records, isPreferred); len(preferred) > 0 {

@@ -3,6 +3,7 @@ package importer
 import (
 	"errors"
 	"fmt"
+	"iter"
 	"slices"
 	"strings"
 
@@ -26,6 +27,17 @@ func (s *source) newRow(tableRow table.Row) *row {
 		r.addError(column.Ignored, "%s", tableRow.Refusal)
 	}
 	return r
+}
+
+// iterateRows yields a new row for each of the file's, so each pass starts without problems.
+func (s *source) iterateRows() iter.Seq[*row] {
+	return func(yield func(*row) bool) {
+		for _, tableRow := range s.Rows {
+			if !yield(s.newRow(tableRow)) {
+				return
+			}
+		}
+	}
 }
 
 // getText returns the value of field, or "" when the file or the row lacks it.
@@ -70,26 +82,22 @@ func (r *row) addValidationErrors(err error) {
 
 // parseOrRefuse parses field. It returns false for an empty cell, and refuses the row for an invalid one.
 func parseOrRefuse[T any](r *row, field column.Field, parse func(string) (T, error)) (value T, ok bool) {
-	text := r.getText(field)
-	if text == "" {
-		return value, false
-	}
-	value, err := parse(text)
-	if err != nil {
-		r.addError(field, "%s", err)
-	}
-	return value, err == nil
+	return parseField(r, field, parse, func(err error) { r.addError(field, "%s", err) })
 }
 
 // parseOrWarn parses field. It returns false for an empty cell, and with a warning for an invalid one.
 func parseOrWarn[T any](r *row, field column.Field, parse func(string) (T, error)) (value T, ok bool) {
+	return parseField(r, field, parse, func(err error) { r.addWarning(field, "%s It was left out.", err) })
+}
+
+func parseField[T any](r *row, field column.Field, parse func(string) (T, error), onInvalid func(error)) (value T, ok bool) {
 	text := r.getText(field)
 	if text == "" {
 		return value, false
 	}
 	value, err := parse(text)
 	if err != nil {
-		r.addWarning(field, "%s It was left out.", err)
+		onInvalid(err)
 	}
 	return value, err == nil
 }

@@ -10,14 +10,19 @@ import (
 
 const outlookHeader = "Subject,Start Date,Start Time,End Date,End Time\n"
 
-func TestSpellingsOfOneDateAreDuplicatesAndAnImpossibleDateIsRefused(t *testing.T) {
+func TestSpellingsOfOneDateAreDuplicates(t *testing.T) {
 	c := newCatalogWithVenue(t)
-	report := c.importEvents("title,Date\nTalk,03/04/2027\nTalk,3/4/27\nTalk,2027-04-03\nTalk,31/04/2027\n")
+	report := c.importEvents("title,Date\nTalk,03/04/2027\nTalk,3/4/27\nTalk,2027-04-03\n")
 
-	assert.Equal(t, importer.Counts{Created: 1, Duplicate: 2, Refused: 1}, report.Counts)
+	assert.Equal(t, importer.Counts{Created: 1, Duplicate: 2}, report.Counts)
 	assert.Equal(t, "2027-04-03", c.listEvents()[0].StartDate.String())
 	requireProblem(t, report, importer.SeverityWarning, 4, "same event as line 2")
-	assert.Equal(t, "Date", requireProblem(t, report, importer.SeverityError, 5, "“31/04/2027”").Column)
+}
+
+func TestAnImpossibleDateIsRefusedByLineAndColumn(t *testing.T) {
+	report := newCatalogWithVenue(t).importEvents("title,Date\nTalk,03/04/2027\nTalk,31/04/2027\n")
+	assert.Equal(t, importer.Counts{Created: 1, Refused: 1}, report.Counts)
+	assert.Equal(t, "Date", requireProblem(t, report, importer.SeverityError, 3, "“31/04/2027”").Column)
 }
 
 func TestOneMonthFirstDateRefusesTheDatesThatCouldBeSwapped(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
-	"io"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -12,7 +11,6 @@ import (
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
 
-	"hereabouts/server/internal/importer/table"
 	"hereabouts/server/internal/model"
 	"hereabouts/server/internal/store"
 )
@@ -23,7 +21,7 @@ const (
 	releaseTimeout        = 10 * time.Second
 	progressInterval      = 500 * time.Millisecond
 	maxStoredProblemCount = 1000
-	// Each import holds its file and the catalogue in memory.
+	// Each import holds its file, and the records that its rows match, in memory.
 	maxConcurrentImportCount = 2
 )
 
@@ -38,15 +36,6 @@ type Uploads struct {
 // NewUploads returns an Uploads that reads the time from now.
 func NewUploads(db *store.Store, now func() time.Time) *Uploads {
 	return &Uploads{store: db, now: now, semaphore: semaphore.NewWeighted(maxConcurrentImportCount)}
-}
-
-// ReadContent reads a file, and refuses it as soon as it exceeds the size limit.
-func ReadContent(reader io.Reader) ([]byte, error) {
-	content, err := io.ReadAll(io.LimitReader(reader, table.MaxFileBytes+1))
-	if len(content) > table.MaxFileBytes {
-		return nil, table.ErrFileTooLarge
-	}
-	return content, err
 }
 
 // CreateUpload stores a file for uploadRetention.

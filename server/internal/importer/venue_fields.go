@@ -13,8 +13,8 @@ func (r *row) assignVenueFields(venue *model.Venue) {
 	if !hasOtherName(venue, name) || r.getText(column.OtherNames) != "" {
 		assignText(&venue.Name, name)
 	}
-	if text := r.getText(column.OtherNames); text != "" && text != cell.Clean(cell.FormatNames(venue.OtherNames)) {
-		venue.OtherNames = cell.ParseNames(text)
+	if text := r.getText(column.OtherNames); text != "" && text != cell.Clean(cell.FormatList(venue.OtherNames)) {
+		venue.OtherNames = cell.ParseList(text)
 	}
 	assignParsed(r, column.Category, cell.Categories.Parse, &venue.Category)
 	assignText(&venue.Description, r.getText(column.Description))

@@ -13,10 +13,7 @@ import (
 	"hereabouts/server/internal/model"
 )
 
-const (
-	maxMatchDistanceMeters = 300
-	maxListedVenueCount    = 3
-)
+const maxListedVenueCount = 3
 
 // venueIndex finds stored and planned venues by id and by name.
 type venueIndex struct {
@@ -26,30 +23,37 @@ type venueIndex struct {
 	byOtherName  map[string][]*model.Venue
 }
 
-func newVenueIndex(venues []model.Venue) *venueIndex {
-	index := &venueIndex{
+func newVenueIndex() *venueIndex {
+	return &venueIndex{
 		byID: map[uuid.UUID]*model.Venue{}, byExternalID: map[string][]*model.Venue{},
 		byName: map[string][]*model.Venue{}, byOtherName: map[string][]*model.Venue{},
 	}
-	for offset := range venues {
-		index.addVenue(&venues[offset])
-	}
-	return index
 }
 
-// addVenue indexes venue under its current keys. Call it again after changing them.
 func (index *venueIndex) addVenue(venue *model.Venue) {
 	index.byID[venue.ID] = venue
-	appendOnce(index.byExternalID, venue.ExternalID, venue)
-	appendOnce(index.byName, toNameKey(venue.Name), venue)
-	for _, otherName := range venue.OtherNames {
-		appendOnce(index.byOtherName, toNameKey(otherName), venue)
-	}
+	index.visitKeys(venue, func(venuesByKey map[string][]*model.Venue, key string) {
+		if key != "" && !slices.Contains(venuesByKey[key], venue) {
+			venuesByKey[key] = append(venuesByKey[key], venue)
+		}
+	})
 }
 
-func appendOnce(venuesByKey map[string][]*model.Venue, key string, venue *model.Venue) {
-	if key != "" && !slices.Contains(venuesByKey[key], venue) {
-		venuesByKey[key] = append(venuesByKey[key], venue)
+// replaceVenue overwrites an indexed venue and moves it to its new keys.
+func (index *venueIndex) replaceVenue(venue *model.Venue, replacement model.Venue) {
+	index.visitKeys(venue, func(venuesByKey map[string][]*model.Venue, key string) {
+		venuesByKey[key] = excludeRecord(venuesByKey[key], venue)
+	})
+	*venue = replacement
+	index.addVenue(venue)
+}
+
+// visitKeys calls visit with each key of venue and the map that it belongs in.
+func (index *venueIndex) visitKeys(venue *model.Venue, visit func(venuesByKey map[string][]*model.Venue, key string)) {
+	visit(index.byExternalID, venue.ExternalID)
+	visit(index.byName, toNameKey(venue.Name))
+	for _, otherName := range venue.OtherNames {
+		visit(index.byOtherName, toNameKey(otherName))
 	}
 }
 
@@ -90,16 +94,6 @@ func (index *venueIndex) findByName(name string, rowLocation location) []*model.
 		}
 	}
 	return nil
-}
-
-// isNear reports whether the location is at venue. The centre of a large site's postcode can be far from its pin.
-func (l location) isNear(venue *model.Venue) bool {
-	hasSamePostcode := !l.hasCoordinates && l.postcode != "" && l.postcode == venue.Postcode
-	return hasSamePostcode || (l.point != nil && geo.MeasureDistance(*l.point, getPoint(venue)) <= maxMatchDistanceMeters)
-}
-
-func (l location) isEmpty() bool {
-	return l.point == nil && l.postcode == ""
 }
 
 // describeNamesake returns a warning when a stored or planned venue has the name of the new venue, or "".

@@ -87,3 +87,10 @@ func TestAnIDThatTwoDifferentVenuesShareIsRefused(t *testing.T) {
 	report := newCatalog(t).importVenues("id,name,postcode\n7,Clock Museum,SW7 2DD\n7,Time House,SW7 2DD\n")
 	requireProblem(t, report, importer.SeverityError, 3, "Line 2 has the same ID")
 }
+
+func TestANewVenueCanTakeTheNameThatAnEarlierRowHasReplaced(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("id,name,postcode\n7,Clock Museum,SW7 2DD\n")
+	report := c.importVenues("id,name,postcode\n7,Time House,SW7 2DD\n8,Clock Museum,SW7 2DD\n")
+	assert.Equal(t, importer.Counts{Created: 1, Updated: 1, UnlistedVenues: 2}, report.Counts)
+}

@@ -4,7 +4,9 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"maps"
 	"reflect"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -19,19 +21,18 @@ import (
 type venuePlanner struct {
 	*plan
 	source             *source
-	index              *venueIndex
+	venues             *venueIndex
 	lineByVenueID      map[uuid.UUID]int // The row that claimed each venue.
 	claimedVenues      []*model.Venue
 	uncategorizedCount int
 }
 
-func planVenues(ctx context.Context, db *store.Store, result *plan, source *source, index *venueIndex) error {
-	planner := &venuePlanner{plan: result, source: source, index: index, lineByVenueID: map[uuid.UUID]int{}}
-	for _, tableRow := range source.Rows {
+func planVenues(ctx context.Context, db *store.Store, result *plan, source *source, venues *venueIndex) error {
+	planner := &venuePlanner{plan: result, source: source, venues: venues, lineByVenueID: map[uuid.UUID]int{}}
+	for r := range source.iterateRows() {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
-		r := source.newRow(tableRow)
 		if planner.planRow(r); r.isRefused() {
 			result.report.addRefusedRow(r, r.getLine(column.Name))
 		}
@@ -90,10 +91,10 @@ func (p *venuePlanner) planRow(r *row) {
 
 // findVenue returns the venue that the row describes, or nil. It refuses an ambiguous row.
 func (p *venuePlanner) findVenue(r *row, name, externalID string, rowLocation location) *model.Venue {
-	if venue := cmp.Or(p.index.findByID(r.getText(column.CatalogID)), p.index.findByID(externalID)); venue != nil {
+	if venue := cmp.Or(p.venues.findByID(r.getText(column.CatalogID)), p.venues.findByID(externalID)); venue != nil {
 		return venue
 	}
-	idMatches := p.index.byExternalID[externalID]
+	idMatches := p.venues.byExternalID[externalID]
 	isNamed := func(venue *model.Venue) bool { return hasName(venue, name) }
 	// Another source can reuse an id, so the name or the position has to agree, when the file gives both.
 	hasPositions := p.source.hasAnyField(column.Address, column.Postcode, column.Lat, column.Coordinates)
@@ -101,7 +102,7 @@ func (p *venuePlanner) findVenue(r *row, name, externalID string, rowLocation lo
 		return name == "" || !hasPositions || isNamed(venue) || rowLocation.isNear(venue)
 	})
 	if matches = preferRecords(matches, isNamed); len(matches) == 0 {
-		matches = p.index.findByName(name, rowLocation)
+		matches = p.venues.findByName(name, rowLocation)
 	}
 	matches = excludeClaimedForExport(r, matches, func(venue *model.Venue) bool { return p.lineByVenueID[venue.ID] != 0 })
 
@@ -134,20 +135,20 @@ func (p *venuePlanner) planRepeatedRow(r *row, venue *model.Venue, name string) 
 func (p *venuePlanner) recordVenue(r *row, stored *model.Venue, venue model.Venue) {
 	outcome := OutcomeUnchanged
 	if stored == nil {
-		if warning := p.index.describeNamesake(&venue); warning != "" {
+		if warning := p.venues.describeNamesake(&venue); warning != "" {
 			r.addWarning(column.Name, "%s", warning)
 		}
 		outcome, stored = OutcomeCreated, &venue
-		p.createdVenues = append(p.createdVenues, venue)
+		p.createdVenues = append(p.createdVenues, stored)
+		p.venues.addVenue(stored)
 	} else if !reflect.DeepEqual(*stored, venue) {
 		if toNameKey(stored.Name) != toNameKey(venue.Name) {
 			r.addWarning(column.Name, "This renames %s.", cell.Quote(stored.Name))
 		}
 		outcome = OutcomeUpdated
 		p.venueChanges = append(p.venueChanges, model.VenueChange{Before: *stored, After: venue})
-		*stored = venue
+		p.venues.replaceVenue(stored, venue)
 	}
-	p.index.addVenue(stored)
 	p.lineByVenueID[venue.ID] = r.Line
 	p.claimedVenues = append(p.claimedVenues, stored)
 	p.report.addRow(r, outcome, venue.Name, func() []string { return describeVenue(&venue) })
@@ -156,7 +157,7 @@ func (p *venuePlanner) recordVenue(r *row, stored *model.Venue, venue model.Venu
 // planSiteListings counts the file's venues that have nothing listed, or lists each as a site.
 // A site listing that an editor has unpublished or cancelled is not replaced.
 func (p *venuePlanner) planSiteListings(ctx context.Context, db *store.Store) error {
-	hasSiteByUnlistedID, err := db.ListUnlistedVenues(ctx, p.source.today)
+	hasSiteByUnlistedID, err := db.ListUnlistedVenues(ctx, slices.Collect(maps.Keys(p.lineByVenueID)), p.source.today)
 	if err != nil {
 		return err
 	}

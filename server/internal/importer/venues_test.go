@@ -4,7 +4,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/importer"
@@ -16,15 +15,6 @@ import (
 
 const clockMuseum = "name,lat,lon\nThe Clock Museum,51.5000,-0.1700\n"
 
-func TestPreviewWritesNothingAndReportsWhatApplyDoes(t *testing.T) {
-	c := newCatalog(t)
-	file := importer.File{Subject: importer.SubjectVenues, Content: []byte(clockMuseum)}
-	preview, err := importer.Preview(t.Context(), c.Store, now, file, c.options)
-	require.NoError(t, err)
-	assert.Empty(t, c.listVenues())
-	assert.Equal(t, preview, c.importVenues(clockMuseum))
-}
-
 func TestPositionComesFromCoordinatesThenPostcodeThenAddress(t *testing.T) {
 	c := newCatalog(t)
 	c.importVenues("name;address;postcode;lat;lon\nA;;SW7 2DD;51,5;-0,17\nB;1 Road, N8 9BT;sw72dd;NA;NA\nC;\"1 Road\nSW7 2DD\";;;\n")
@@ -34,7 +24,13 @@ func TestPositionComesFromCoordinatesThenPostcodeThenAddress(t *testing.T) {
 	for index, expected := range []geo.Point{{Lat: 51.5, Lon: -0.17}, postcodePoint, postcodePoint} {
 		assert.Equal(t, expected, geo.Point{Lat: venues[index].Lat, Lon: venues[index].Lon})
 	}
-	assert.Equal(t, []string{"1 Road", "SW7 2DD"}, []string{venues[2].Address, venues[2].Postcode})
+}
+
+func TestAPostcodeAtTheEndOfAnAddressMovesToItsOwnField(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,address\nA,\"1 Road\nSW7 2DD\"\n")
+	venue := c.listVenues()[0]
+	assert.Equal(t, []string{"1 Road", "SW7 2DD"}, []string{venue.Address, venue.Postcode})
 }
 
 func TestAddressColumnsAreJoinedInTheirOwnOrder(t *testing.T) {
@@ -70,17 +66,28 @@ func TestALinkThatIsNotHTTPSIsLeftOutAndTheRowIsKept(t *testing.T) {
 	assert.Empty(t, c.listVenues()[0].WebsiteURL)
 }
 
-func TestHoursAccessAndOtherNamesAreImported(t *testing.T) {
+func TestOtherNamesAreImported(t *testing.T) {
 	c := newCatalog(t)
-	c.importVenues("name,postcode,Also known as,Opening hours,Exceptions,Step-free,Accessible toilet,Hearing loop\n" +
-		"Clock Museum,SW7 2DD,Clocks; TCM,Tue-Sun 10am-5pm,31/05/2027 10am-4pm,Yes,N,\n")
+	c.importVenues("name,postcode,Also known as\nClock Museum,SW7 2DD,Clocks; TCM\n")
+	assert.Equal(t, []string{"Clocks", "TCM"}, c.listVenues()[0].OtherNames)
+}
+
+func TestAccessFacilitiesAreImported(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode,Step-free,Accessible toilet,Hearing loop\nClock Museum,SW7 2DD,Yes,N,\n")
 
 	venue := c.listVenues()[0]
-	assert.Equal(t, []string{"Clocks", "TCM"}, venue.OtherNames)
-	assert.Equal(t, "Mon closed; Tue-Sun 10:00-17:00", cell.FormatWeeklyHours(venue.OpeningHours.Weekly))
-	assert.Equal(t, "2027-05-31 10:00-16:00", cell.FormatHoursExceptions(venue.OpeningHours.Exceptions))
 	assert.Equal(t, []model.Availability{"yes", "no", "unknown"},
 		[]model.Availability{venue.StepFreeEntry, venue.AccessibleToilet, venue.HearingLoop})
+}
+
+func TestWeeklyHoursAndTheirExceptionsAreImported(t *testing.T) {
+	c := newCatalog(t)
+	c.importVenues("name,postcode,Opening hours,Exceptions\nClock Museum,SW7 2DD,Tue-Sun 10am-5pm,31/05/2027 10am-4pm\n")
+
+	hours := c.listVenues()[0].OpeningHours
+	assert.Equal(t, "Mon closed; Tue-Sun 10:00-17:00", cell.FormatWeeklyHours(hours.Weekly))
+	assert.Equal(t, "2027-05-31 10:00-16:00", cell.FormatHoursExceptions(hours.Exceptions))
 }
 
 func TestHoursInFreeTextBecomeAnOpeningNote(t *testing.T) {
@@ -108,15 +115,20 @@ func TestTheCategoryOptionAppliesOnlyToNewVenuesWithoutOne(t *testing.T) {
 		[]model.VenueCategory{venues[0].Category, venues[1].Category, venues[2].Category})
 }
 
+func TestTheFilesVenuesWithNothingListedAreCounted(t *testing.T) {
+	c := newCatalog(t)
+	fixtures.CreateEvent(t, c.Store, fixtures.CreateVenue(t, c.Store, "Assembly Hall"), "Talk", today, today)
+	fixtures.CreateVenue(t, c.Store, "Jazz Cellar")
+	assert.Equal(t, 1, c.importVenues(clockMuseum+"Assembly Hall,,\n").Counts.UnlistedVenues)
+}
+
 func TestSiteListingsArePublishedOnceForVenuesWithNothingListed(t *testing.T) {
 	c := newCatalog(t)
-	listedVenue, today := fixtures.CreateVenue(t, c.Store, "Assembly Hall"), model.ToLondonDate(now)
+	listedVenue := fixtures.CreateVenue(t, c.Store, "Assembly Hall")
 	fixtures.CreateEvent(t, c.Store, listedVenue, "Talk", today, today)
 	const content = clockMuseum + "Assembly Hall,,\n"
-	assert.Equal(t, 1, c.importVenues(content).Counts.UnlistedVenues)
-
 	c.options.SiteListings = true
-	assert.Equal(t, importer.Counts{Unchanged: 2, SiteListings: 1}, c.importVenues(content).Counts)
+	assert.Equal(t, importer.Counts{Created: 1, Unchanged: 1, SiteListings: 1}, c.importVenues(content).Counts)
 	assert.Equal(t, importer.Counts{Unchanged: 2}, c.importVenues(content).Counts)
 	assert.Equal(t, 1, c.CountRows(t, "events WHERE kind = 'site' AND status = 'published' AND title = 'The Clock Museum'"))
 }

@@ -2,63 +2,102 @@ package store
 
 import (
 	"context"
-	"errors"
+	"encoding/json"
+	"time"
 
 	"github.com/google/uuid"
 
 	"hereabouts/server/internal/model"
 )
 
-// ListAllVenues returns every venue, archived or not, by name.
-func (s *Store) ListAllVenues(ctx context.Context) (venues []model.Venue, err error) {
-	err = s.db.WithContext(ctx).Order("name, id").Find(&venues).Error
+// VenueKeys holds the values by which an imported row can refer to a venue.
+type VenueKeys struct {
+	ID         uuid.UUID
+	ExternalID string
+	Name       string
+	OtherNames []string
+}
+
+// VenueDate is a start date at a venue.
+type VenueDate struct {
+	VenueID uuid.UUID
+	Date    model.Date
+}
+
+// EventLookup selects the events that match any element of any of its fields.
+type EventLookup struct {
+	IDs                []uuid.UUID
+	ExternalIDs        []string
+	ExternalIDPrefixes []string
+	Starts             []VenueDate
+	SiteVenueIDs       []uuid.UUID // Selects the venues' events of kind site, whatever their dates.
+}
+
+// VisitVenueKeys streams the keys of every venue, archived or not.
+func (s *Store) VisitVenueKeys(ctx context.Context, visit func(VenueKeys)) error {
+	rows, err := s.db.WithContext(ctx).Table("venues").Select("id, external_id, name, other_names").Rows()
+	if err != nil {
+		return translateError(err)
+	}
+	defer rows.Close()
+
+	for rows.Next() {
+		var keys VenueKeys
+		var otherNamesJSON []byte
+		if err := rows.Scan(&keys.ID, &keys.ExternalID, &keys.Name, &otherNamesJSON); err != nil {
+			return translateError(err)
+		}
+		if err := json.Unmarshal(otherNamesJSON, &keys.OtherNames); err != nil {
+			return err
+		}
+		visit(keys)
+	}
+	return translateError(rows.Err())
+}
+
+// ListVenuesByID returns the venues, archived or not, by name.
+func (s *Store) ListVenuesByID(ctx context.Context, ids []uuid.UUID) ([]model.Venue, error) {
+	venues := make([]model.Venue, 0, len(ids))
+	err := s.db.WithContext(ctx).Where("id = ANY(?)", toArrayParameter(ids)).Order("name, id").Find(&venues).Error
 	return venues, translateError(err)
 }
 
-// ListAllEvents returns every event of any status, by start.
-func (s *Store) ListAllEvents(ctx context.Context) (events []model.Event, err error) {
-	err = s.db.WithContext(ctx).Order("start_date, start_time, id").Find(&events).Error
+// LookUpEvents returns the events of any status that lookup selects, by start. Their Venue is not set.
+func (s *Store) LookUpEvents(ctx context.Context, lookup EventLookup) (events []*model.Event, err error) {
+	venueIDs, startDates := make([]uuid.UUID, len(lookup.Starts)), make([]time.Time, len(lookup.Starts))
+	for index, start := range lookup.Starts {
+		venueIDs[index], startDates[index] = start.VenueID, start.Date.UTCMidnight()
+	}
+	// Each branch reads one index. U+10FFFF sorts after every other character.
+	err = s.db.WithContext(ctx).Where(`id IN (
+		SELECT unnest(?::uuid[])
+		UNION ALL
+		SELECT id FROM events WHERE external_id <> '' AND external_id COLLATE "C" = ANY(?::text[])
+		UNION ALL
+		SELECT id FROM events, unnest(?::text[]) AS prefix
+		WHERE external_id <> '' AND external_id COLLATE "C" BETWEEN prefix AND prefix || U&'\+10FFFF'
+		UNION ALL
+		SELECT id FROM events JOIN unnest(?::uuid[], ?::date[]) AS starts (venue_id, start_date) USING (venue_id, start_date)
+		UNION ALL
+		SELECT id FROM events WHERE kind = 'site' AND venue_id = ANY(?::uuid[]))`,
+		toArrayParameter(lookup.IDs), toArrayParameter(lookup.ExternalIDs), toArrayParameter(lookup.ExternalIDPrefixes),
+		toArrayParameter(venueIDs), toArrayParameter(startDates), toArrayParameter(lookup.SiteVenueIDs),
+	).Order("start_date, start_time, id").Find(&events).Error
 	return events, translateError(err)
 }
 
-// ListUnlistedVenues returns, for each venue with nothing listed, whether it has a site event.
-func (s *Store) ListUnlistedVenues(ctx context.Context, today model.Date) (map[uuid.UUID]bool, error) {
+// ListUnlistedVenues returns, for each of the venues that has nothing listed, whether it has a site event.
+func (s *Store) ListUnlistedVenues(ctx context.Context, ids []uuid.UUID, today model.Date) (map[uuid.UUID]bool, error) {
 	var rows []struct {
 		ID      uuid.UUID
 		HasSite bool
 	}
 	err := s.db.WithContext(ctx).Table("venues").
 		Select("id, EXISTS (SELECT FROM events WHERE venue_id = venues.id AND kind = 'site') AS has_site").
-		Where(isUnlistedVenue, today).Find(&rows).Error
+		Where("id = ANY(?)", toArrayParameter(ids)).Where(isUnlistedVenue, today).Find(&rows).Error
 	hasSiteByID := make(map[uuid.UUID]bool, len(rows))
 	for _, row := range rows {
 		hasSiteByID[row.ID] = row.HasSite
 	}
 	return hasSiteByID, translateError(err)
-}
-
-// ScanEvents streams every event to visit, by start. Of each event's Venue, only the name is set.
-func (s *Store) ScanEvents(ctx context.Context, visit func(*model.Event) error) (err error) {
-	query := s.db.WithContext(ctx)
-	rows, err := query.Table("events").Select("events.*, venues.name AS venue_name").
-		Joins("JOIN venues ON venues.id = events.venue_id").Order("start_date, start_time, events.id").Rows()
-	if err != nil {
-		return translateError(err)
-	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-
-	for rows.Next() {
-		var row struct {
-			model.Event
-			VenueName string
-		}
-		if err := query.ScanRows(rows, &row); err != nil {
-			return translateError(err)
-		}
-		row.Venue = &model.Venue{Name: row.VenueName}
-		if err := visit(&row.Event); err != nil {
-			return err
-		}
-	}
-	return translateError(rows.Err())
 }

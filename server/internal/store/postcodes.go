@@ -18,10 +18,11 @@ func (s *Store) ImportPostcodes(ctx context.Context, postcodes []geo.Postcode) e
 			for index, postcode := range batch {
 				codes[index], lats[index], lons[index] = postcode.Code, postcode.Lat, postcode.Lon
 			}
-			_, err := tx.db.Statement.ConnPool.ExecContext(ctx, `
+			err := tx.db.WithContext(ctx).Exec(`
 				INSERT INTO imported_postcodes (code, lat, lon)
-				SELECT DISTINCT ON (code) * FROM unnest($1::text[], $2::float8[], $3::float8[]) AS batch (code, lat, lon)
-				ON CONFLICT (code) DO UPDATE SET lat = excluded.lat, lon = excluded.lon`, codes, lats, lons)
+				SELECT DISTINCT ON (code) * FROM unnest(?::text[], ?::float8[], ?::float8[]) AS batch (code, lat, lon)
+				ON CONFLICT (code) DO UPDATE SET lat = excluded.lat, lon = excluded.lon`,
+				toArrayParameter(codes), toArrayParameter(lats), toArrayParameter(lons)).Error
 			if err != nil {
 				return translateError(err)
 			}

@@ -1,6 +1,7 @@
 package calendar_test
 
 import (
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -148,9 +149,12 @@ func TestReadMarksCancellations(t *testing.T) {
 	assert.True(t, readEntries(t, text)[0].IsCancelled)
 }
 
-func TestReadUnfoldsAndUnescapesTextAndCountsPhysicalLines(t *testing.T) {
-	entries := readEntries(t, buildCalendar(`SUMMARY:Jazz\,_la _te DTSTART:20270326`, "DTSTART:20270327"))
-	assert.Equal(t, "Jazz, late", entries[0].Title)
+func TestReadUnfoldsAndUnescapesText(t *testing.T) {
+	assert.Equal(t, "Jazz, late", readEntries(t, buildCalendar(`SUMMARY:Jazz\,_la _te`))[0].Title)
+}
+
+func TestReadNumbersEntriesByPhysicalLine(t *testing.T) {
+	entries := readEntries(t, buildCalendar("SUMMARY:Fol _ded DTSTART:20270326", "DTSTART:20270327"))
 	assert.Equal(t, []int{2, 8}, []int{entries[0].Line, entries[1].Line})
 }
 
@@ -188,8 +192,8 @@ func TestReadRefusesAnEmptyOrTruncatedFile(t *testing.T) {
 }
 
 func TestReadLimitsTheOccurrenceCount(t *testing.T) {
-	entries := strings.Split(strings.Repeat("DTSTART:20270301 RRULE:FREQ=DAILY|", 300), "|")
-	_, err := calendar.Read(buildCalendar(entries[:300]...), today)
+	entries := slices.Repeat([]string{"DTSTART:20270301 RRULE:FREQ=DAILY"}, 300)
+	_, err := calendar.Read(buildCalendar(entries...), today)
 	assert.True(t, model.HasErrorCode(err, model.CodeTooLarge))
 }
 

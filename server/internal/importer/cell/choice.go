@@ -72,7 +72,7 @@ var (
 		model.AccessAudioDescribed: "audiodescribed audiodescription",
 		model.AccessRelaxed:        "relaxed relaxedperformance",
 	})
-	accessSeparator = regexp.MustCompile(`(?i)[,;/|&\n]|\band\b`)
+	accessSeparatorPattern = regexp.MustCompile(`(?i)[,;/|&\n]|\band\b`)
 )
 
 const (
@@ -83,7 +83,7 @@ const (
 // ParseAccessFeatures parses a list such as "Signed, relaxed" into the order of model.AccessFeatures.
 func ParseAccessFeatures(text string) ([]model.AccessFeature, error) {
 	isListed := map[model.AccessFeature]bool{}
-	for _, item := range accessSeparator.Split(text, -1) {
+	for _, item := range accessSeparatorPattern.Split(text, -1) {
 		if keyword := ToKeyword(item); keyword == "" || keyword == "none" {
 			continue
 		}
@@ -105,19 +105,5 @@ func FormatAccessFeatures(features []model.AccessFeature) string {
 			names = append(names, strings.ReplaceAll(string(feature), "_", " "))
 		}
 	}
-	return strings.Join(names, "; ")
+	return FormatList(names)
 }
-
-// ParseNames splits a list at semicolons, vertical bars and line breaks. A name may contain a comma.
-func ParseNames(text string) []string {
-	names := []string{}
-	for name := range strings.FieldsFuncSeq(text, func(r rune) bool { return strings.ContainsRune(";|\n", r) }) {
-		if name = strings.TrimSpace(name); name != "" {
-			names = append(names, name)
-		}
-	}
-	return names
-}
-
-// FormatNames is the inverse of ParseNames.
-func FormatNames(names []string) string { return strings.Join(names, "; ") }

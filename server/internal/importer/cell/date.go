@@ -33,12 +33,12 @@ type DateTime struct {
 }
 
 var (
-	serialPattern       = regexp.MustCompile(`^\d{5,6}([.,]\d+)?$`)
-	numericDatePattern  = regexp.MustCompile(`^(\d{1,2})[/. -](\d{1,2})[/. -](\d{4}|\d{2})(?:\D|$)`)
-	weekdayPattern      = regexp.MustCompile(`^(` + weekdayNames + `)\b[.,]*\s*`)
-	ordinalPattern      = regexp.MustCompile(`(\d)(st|nd|rd|th)\b( of\b)?`)
-	datePunctuation     = regexp.MustCompile(`[\s,./–-]+`)
-	trailingTimePattern = regexp.MustCompile(
+	serialPattern          = regexp.MustCompile(`^\d{5,6}([.,]\d+)?$`)
+	numericDatePattern     = regexp.MustCompile(`^(\d{1,2})[/. -](\d{1,2})[/. -](\d{4}|\d{2})(?:\D|$)`)
+	weekdayPattern         = regexp.MustCompile(`^(` + weekdayNames + `)\b[.,]*\s*`)
+	ordinalPattern         = regexp.MustCompile(`(\d)(st|nd|rd|th)\b( of\b)?`)
+	datePunctuationPattern = regexp.MustCompile(`[\s,./–-]+`)
+	trailingTimePattern    = regexp.MustCompile(
 		`^(.*\d)(?:t|,?\s+(?:at\s+)?)(\d{1,2}:\d\d(?::\d\d)?(?:\s*[ap]\.?m\.?)?|\d{1,2}(?:\.\d\d)?\s*[ap]\.?m\.?|\d\d\.\d\d)(?:\.\d+)?$`)
 
 	// Each layout applies after punctuation is replaced by spaces. None is numeric and month-first.
@@ -64,11 +64,11 @@ func ParseDateTime(text string, dialect Dialect) (DateTime, error) {
 	var dateTime DateTime
 	dateText := strings.ToLower(text)
 	if match := trailingTimePattern.FindStringSubmatch(dateText); match != nil {
-		period, err := ParseTimes(match[2], Dialect{})
+		times, err := ParseTimes(match[2], Dialect{})
 		if err != nil {
 			return DateTime{}, err
 		}
-		dateText, dateTime.Time, dateTime.MayBeDateOnly = match[1], &period.Start, period.Start == model.TimeOfDay{}
+		dateText, dateTime.Time, dateTime.MayBeDateOnly = match[1], &times.Start, times.Start == model.TimeOfDay{}
 	}
 	var err error
 	dateTime.Date, err = parseDate(dateText, text)
@@ -109,7 +109,7 @@ func parseInstant(text string) (DateTime, bool) {
 func parseDate(dateText, cellText string) (model.Date, error) {
 	weekdayPrefix := weekdayPattern.FindString(dateText)
 	normalized := ordinalPattern.ReplaceAllString(dateText[len(weekdayPrefix):], "$1")
-	normalized = strings.TrimSpace(datePunctuation.ReplaceAllString(normalized, " "))
+	normalized = strings.TrimSpace(datePunctuationPattern.ReplaceAllString(normalized, " "))
 	normalized = strings.Replace(normalized, "sept ", "sep ", 1)
 
 	for _, layout := range dateLayouts {

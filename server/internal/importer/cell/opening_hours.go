@@ -14,8 +14,8 @@ const (
 	daysPerWeek  = 7
 	closedText   = "closed"
 	weekdayNames = `(?:mon|tues?|wed(?:s|nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?`
-	timePattern  = `(?:\d{1,2}(?:[:.]\d\d)?\s*(?:am|pm|noon)?|noon|midday|midnight)`
-	periodText   = timePattern + `\s*(?:[-–—]|to|until)\s*` + timePattern
+	timeText     = `(?:\d{1,2}(?:[:.]\d\d)?\s*(?:am|pm|noon)?|noon|midday|midnight)`
+	periodText   = timeText + `\s*(?:[-–—]|to|until)\s*` + timeText
 	periodsText  = `closed|` + periodText + `(?:\s*(?:,|&|and)\s*` + periodText + `)*`
 	dayRangeText = `(` + weekdayNames + `)\b(?:\s*(?:[-–—]|to)\s*(` + weekdayNames + `)\b)?`
 )
@@ -78,7 +78,7 @@ func newWeeklyHoursError(text string) error {
 // ParseHoursExceptions parses rules such as "25/12/2027 closed; 31 May 2027 10am-4pm".
 func ParseHoursExceptions(text string) ([]model.HoursException, error) {
 	exceptions := []model.HoursException{}
-	for _, rule := range ParseNames(text) {
+	for _, rule := range ParseList(text) {
 		match := exceptionPattern.FindStringSubmatch(strings.ToLower(rule))
 		if match == nil {
 			return nil, newValueError(rule, "is not in the form “25/12/2027 closed; 31/05/2027 10am-4pm”.")
@@ -151,7 +151,7 @@ func FormatWeeklyHours(weekly []model.WeeklyPeriod) string {
 		}
 		rules = append(rules, days+" "+cmp.Or(strings.Join(periodsByDay[first], ", "), closedText))
 	}
-	return strings.Join(rules, "; ")
+	return FormatList(rules)
 }
 
 // FormatHoursExceptions is the inverse of ParseHoursExceptions.
@@ -164,7 +164,7 @@ func FormatHoursExceptions(exceptions []model.HoursException) string {
 		}
 		rules[index] = exception.Date.String() + " " + period
 	}
-	return strings.Join(rules, "; ")
+	return FormatList(rules)
 }
 
 func formatPeriod(opens, closes model.TimeOfDay) string {

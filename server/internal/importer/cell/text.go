@@ -64,6 +64,28 @@ func isMissingValue(text string) bool {
 	return slices.ContainsFunc(missingValueMarkers, func(marker string) bool { return strings.EqualFold(marker, text) })
 }
 
+// ParseList splits a list at semicolons, vertical bars and line breaks. An item may contain a comma.
+func ParseList(text string) []string {
+	items := []string{}
+	for item := range strings.FieldsFuncSeq(text, func(r rune) bool { return strings.ContainsRune(";|\n", r) }) {
+		if item = strings.TrimSpace(item); item != "" {
+			items = append(items, item)
+		}
+	}
+	return items
+}
+
+// FormatList is the inverse of ParseList.
+func FormatList(items []string) string { return strings.Join(items, "; ") }
+
+// ParseLink refuses a link that is not https.
+func ParseLink(text string) (string, error) {
+	if !model.IsHTTPSURL(text) {
+		return "", newValueError(text, "is not a full link that starts with https://.")
+	}
+	return text, nil
+}
+
 // Abbreviate returns the start of text as one line without control characters, for a report.
 func Abbreviate(text string, maxLength int) string {
 	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })

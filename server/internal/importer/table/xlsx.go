@@ -105,7 +105,11 @@ func selectSheet(workbook *excelize.File, scoreHeader HeaderScorer) (sheetName s
 	var filledSheetNames []string
 	bestScore := 0
 	for _, name := range workbook.GetSheetList() {
-		if isVisible, err := workbook.GetSheetVisible(name); err != nil || !isVisible {
+		isVisible, err := workbook.GetSheetVisible(name)
+		if err != nil {
+			return "", nil, err
+		}
+		if !isVisible {
 			continue
 		}
 		rows, err := readSheetRows(workbook, name, maxHeaderSearchRowCount)

@@ -6,6 +6,7 @@ import (
 	"encoding/xml"
 	"errors"
 	"io"
+	"io/fs"
 	"path"
 	"regexp"
 	"slices"
@@ -42,7 +43,10 @@ func scanSheet(archive *zip.Reader, sheetName string) (annotations sheetAnnotati
 		return annotations, err
 	}
 	defer func() { err = errors.Join(err, file.Close()) }()
-	linkTargets, _ := readRelationships(archive, sheetPath) // A sheet without links has no such part.
+	linkTargets, err := readRelationships(archive, sheetPath)
+	if err != nil && !errors.Is(err, fs.ErrNotExist) { // A sheet without links has no such part.
+		return annotations, err
+	}
 
 	decoder := xml.NewDecoder(file)
 	cellReference, filledRowCount, isRowCounted := "", 0, false

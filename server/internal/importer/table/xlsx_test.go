@@ -19,7 +19,10 @@ import (
 	"hereabouts/server/internal/model"
 )
 
-const sheet = "Sheet1"
+const (
+	sheet     = "Sheet1"
+	sheetPath = "xl/worksheets/sheet1.xml"
+)
 
 // buildWorkbook returns a workbook with a header on line 1 and two rows, after edit has changed it.
 func buildWorkbook(t testing.TB, edit func(*excelize.File) error) []byte {
@@ -38,25 +41,25 @@ func buildWorkbook(t testing.TB, edit func(*excelize.File) error) []byte {
 
 func keepWorkbook(*excelize.File) error { return nil }
 
-// rewriteSheet returns the workbook with its sheet's XML replaced by what edit returns.
-func rewriteSheet(t testing.TB, content []byte, edit func(string) string) []byte {
+// rewritePart returns the workbook with the XML at partPath replaced by what edit returns.
+func rewritePart(t testing.TB, content []byte, partPath string, edit func(string) string) []byte {
 	t.Helper()
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	require.NoError(t, err)
 	var output bytes.Buffer
 	writer := zip.NewWriter(&output)
 	for _, file := range archive.File {
-		if file.Name != "xl/worksheets/sheet1.xml" {
+		if file.Name != partPath {
 			require.NoError(t, writer.Copy(file))
 			continue
 		}
 		reader, err := file.Open()
 		require.NoError(t, err)
-		sheetXML, err := io.ReadAll(reader)
+		partXML, err := io.ReadAll(reader)
 		require.NoError(t, err)
 		part, err := writer.Create(file.Name)
 		require.NoError(t, err)
-		_, err = io.WriteString(part, edit(string(sheetXML)))
+		_, err = io.WriteString(part, edit(string(partXML)))
 		require.NoError(t, err)
 	}
 	require.NoError(t, writer.Close())
@@ -121,7 +124,7 @@ func TestReadXLSXReadsTheSheetWithHeadersAndNamesTheOthers(t *testing.T) {
 func TestReadXLSXRefusesADamagedWorkbook(t *testing.T) {
 	content := buildWorkbook(t, keepWorkbook)
 	for name, damaged := range map[string][]byte{
-		"truncated sheet":   rewriteSheet(t, content, func(text string) string { return strings.Split(text, `<row r="3"`)[0] }),
+		"truncated sheet":   rewritePart(t, content, sheetPath, func(text string) string { return strings.Split(text, `<row r="3"`)[0] }),
 		"truncated archive": content[:len(content)/2],
 		"legacy .xls":       []byte("\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"),
 	} {
@@ -130,10 +133,20 @@ func TestReadXLSXRefusesADamagedWorkbook(t *testing.T) {
 	}
 }
 
+func TestReadXLSXRefusesDamagedHyperlinksInsteadOfDroppingThem(t *testing.T) {
+	content := buildWorkbook(t, func(workbook *excelize.File) error {
+		return workbook.SetCellHyperLink(sheet, "E2", "https://example.com/jazz", "External")
+	})
+	damaged := rewritePart(t, content, "xl/worksheets/_rels/sheet1.xml.rels", func(text string) string { return text[:len(text)/2] })
+
+	_, err := table.ReadXLSX(damaged, column.Events.CountFields)
+	assert.True(t, model.HasErrorCode(err, model.CodeUnreadableFile))
+}
+
 func TestReadXLSXLimitsTheUncompressedSize(t *testing.T) {
 	var content bytes.Buffer
 	writer := zip.NewWriter(&content)
-	_, err := writer.CreateRaw(&zip.FileHeader{Name: "xl/worksheets/sheet1.xml", UncompressedSize64: table.MaxUncompressedBytes + 1})
+	_, err := writer.CreateRaw(&zip.FileHeader{Name: sheetPath, UncompressedSize64: table.MaxUncompressedBytes + 1})
 	require.NoError(t, errors.Join(err, writer.Close()))
 
 	_, err = table.ReadXLSX(content.Bytes(), column.Events.CountFields)
@@ -141,7 +154,7 @@ func TestReadXLSXLimitsTheUncompressedSize(t *testing.T) {
 }
 
 func TestReadXLSXLimitsTheRowCount(t *testing.T) {
-	content := rewriteSheet(t, buildWorkbook(t, keepWorkbook), func(text string) string {
+	content := rewritePart(t, buildWorkbook(t, keepWorkbook), sheetPath, func(text string) string {
 		return strings.Replace(text, "</sheetData>", strings.Repeat("<row><c><v>1</v></c></row>", table.MaxRowCount+100)+"</sheetData>", 1)
 	})
 	_, err := table.ReadXLSX(content, column.Events.CountFields)
@@ -168,7 +181,7 @@ func FuzzReadTable(f *testing.F) {
 		}
 		checkResult(readCSV([]byte(text)))
 		if strings.HasPrefix(text, "<") {
-			checkResult(table.ReadXLSX(rewriteSheet(t, workbook, func(string) string { return text }), column.Events.CountFields))
+			checkResult(table.ReadXLSX(rewritePart(t, workbook, sheetPath, func(string) string { return text }), column.Events.CountFields))
 		}
 	})
 }
