@@ -31,14 +31,22 @@ var (
 // bufferedWriter holds a response back until its ETag and content coding are known.
 type bufferedWriter struct {
 	gin.ResponseWriter
-	body       *bytes.Buffer
-	cachedBody *cachedJSON // Replaces body when it is set.
+	buffer     *bytes.Buffer // nil until the first write.
+	cachedBody *cachedJSON   // Replaces body when it is set.
 }
 
-func (w *bufferedWriter) Write(data []byte) (int, error)       { return w.body.Write(data) }
-func (w *bufferedWriter) WriteString(text string) (int, error) { return w.body.WriteString(text) }
+func (w *bufferedWriter) Write(data []byte) (int, error)       { return w.getBody().Write(data) }
+func (w *bufferedWriter) WriteString(text string) (int, error) { return w.getBody().WriteString(text) }
 func (w *bufferedWriter) WriteHeaderNow()                      {}
-func (w *bufferedWriter) Written() bool                        { return w.body.Len() > 0 }
+func (w *bufferedWriter) Written() bool                        { return w.buffer != nil && w.buffer.Len() > 0 }
+
+// getBody takes a buffer on first use, so that requests that wait for the database hold none.
+func (w *bufferedWriter) getBody() *bytes.Buffer {
+	if w.buffer == nil {
+		w.buffer = bufferPool.Get().(*bytes.Buffer)
+	}
+	return w.buffer
+}
 
 // Unwrap lets http.ResponseController reach the connection.
 func (w *bufferedWriter) Unwrap() http.ResponseWriter { return w.ResponseWriter }
@@ -55,11 +63,11 @@ func encodeResponse(c *gin.Context) {
 		return
 	}
 
-	writer := &bufferedWriter{ResponseWriter: c.Writer, body: bufferPool.Get().(*bytes.Buffer)}
+	writer := &bufferedWriter{ResponseWriter: c.Writer}
 	c.Writer = writer
 	defer func() {
 		c.Writer = writer.ResponseWriter
-		releaseBuffer(writer.body)
+		releaseBuffer(writer.getBody())
 	}()
 	c.Next()
 
@@ -89,10 +97,11 @@ func (w *bufferedWriter) getETag() string {
 	if w.cachedBody != nil {
 		return w.cachedBody.etag
 	}
-	return formatETag(xxhash.Sum64(w.body.Bytes()))
+	return formatETag(xxhash.Sum64(w.getBody().Bytes()))
 }
 
 func (w *bufferedWriter) sendBody(canCompress bool) error {
+	body := w.getBody().Bytes()
 	switch {
 	case w.cachedBody != nil && canCompress:
 		w.Header().Set("Content-Encoding", "gzip")
@@ -103,16 +112,16 @@ func (w *bufferedWriter) sendBody(canCompress bool) error {
 			_, err = io.Copy(w.ResponseWriter, decompressor)
 		}
 		return err
-	case canCompress && w.body.Len() >= minCompressedBytes && !strings.HasPrefix(w.Header().Get("Content-Type"), "image/"):
+	case canCompress && len(body) >= minCompressedBytes && !strings.HasPrefix(w.Header().Get("Content-Type"), "image/"):
 		compressed := bufferPool.Get().(*bytes.Buffer)
 		defer releaseBuffer(compressed)
-		if err := compress(compressed, w.body.Bytes()); err != nil {
+		if err := compress(compressed, body); err != nil {
 			return err
 		}
 		w.Header().Set("Content-Encoding", "gzip")
 		return w.sendBytes(compressed.Bytes())
-	case w.body.Len() > 0:
-		return w.sendBytes(w.body.Bytes())
+	case len(body) > 0:
+		return w.sendBytes(body)
 	default:
 		return nil
 	}
