@@ -1,6 +1,8 @@
 package api
 
 import (
+	"context"
+
 	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/model"
@@ -43,9 +45,17 @@ func toArea(lat, lon float64, radiusKilometers *float64) catalog.Area {
 	return area
 }
 
-func toVenueQuery(date *model.Date, filter catalog.Filter, now catalog.Moment) (catalog.VenueQuery, error) {
+// prepareVenueQuery returns the query for date and filter, and the snapshot to run it on.
+func (s *Server) prepareVenueQuery(
+	ctx context.Context, date *model.Date, filter catalog.Filter,
+) (*catalog.Snapshot, catalog.VenueQuery, error) {
+	now := catalog.NewMoment(s.now())
 	searchDate, err := resolveSearchDate("date", date, now.Date)
-	return catalog.VenueQuery{Date: searchDate, Filter: filter, Now: now}, err
+	if err != nil {
+		return nil, catalog.VenueQuery{}, err
+	}
+	snapshot, err := s.catalog.GetSnapshot(ctx, now.Date)
+	return snapshot, catalog.VenueQuery{Date: searchDate, Filter: filter, Now: now}, err
 }
 
 func toListingQuery(params GetListingsParams, now catalog.Moment) (catalog.ListingQuery, error) {

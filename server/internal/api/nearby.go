@@ -3,7 +3,6 @@ package api
 import (
 	"context"
 
-	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/geo"
 )
 
@@ -13,11 +12,7 @@ func (s *Server) ListNearbyVenues(
 ) (ListNearbyVenuesResponseObject, error) {
 	params := request.Params
 	filter := toFilter(params.Kind, params.Free, params.Open, params.StepFree)
-	query, err := toVenueQuery(params.Date, filter, catalog.NewMoment(s.now()))
-	if err != nil {
-		return nil, err
-	}
-	snapshot, err := s.catalog.GetSnapshot(ctx, query.Now.Date)
+	snapshot, query, err := s.prepareVenueQuery(ctx, params.Date, filter)
 	if err != nil {
 		return nil, err
 	}

@@ -6,8 +6,6 @@ import (
 	"net/http"
 
 	"github.com/klauspost/compress/gzip"
-
-	"hereabouts/server/internal/catalog"
 )
 
 func (body *cachedJSON) VisitListPinsResponse(writer http.ResponseWriter) error {
@@ -18,11 +16,7 @@ func (body *cachedJSON) VisitListPinsResponse(writer http.ResponseWriter) error 
 func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (ListPinsResponseObject, error) {
 	params := request.Params
 	filter := toFilter(params.Kind, params.Free, params.Open, params.StepFree)
-	query, err := toVenueQuery(params.Date, filter, catalog.NewMoment(s.now()))
-	if err != nil {
-		return nil, err
-	}
-	snapshot, err := s.catalog.GetSnapshot(ctx, query.Now.Date)
+	snapshot, query, err := s.prepareVenueQuery(ctx, params.Date, filter)
 	if err != nil {
 		return nil, err
 	}
