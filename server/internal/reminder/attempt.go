@@ -66,23 +66,39 @@ func (a attempt) buildMessageID() string {
 }
 
 // recordOutcome updates schedule, which edits may have changed since the attempt read it. An email
-// that was skipped or rescheduled meanwhile keeps its new state.
+// that was rescheduled meanwhile keeps its new state. So does one that was skipped, unless it was sent.
 func (a attempt) recordOutcome(schedule *model.EmailSchedule, result outcome) {
+	if a.includesKind(model.EmailChangeNotice) {
+		a.recordNoticeOutcome(schedule, result)
+		return
+	}
 	for _, kind := range a.kinds {
-		email := schedule.GetEmail(kind)
-		isUnchanged := email.State == model.ReminderPending && email.DueAt.Equal(a.saved.Schedule.GetEmail(kind).DueAt)
-		if isUnchanged {
-			*email = advanceEmail(*email, result, a.startedAt)
-		}
-		if kind != model.EmailChangeNotice || schedule.Baseline == nil {
-			continue
-		}
-		if isUnchanged && email.State != model.ReminderPending {
-			schedule.Baseline = nil
-		} else if result == outcomeSent {
-			schedule.Baseline = new(a.saved.Event.TakeSnapshot()) // The next notice starts from what this one said.
+		current, attempted := schedule.GetEmail(kind), *a.saved.Schedule.GetEmail(kind)
+		wasSkippedInFlight := current.State == model.ReminderSkipped && result == outcomeSent
+		if isStillPending(*current, attempted) || wasSkippedInFlight {
+			*current = advanceEmail(attempted, result, a.startedAt)
 		}
 	}
+}
+
+func (a attempt) recordNoticeOutcome(schedule *model.EmailSchedule, result outcome) {
+	attempted := a.saved.Schedule.ChangeNotice
+	switch {
+	case isStillPending(schedule.ChangeNotice, attempted):
+		schedule.ChangeNotice = advanceEmail(attempted, result, a.startedAt)
+		if schedule.ChangeNotice.State != model.ReminderPending {
+			schedule.Baseline = nil
+		}
+	case result == outcomeSent && schedule.Baseline == nil: // Emails were switched off meanwhile.
+		schedule.ChangeNotice = advanceEmail(attempted, result, a.startedAt)
+	case result == outcomeSent: // The event was edited meanwhile. The next notice starts from what this one said.
+		schedule.Baseline = new(a.saved.Event.TakeSnapshot())
+	}
+}
+
+// isStillPending reports whether current is the attempted email, neither skipped nor rescheduled since.
+func isStillPending(current, attempted model.ScheduledEmail) bool {
+	return current.State == model.ReminderPending && current.DueAt.Equal(attempted.DueAt)
 }
 
 func advanceEmail(email model.ScheduledEmail, result outcome, now time.Time) model.ScheduledEmail {
