@@ -104,14 +104,17 @@ func computeResendDelay(recentChallenges []model.SignInChallenge, now time.Time)
 func (s *Service) sendSignInEmail(ctx context.Context, email, code, linkToken string) error {
 	ctx, cancel := context.WithTimeout(ctx, signInEmailTimeout)
 	defer cancel()
-	if err := s.Mailer.SendSignIn(ctx, email, code, linkToken); err != nil {
-		detail := "the mail provider is unavailable"
-		if mail.IsRefusal(err) {
-			detail = "the mail provider refused the address or the message"
-		}
-		return fmt.Errorf("%w: %w", model.NewError(model.CodeMailUnavailable, "%s", detail), err)
+	err := s.Mailer.SendSignIn(ctx, email, code, linkToken)
+	switch {
+	case err == nil:
+		return nil
+	case mail.IsUndeliverableAddress(err):
+		return model.NewFieldError("email", "cannot receive email")
+	case mail.IsRefusal(err):
+		return fmt.Errorf("%w: %w", model.NewError(model.CodeMailUnavailable, "the mail provider refused the message"), err)
+	default:
+		return fmt.Errorf("%w: %w", model.NewError(model.CodeMailUnavailable, "the mail provider is unavailable"), err)
 	}
-	return nil
 }
 
 func (s *Service) hashCode(challengeID uuid.UUID, code string) []byte {

@@ -81,11 +81,11 @@ func (conn *connection) Send(sender string, recipients []string, message io.Writ
 	}
 	for _, recipient := range recipients {
 		if err := conn.client.Rcpt(recipient); err != nil {
-			return classifyReply(fmt.Errorf("SMTP RCPT TO: %w", err))
+			return classifyReply(fmt.Errorf("SMTP RCPT TO: %w", err), true)
 		}
 	}
 	if err := conn.writeData(message); err != nil {
-		return classifyReply(fmt.Errorf("SMTP DATA: %w", err))
+		return classifyReply(fmt.Errorf("SMTP DATA: %w", err), false)
 	}
 	return nil
 }

@@ -25,10 +25,11 @@ const (
 // Fault is a failure at one Stage. With neither ReplyCode nor Hangs it drops the connection.
 type Fault struct {
 	Stage     Stage
-	ReplyCode int    // The 4xx or 5xx code to reply with.
-	Hangs     bool   // Sends no reply until the fault is cleared, then continues normally.
-	Recipient string // Limits the fault to one recipient, from StageRecipient to StageAccepted.
-	Count     int    // The number of times that the fault occurs. 0 is unlimited.
+	ReplyCode int               // The 4xx or 5xx code to reply with.
+	Status    smtp.EnhancedCode // The reply's RFC 3463 status, such as {5, 1, 1}. 4.0.0 or 5.0.0 when zero.
+	Hangs     bool              // Sends no reply until the fault is cleared, then continues normally.
+	Recipient string            // Limits the fault to one recipient, from StageRecipient to StageAccepted.
+	Count     int               // The number of times that the fault occurs. 0 is unlimited.
 }
 
 // SetFault replaces the current fault.
@@ -80,7 +81,7 @@ func (server *Server) injectFault(stage Stage, recipient string, conn net.Conn) 
 		<-faultCleared
 		return nil
 	case fault.ReplyCode != 0:
-		return &smtp.SMTPError{Code: fault.ReplyCode, Message: "Injected fault"}
+		return &smtp.SMTPError{Code: fault.ReplyCode, EnhancedCode: fault.Status, Message: "Injected fault"}
 	default:
 		return errors.Join(net.ErrClosed, conn.Close())
 	}
