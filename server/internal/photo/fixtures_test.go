@@ -57,6 +57,11 @@ func encodePNGChunk(chunkType string, payload []byte) []byte {
 	return slices.Concat(encodeUint32s(uint32(len(payload))), body, encodeUint32s(crc32.ChecksumIEEE(body)))
 }
 
+// encodePNGHeader returns the start of an 8-bit RGB file, without any pixels.
+func encodePNGHeader(width, height uint32) []byte {
+	return append([]byte("\x89PNG\r\n\x1a\n"), encodePNGChunk("IHDR", append(encodeUint32s(width, height), 8, 2, 0, 0, 0))...)
+}
+
 func encodeUint32s(values ...uint32) (data []byte) {
 	for _, value := range values {
 		data = binary.BigEndian.AppendUint32(data, value)

@@ -17,14 +17,15 @@ import (
 
 const (
 	maxMegapixels      = 50
-	coverMaxPixels     = 1280 // The longer edge.
+	maxEdgePixels      = 65_535 // JPEG's own limit. Resizing takes about 100 bytes for each pixel of the longer edge.
+	coverMaxPixels     = 1280   // The longer edge.
 	thumbnailMaxPixels = 400
 	jpegQuality        = 82
 )
 
 var acceptedFormats = []string{"jpeg", "png", "webp"}
 
-// decodeSemaphore admits one image at a time, because decoding 50 megapixels takes about 300 MB.
+// decodeSemaphore admits one image at a time, because one of 50 megapixels takes 100 MB or more.
 var decodeSemaphore = make(chan struct{}, 1)
 
 // Render returns the image upright, in sRGB, on white and without metadata. It never enlarges.
@@ -60,6 +61,10 @@ func checkHeader(data []byte) error {
 	if int64(config.Width)*int64(config.Height) > maxMegapixels*1_000_000 {
 		return model.NewError(model.CodeTooLarge,
 			"The photo is %d by %d pixels, and the limit is %d megapixels.", config.Width, config.Height, maxMegapixels)
+	}
+	if max(config.Width, config.Height) > maxEdgePixels {
+		return model.NewError(model.CodeTooLarge,
+			"The photo is %d by %d pixels, and the limit is %d pixels on each side.", config.Width, config.Height, maxEdgePixels)
 	}
 	return nil
 }

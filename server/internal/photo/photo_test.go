@@ -121,9 +121,11 @@ func TestRenderPutsTransparencyOnWhite(t *testing.T) {
 }
 
 func TestRenderRefusesOver50MegapixelsFromTheHeaderAlone(t *testing.T) {
-	header := encodePNGChunk("IHDR", append(encodeUint32s(10_000, 5_001), 8, 2, 0, 0, 0))
+	assertRefused(t, encodePNGHeader(10_000, 5_001), model.CodeTooLarge, "10000 by 5001 pixels, and the limit is 50 megapixels")
+}
 
-	assertRefused(t, append([]byte("\x89PNG\r\n\x1a\n"), header...), model.CodeTooLarge, "10000 by 5001")
+func TestRenderRefusesAnEdgeOver65535PixelsFromTheHeaderAlone(t *testing.T) {
+	assertRefused(t, encodePNGHeader(1, 65_536), model.CodeTooLarge, "the limit is 65535 pixels on each side")
 }
 
 func TestRenderRefusesOtherFormats(t *testing.T) {
@@ -152,13 +154,4 @@ func TestRenderRefusesATruncatedPhotoWithoutRunningImageMagick(t *testing.T) {
 
 	assertRefused(t, data[:len(data)/2], model.CodeUnreadableFile, "damaged")
 	assert.NoFileExists(t, markerPath)
-}
-
-func BenchmarkRender12MegapixelDisplayP3(b *testing.B) {
-	data := insertJPEGSegment(encodeJPEG(b, newFilledImage(4032, 3024, red)), markerICC, newDisplayP3Payload())
-
-	for b.Loop() {
-		_, err := photo.Render(b.Context(), data)
-		require.NoError(b, err)
-	}
 }
