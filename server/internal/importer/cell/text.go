@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -57,7 +58,8 @@ func Escape(text string) string {
 
 func needsEscape(text string) bool {
 	text = strings.TrimLeft(text, "'")
-	return isMissingValue(text) || strings.IndexAny(text, formulaPrefixes) == 0
+	firstRune, _ := utf8.DecodeRuneInString(text)
+	return isMissingValue(text) || strings.ContainsRune(formulaPrefixes, firstRune)
 }
 
 func isMissingValue(text string) bool {
