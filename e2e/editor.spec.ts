@@ -119,7 +119,7 @@ test('publishes a selection of drafts and updates the counts', async ({ app, edi
   await getButton(page, 'Select all').click();
   await getButton(page, 'Publish').click();
 
-  await expect(page.getByText('No events here')).toBeVisible();
+  await expect(page.getByText('No drafts')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'On today: 2')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useIsMutating,
   useMutation,
   useQuery,
   useQueryClient,
@@ -10,12 +9,9 @@ import {
 
 import { useSessionStore } from '../stores/session';
 
-import { useApi } from './ApiContext';
-import { createUploadOptions, readData } from './client';
 import { EDITOR_KEY } from './queryClient';
 
 const PAGE_LIMIT = 50;
-const PHOTO_UPLOAD_KEY = [...EDITOR_KEY, 'photoUpload'];
 
 /** Editors share records, so a screen never starts from a copy that another screen fetched. */
 const UNCACHED = { staleTime: 0, gcTime: 0 };
@@ -74,22 +70,4 @@ export function useEditorWrite<Input, Result>(write: (input: Input) => Promise<R
     mutationFn: write,
     onSettled: () => void queryClient.invalidateQueries(),
   }).mutateAsync;
-}
-
-export function useEditorSummary() {
-  const api = useApi();
-  return useEditorQuery(['summary'], (signal) => readData(api.GET('/editor/summary', { signal })));
-}
-
-export function usePhotoUpload() {
-  const api = useApi();
-  return useMutation({
-    mutationKey: PHOTO_UPLOAD_KEY,
-    mutationFn: async (file: { readBytes(): Promise<Uint8Array<ArrayBuffer>> }) =>
-      readData(api.POST('/editor/photos', createUploadOptions(await file.readBytes()))),
-  });
-}
-
-export function useIsUploadingPhoto(): boolean {
-  return useIsMutating({ mutationKey: PHOTO_UPLOAD_KEY }) > 0;
 }

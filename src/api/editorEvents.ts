@@ -32,6 +32,11 @@ export function useEventActions() {
     applyEventBatch: useEditorWrite((body: Schemas['EventBatch']) =>
       readData(api.POST('/editor/event-batches', { body })),
     ),
+    /** Returns the id of every draft that matches `filter`, on any page of the list. */
+    async fetchDraftIds({ q, venueId, period }: EditorEventFilter) {
+      const params = { query: { q, venueId, period } };
+      return (await readData(api.GET('/editor/draft-ids', { params }))).ids;
+    },
     fetchEvent: (id: string) =>
       readData(api.GET('/editor/events/{id}', { params: { path: { id } } })),
     fetchEventImpact: (id: string, scope: Schemas['SeriesScope']) =>

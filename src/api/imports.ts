@@ -5,7 +5,7 @@ import type { PickedFile } from '../services/types';
 import { useApi } from './ApiContext';
 import { createUploadOptions, readData } from './client';
 import { useEditorKey } from './editor';
-import { ApiError, hasStatus, isTransientError } from './errors';
+import { hasStatus, isTransientError } from './errors';
 import type { Schemas } from './types';
 
 export type ImportSubject = Schemas['ImportSubject'];
@@ -17,7 +17,6 @@ export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 const PROGRESS_INTERVAL_MS = 700;
 const PROGRESS_SCOPE = 'importProgress';
-const LINE_FEED = 0x0a;
 
 type ImportRun =
   | { phase: 'idle' }
@@ -111,20 +110,4 @@ export function useImportRun(id: string) {
   }
 
   return { run: getRun(), applyImport: request.mutateAsync };
-}
-
-/** Returns a function that downloads every venue or event as CSV. */
-export function useExportDownload() {
-  const api = useApi();
-  return async (subject: ImportSubject) => {
-    // Decoding the body as text would drop the byte order mark that Excel needs.
-    const call = api.GET('/editor/exports/{subject}', {
-      params: { path: { subject } },
-      parseAs: 'arrayBuffer',
-    });
-    const bytes = new Uint8Array(await readData(call));
-    // Android's fetch resolves with the bytes received when a connection drops during the body.
-    if (bytes.at(-1) !== LINE_FEED) throw new ApiError(0);
-    return bytes;
-  };
 }

@@ -19,6 +19,8 @@ import { listEditorTags } from './editorTags';
 interface EditorEventRowProps {
   event: Event;
   isSelected: boolean;
+  /** While the list has a selection, pressing a draft toggles it instead of opening it. */
+  isSelecting: boolean;
   onToggle: (eventId: string) => void;
 }
 
@@ -26,19 +28,25 @@ interface EditorEventRowProps {
 export const EditorEventRow = memo(function EditorEventRow({
   event,
   isSelected,
+  isSelecting,
   onToggle,
 }: EditorEventRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useLondonNow().date;
+  const isDraft = event.status === 'draft';
   return (
     <PressableCard
-      onPress={() => navigation.navigate('EditorEvent', { eventId: event.id })}
+      onPress={() =>
+        isDraft && isSelecting
+          ? onToggle(event.id)
+          : navigation.navigate('EditorEvent', { eventId: event.id })
+      }
       accessory={
-        event.status === 'draft' && (
+        isDraft && (
           <Touchable
             role="checkbox"
-            aria-label={t('editor.events.select', { title: event.title })}
+            aria-label={t('editor.drafts.select', { title: event.title })}
             aria-checked={isSelected}
             onPress={() => onToggle(event.id)}
             style={styles.checkbox}

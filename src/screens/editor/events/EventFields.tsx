@@ -1,16 +1,14 @@
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../../components/form/ChoiceField';
-import { Field } from '../../../components/form/Field';
-import { PickerButton } from '../../../components/form/PickerButton';
 import { TextField } from '../../../components/form/TextField';
 import { FormSection } from '../shared/FormSection';
 import { PhotoField } from '../shared/PhotoField';
-import { VenueSearch } from '../shared/VenueSearch';
 import { URL_INPUT_PROPS } from '../shared/fieldSchemas';
 
 import { ScheduleFields } from './ScheduleFields';
+import { VenueField } from './VenueField';
 import type { EventValues } from './eventValues';
 
 const KINDS = ['event', 'exhibition', 'site'] as const;
@@ -25,10 +23,7 @@ interface EventFieldsProps {
 export function EventFields({ form, canRepeat }: EventFieldsProps) {
   const { t } = useTranslation();
   const { control } = form;
-  const {
-    field: { value: venue, onChange: setVenue },
-    fieldState: venueState,
-  } = useController({ control, name: 'venue' });
+  const venue = useWatch({ control, name: 'venue' });
   const bindField = (name: keyof EventValues) => ({
     control,
     name,
@@ -43,23 +38,7 @@ export function EventFields({ form, canRepeat }: EventFieldsProps) {
           {...bindField('kind')}
           options={KINDS.map((value) => ({ value, label: t(`catalog.kinds.${value}`) }))}
         />
-        <Field
-          label={t('editor.fields.venue')}
-          hint={venue?.archived ? t('editor.venues.archivedNotice') : undefined}
-          error={venueState.error?.message}
-        >
-          {venue ? (
-            <PickerButton
-              label={t('editor.fields.venue')}
-              text={venue.name}
-              placeholder={t('common.form.choose')}
-              icon="swap-horizontal"
-              onPress={() => setVenue(null)}
-            />
-          ) : (
-            <VenueSearch onChoose={setVenue} />
-          )}
-        </Field>
+        <VenueField control={control} />
       </FormSection>
 
       <FormSection title={t('editor.events.sections.when')}>

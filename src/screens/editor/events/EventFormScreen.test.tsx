@@ -130,6 +130,19 @@ test('saves a duplicate as a new draft', async () => {
   expect(body).not.toHaveProperty('status');
 });
 
+test('keeps the venue when the search for another is left open', async () => {
+  const event = buildEvent();
+  const { pressButton, readUpdateBody } = await renderForm(event, {
+    routes: { 'GET /editor/venues': { items: [] } },
+  });
+  await pressButton(`Venue: ${event.venue.name}`);
+
+  await pressButton('Save changes');
+
+  await waitUntilClosed();
+  expect(readUpdateBody()).not.toHaveProperty('venueId');
+});
+
 test('previews unsaved changes as published', async () => {
   const { pressButton, navigations } = await renderForm(buildEvent({ status: 'draft' }));
   fireEvent.changeText(screen.getByLabelText('Title'), 'New title');

@@ -58,7 +58,7 @@ function EventForm({ event, template = {} }: { event?: Event; template?: Partial
   function deleteDraft(id: string) {
     return runAction(async () => {
       await deleteEvent(id);
-      closeForm({ message: t('editor.events.deleted', { count: 1 }) });
+      closeForm({ message: t('editor.drafts.delete.done', { count: 1 }) });
     });
   }
 

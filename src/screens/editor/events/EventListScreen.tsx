@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditorEvents, type EditorEventFilter } from '../../../api/editorEvents';
@@ -18,8 +18,7 @@ import { VenueSearch } from '../shared/VenueSearch';
 
 import { EditorEventRow } from './EditorEventRow';
 import { SelectionActions } from './SelectionActions';
-
-const MAX_BATCH_SIZE = 500;
+import { useDraftSelection } from './useDraftSelection';
 
 /** Drafts of any date are listed, since each is unfinished work. */
 const FILTERS = {
@@ -38,56 +37,29 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
   const [filterName, setFilterName] = useState<FilterName>(route.params?.status ?? 'current');
   const [venue, setVenue] = useState(route.params?.venue);
   const [isChoosingVenue, setIsChoosingVenue] = useState(false);
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const q = useDebouncedValue(text.trim());
-  const list = useEditorEvents({ q, venueId: venue?.id, ...FILTERS[filterName] });
-
-  // Only drafts that are in the list count, so a changed filter leaves no hidden selection.
-  const draftIds = (list.data ?? []).filter(({ status }) => status === 'draft').map(({ id }) => id);
-  const selectedIds = draftIds.filter((id) => checkedIds.includes(id)).slice(0, MAX_BATCH_SIZE);
-  const toggleEvent = useCallback(
-    (id: string) =>
-      setCheckedIds((ids) =>
-        ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-      ),
-    [],
-  );
+  const filter = { q, venueId: venue?.id, ...FILTERS[filterName] };
+  const list = useEditorEvents(filter);
+  const selection = useDraftSelection(filter);
+  const isSelecting = selection.ids.size > 0;
   // Back, whether the button, a gesture or Android's, first clears the selection.
-  usePreventRemove(selectedIds.length > 0, () => setCheckedIds([]));
+  usePreventRemove(isSelecting, selection.clearSelection);
   const addAction = {
     label: t('editor.events.add'),
     onPress: () => navigation.navigate('EditorEvent', { venue }),
   };
 
-  const header =
-    selectedIds.length > 0 ? (
-      <AppBar
-        title={t('editor.events.selected', { count: selectedIds.length })}
-        actions={
-          <IconButton
-            variant="header"
-            icon="checkmark-done"
-            label={t('editor.events.selectAll')}
-            onPress={() => setCheckedIds(draftIds)}
-          />
-        }
-      />
-    ) : (
-      <AppBar
-        title={t('editor.events.title')}
-        actions={<IconButton variant="header" icon="add" {...addAction} />}
-      />
-    );
+  const header = isSelecting ? (
+    <AppBar title={t('editor.drafts.selected', { count: selection.ids.size })} />
+  ) : (
+    <AppBar
+      title={t('editor.events.title')}
+      actions={<IconButton variant="header" icon="add" {...addAction} />}
+    />
+  );
 
   return (
-    <Screen
-      header={header}
-      footer={
-        selectedIds.length > 0 && (
-          <SelectionActions eventIds={selectedIds} onDone={() => setCheckedIds([])} />
-        )
-      }
-    >
+    <Screen header={header} footer={isSelecting && <SelectionActions selection={selection} />}>
       <ListFilters searchLabel={t('editor.events.search')} text={text} onChangeText={setText}>
         <Chip
           label={venue?.name ?? t('editor.fields.venue')}
@@ -128,8 +100,9 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
           renderItem={(event) => (
             <EditorEventRow
               event={event}
-              isSelected={selectedIds.includes(event.id)}
-              onToggle={toggleEvent}
+              isSelected={selection.ids.has(event.id)}
+              isSelecting={isSelecting}
+              onToggle={selection.toggleDraft}
             />
           )}
           emptyState={
@@ -138,8 +111,8 @@ export function EventListScreen({ navigation, route }: ScreenProps<'EditorEvents
             ) : (
               <EmptyState
                 icon="calendar-outline"
-                title={t('editor.events.emptyTitle')}
-                message={t('editor.events.emptyMessage')}
+                title={t(`editor.events.emptyTitles.${filterName}`)}
+                message={t(`editor.events.emptyMessages.${filterName}`)}
                 action={addAction}
               />
             )

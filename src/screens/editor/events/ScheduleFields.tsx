@@ -6,7 +6,6 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { Text } from '../../../components/primitives/Text';
 import { formatDay, getWeekday } from '../../../utils/dates';
-import { FieldRow } from '../shared/FieldRow';
 import { WeekdayField } from '../shared/WeekdayField';
 
 import { listOccurrenceDates, MAX_OCCURRENCE_COUNT, type EventValues } from './eventValues';
@@ -48,23 +47,21 @@ export function ScheduleFields({ form, canRepeat }: FormProps & { canRepeat: boo
           />
         </>
       )}
-      <FieldRow>
-        <DateTimeField
-          optional
-          control={control}
-          name="startTime"
-          mode="time"
-          label={t('editor.fields.startTime')}
-        />
-        <DateTimeField
-          optional
-          control={control}
-          name="endTime"
-          mode="time"
-          label={t('editor.fields.endTime')}
-          hint={endTime && endTime < startTime ? t('editor.events.nextMorning') : undefined}
-        />
-      </FieldRow>
+      <DateTimeField
+        optional
+        control={control}
+        name="startTime"
+        mode="time"
+        label={t('editor.fields.startTime')}
+      />
+      <DateTimeField
+        optional
+        control={control}
+        name="endTime"
+        mode="time"
+        label={t('editor.fields.endTime')}
+        hint={endTime && endTime < startTime ? t('editor.events.nextMorning') : undefined}
+      />
       {canRepeat && !isSite && (
         <>
           <SwitchField

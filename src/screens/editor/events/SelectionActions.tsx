@@ -3,32 +3,33 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventActions } from '../../../api/editorEvents';
 import { getErrorMessage, hasStatus } from '../../../api/errors';
-import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/controls/Button';
 import { showToast } from '../../../components/feedback/toast';
 import { ActionBar } from '../../../components/layout/ActionBar';
 
-import { DeleteDraftsDialog } from './DeleteDraftsDialog';
+import { DraftActionDialog, type DraftAction } from './DraftActionDialog';
+import type { DraftSelection } from './useDraftSelection';
 
-const DONE_KEYS = { publish: 'editor.events.published', delete: 'editor.events.deleted' } as const;
+function showErrorToast(error: unknown) {
+  showToast({ tone: 'error', message: getErrorMessage(error) });
+}
 
-/** Publishes or deletes the selected drafts. A failure keeps the selection. */
-export function SelectionActions({ eventIds, onDone }: { eventIds: string[]; onDone: () => void }) {
+/** Extends, publishes or deletes the selection. A failure keeps it. */
+export function SelectionActions({ selection }: { selection: DraftSelection }) {
   const { t } = useTranslation();
   const { applyEventBatch } = useEventActions();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [unconfirmedAction, setUnconfirmedAction] = useState<DraftAction>();
+  const count = selection.ids.size;
 
-  async function applyAction(action: Schemas['EventBatch']['action']) {
+  async function applyAction(action: DraftAction) {
     try {
-      await applyEventBatch({ action, eventIds });
-      showToast({ message: t(DONE_KEYS[action], { count: eventIds.length }) });
-      onDone();
+      await applyEventBatch({ action, eventIds: [...selection.ids] });
+      showToast({ message: t(`editor.drafts.${action}.done`, { count }) });
+      selection.clearSelection();
     } catch (error) {
-      const isStale = hasStatus(error, 409) || hasStatus(error, 404);
-      showToast({
-        tone: 'error',
-        message: isStale ? t('editor.events.selectionChanged') : getErrorMessage(error),
-      });
+      if (!hasStatus(error, 409) && !hasStatus(error, 404)) throw error;
+      await selection.removeStaleIds();
+      showToast({ tone: 'error', message: t('editor.drafts.stale') });
     }
   }
 
@@ -37,17 +38,25 @@ export function SelectionActions({ eventIds, onDone }: { eventIds: string[]; onD
       <ActionBar>
         <Button
           variant="secondary"
-          icon="trash-outline"
-          label={t('editor.events.delete')}
-          onPress={() => setIsConfirmingDelete(true)}
+          label={t('editor.drafts.selectAll')}
+          onPress={() => selection.selectAll().catch(showErrorToast)}
         />
-        <Button label={t('editor.events.publish')} onPress={() => applyAction('publish')} />
+        <Button
+          variant="secondary"
+          label={t('editor.drafts.delete.label')}
+          onPress={() => setUnconfirmedAction('delete')}
+        />
+        <Button
+          label={t('editor.drafts.publish.label')}
+          onPress={() => setUnconfirmedAction('publish')}
+        />
       </ActionBar>
-      {isConfirmingDelete && (
-        <DeleteDraftsDialog
-          count={eventIds.length}
-          onDelete={() => applyAction('delete')}
-          onClose={() => setIsConfirmingDelete(false)}
+      {unconfirmedAction && (
+        <DraftActionDialog
+          action={unconfirmedAction}
+          count={count}
+          onConfirm={() => applyAction(unconfirmedAction).catch(showErrorToast)}
+          onClose={() => setUnconfirmedAction(undefined)}
         />
       )}
     </>

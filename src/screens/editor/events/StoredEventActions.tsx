@@ -6,7 +6,7 @@ import type { Event } from '../../../api/types';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 
-import { DeleteDraftsDialog } from './DeleteDraftsDialog';
+import { DraftActionDialog } from './DraftActionDialog';
 import type { EventAction } from './useEventSaving';
 
 const ACTIONS_BY_STATUS = {
@@ -63,9 +63,10 @@ export function StoredEventActions({ event, onAction, onDelete }: StoredEventAct
         )}
       </RowGroup>
       {isConfirmingDelete && (
-        <DeleteDraftsDialog
+        <DraftActionDialog
+          action="delete"
           count={1}
-          onDelete={onDelete}
+          onConfirm={onDelete}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}

@@ -25,13 +25,15 @@ async function renderInbox(fields?: Partial<Schemas['Feedback']>) {
   return view;
 }
 
-test('marks and unmarks a message as handled', async () => {
-  const { user } = await renderInbox();
+test.each([
+  [false, 'Mark as handled', 'Mark as not handled'],
+  [true, 'Mark as not handled', 'Mark as handled'],
+])('toggles a message with handled=%s', async (handled, name, expectedName) => {
+  const { user } = await renderInbox({ handled });
 
-  await user.press(screen.getByRole('button', { name: 'Mark as handled' }));
-  await user.press(await screen.findByRole('button', { name: 'Mark as not handled' }));
+  await user.press(screen.getByRole('button', { name }));
 
-  expect(await screen.findByRole('button', { name: 'Mark as handled' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
 });
 
 test('replies through the mail app, with the message as text only', async () => {

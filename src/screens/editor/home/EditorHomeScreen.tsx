@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useEditorSummary } from '../../../api/editor';
+import { useEditorSummary } from '../../../api/editorSummary';
 import { Notice } from '../../../components/feedback/Notice';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { AppBar } from '../../../components/layout/AppBar';
@@ -8,7 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import type { ScreenProps } from '../../../navigation/types';
-import { FieldRow } from '../shared/FieldRow';
+import { WrappingRow } from '../shared/WrappingRow';
 
 import { CountCard, HomeSkeleton, MenuCard } from './HomeCards';
 
@@ -30,7 +30,7 @@ export function EditorHomeScreen({ navigation }: ScreenProps<'EditorHome'>) {
                 }}
               />
             )}
-            <FieldRow>
+            <WrappingRow>
               <CountCard
                 icon="business-outline"
                 label={t('editor.venues.title')}
@@ -55,7 +55,7 @@ export function EditorHomeScreen({ navigation }: ScreenProps<'EditorHome'>) {
                 count={summary.unlistedVenueCount}
                 onPress={() => navigation.navigate('EditorVenues', { state: 'unlisted' })}
               />
-            </FieldRow>
+            </WrappingRow>
             <SectionHeader title={t('editor.home.manage')} />
             <MenuCard
               icon="business-outline"
@@ -71,7 +71,7 @@ export function EditorHomeScreen({ navigation }: ScreenProps<'EditorHome'>) {
             />
             <MenuCard
               icon="cloud-upload-outline"
-              title={t('editor.home.import')}
+              title={t('imports.title')}
               details={t('editor.home.importHint')}
               onPress={() => navigation.navigate('Import')}
             />

@@ -5,10 +5,9 @@ import { ListSkeleton, SkeletonBlock } from '../../../components/feedback/Skelet
 import { Card, PressableCard } from '../../../components/layout/Card';
 import { Icon, type IconName } from '../../../components/primitives/Icon';
 import { IconTile } from '../../../components/primitives/IconTile';
-import { Tag } from '../../../components/primitives/Tag';
 import { Text } from '../../../components/primitives/Text';
 import { spacing, typography } from '../../../styles/theme';
-import { FieldRow } from '../shared/FieldRow';
+import { WrappingRow } from '../shared/WrappingRow';
 import { RowText } from '../shared/RowText';
 
 interface CountCardProps {
@@ -53,8 +52,11 @@ export function MenuCard({ icon, title, details, badge, onPress }: MenuCardProps
   return (
     <PressableCard onPress={onPress}>
       <IconTile icon={icon} size="md" />
-      <RowText title={title} details={details} />
-      {badge ? <Tag tone="warning" label={badge} /> : null}
+      <RowText
+        title={title}
+        details={details}
+        tags={badge ? [{ tone: 'warning', label: badge }] : []}
+      />
       <Icon name="chevron-forward" size="sm" color="textSecondary" />
     </PressableCard>
   );
@@ -63,14 +65,14 @@ export function MenuCard({ icon, title, details, badge, onPress }: MenuCardProps
 export function HomeSkeleton() {
   return (
     <>
-      <FieldRow>
+      <WrappingRow>
         {[1, 2, 3, 4].map((key) => (
           <Card key={key} style={styles.countSkeleton}>
             <SkeletonBlock width="50%" height={spacing.md} />
             <SkeletonBlock width="35%" height={typography.display.fontSize} />
           </Card>
         ))}
-      </FieldRow>
+      </WrappingRow>
       <ListSkeleton leading="tile" />
     </>
   );

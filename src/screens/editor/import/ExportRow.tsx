@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errors';
-import { useExportDownload, type ImportSubject } from '../../../api/imports';
+import { useExportDownload } from '../../../api/exports';
+import type { ImportSubject } from '../../../api/imports';
 import { usePendingPress } from '../../../components/controls/usePendingPress';
 import { showToast } from '../../../components/feedback/toast';
 import { Icon } from '../../../components/primitives/Icon';
@@ -31,8 +32,8 @@ export function ExportRow({ subject, disabled }: { subject: ImportSubject; disab
   return (
     <Row
       icon={subject === 'venues' ? 'business-outline' : 'calendar-outline'}
-      title={t(`imports.export.${subject}`)}
-      subtitle={t('imports.export.hint')}
+      title={t(`imports.export.${subject}.title`)}
+      subtitle={t(`imports.export.${subject}.hint`)}
       disabled={disabled}
       onPress={handlePress}
       trailing={

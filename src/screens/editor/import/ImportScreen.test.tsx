@@ -7,7 +7,8 @@ import { MAX_IMPORT_BYTES } from '../../../api/imports';
 
 import { ImportScreen } from './ImportScreen';
 
-const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x61, 0x0d, 0x0a]);
+const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x61, 0x0d, 0x0a, 0x62, 0x0d, 0x0a]);
+const EXPORT_HEADERS = { 'X-Export-Bytes': String(CONTENT.length) };
 
 function renderImport({
   sizeBytes = CONTENT.length,
@@ -25,19 +26,26 @@ function renderImport({
 
 const getChooseButton = () => screen.getByRole('button', { name: 'Choose a file' });
 
-it('uploads the picked file as the chosen subject and opens its preview', async () => {
+test('opens the preview of an uploaded file', async () => {
+  const { user, navigations } = await renderImport();
+  await user.press(getChooseButton());
+
+  const params = { uploadId: 'upload-1', subject: 'venues', fileName: 'spring.csv' };
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'ImportUpload', params }]));
+});
+
+test('uploads the picked file as the chosen subject', async () => {
   const { user, server, navigations } = await renderImport();
   await user.press(screen.getByRole('tab', { name: 'Events' }));
   await user.press(getChooseButton());
 
-  const params = { uploadId: 'upload-1', subject: 'events', fileName: 'spring.csv' };
-  await waitFor(() => expect(navigations).toMatchObject([{ name: 'ImportUpload', params }]));
+  await waitFor(() => expect(navigations).toHaveLength(1));
   expect(server.getRequests('POST /editor/imports')).toMatchObject([
     { query: { subject: 'events', fileName: 'spring.csv' }, body: CONTENT },
   ]);
 });
 
-it.each([
+test.each([
   [MAX_IMPORT_BYTES + 1, /“spring.csv” is larger than 20 MB/],
   [0, /“spring.csv” is empty/],
 ])('refuses a file of %d bytes without uploading it', async (sizeBytes, expectedMessage) => {
@@ -48,7 +56,7 @@ it.each([
   expect(server.getRequests('POST /editor/imports')).toHaveLength(0);
 });
 
-it('shows why an upload failed', async () => {
+test('shows why an upload failed', async () => {
   const routes = { 'POST /editor/imports': createProblem(403, 'forbidden') };
   const { user } = await renderImport({ routes });
   await user.press(getChooseButton());
@@ -56,15 +64,17 @@ it('shows why an upload failed', async () => {
   expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
 });
 
-it('disables importing and exporting while offline', async () => {
+test('disables importing and exporting while offline', async () => {
   await renderImport({ isConnected: false });
 
   expect(getChooseButton()).toBeDisabled();
   expect(screen.getByRole('button', { name: /Export venues/ })).toBeDisabled();
 });
 
-it('shares an export with its byte order mark', async () => {
-  const routes = { 'GET /editor/exports/{subject}': () => new Response(CONTENT) };
+test('shares an export with its byte order mark', async () => {
+  const routes = {
+    'GET /editor/exports/{subject}': () => new Response(CONTENT, { headers: EXPORT_HEADERS }),
+  };
   const { user, device } = await renderImport({ routes });
   await user.press(screen.getByRole('button', { name: /Export events/ }));
 
@@ -75,8 +85,11 @@ it('shares an export with its byte order mark', async () => {
   );
 });
 
-it('does not share an export that was cut short', async () => {
-  const routes = { 'GET /editor/exports/{subject}': () => new Response(CONTENT.slice(0, -2)) };
+test('does not share an export that was cut short at the end of a line', async () => {
+  const firstLine = CONTENT.slice(0, -3);
+  const routes = {
+    'GET /editor/exports/{subject}': () => new Response(firstLine, { headers: EXPORT_HEADERS }),
+  };
   const { user, device } = await renderImport({ routes });
   await user.press(screen.getByRole('button', { name: /Export events/ }));
 
@@ -84,7 +97,7 @@ it('does not share an export that was cut short', async () => {
   expect(device.log.sharedFiles).toEqual([]);
 });
 
-it('reports a failed export', async () => {
+test('reports a failed export', async () => {
   const routes = { 'GET /editor/exports/{subject}': createProblem(503, 'unavailable') };
   const { user } = await renderImport({ routes });
   await user.press(screen.getByRole('button', { name: /Export venues/ }));

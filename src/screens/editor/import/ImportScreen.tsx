@@ -83,6 +83,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         </Card>
 
         <SectionHeader title={t('imports.export.title')} />
+        <Text color="textSecondary">{t('imports.export.message')}</Text>
         <RowGroup>
           {SUBJECTS.map((exportSubject) => (
             <ExportRow key={exportSubject} subject={exportSubject} disabled={!isOnline} />

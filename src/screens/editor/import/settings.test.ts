@@ -1,11 +1,11 @@
 import { addColumnChoice } from './settings';
 
-it('replaces an earlier choice for the same column', () => {
+test('replaces an earlier choice for the same column', () => {
   const choice = { index: 1, field: 'postcode' };
   expect(addColumnChoice(choice, [{ index: 1, field: 'name' }])).toEqual([choice]);
 });
 
-it('ignores the column that had the field before', () => {
+test('ignores the column that had the field before', () => {
   const choice = { index: 0, field: 'name' };
   expect(addColumnChoice(choice, [{ index: 2, field: 'name' }])).toEqual([
     { index: 2, field: '' },
@@ -13,7 +13,7 @@ it('ignores the column that had the field before', () => {
   ]);
 });
 
-it('lets several columns fill the address', () => {
+test('lets several columns fill the address', () => {
   const [first, second] = [
     { index: 0, field: 'address' },
     { index: 1, field: 'address' },

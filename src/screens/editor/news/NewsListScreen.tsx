@@ -14,11 +14,16 @@ import type { ScreenProps } from '../../../navigation/types';
 import { formatShortDate, getLondonDateTime } from '../../../utils/dates';
 import { RowText } from '../shared/RowText';
 
-const STATE_TONES = { scheduled: 'primary', showing: 'success', ended: 'neutral' } as const;
+const STATE_TILES = {
+  scheduled: { icon: 'time-outline', tone: 'primary' },
+  showing: { icon: 'newspaper-outline', tone: 'success' },
+  ended: { icon: 'archive-outline', tone: 'neutral' },
+} as const;
 
+/** Uses no-break spaces, so that a line wraps only between the window's start and end. */
 function formatInstant(instant: string, today: string): string {
   const { date, time } = getLondonDateTime(instant);
-  return `${formatShortDate(date, today)}, ${time}`;
+  return `${formatShortDate(date, today)}, ${time}`.replaceAll(' ', '\u00a0');
 }
 
 export function NewsListScreen({ navigation }: ScreenProps<'EditorNews'>) {
@@ -44,14 +49,14 @@ export function NewsListScreen({ navigation }: ScreenProps<'EditorNews'>) {
         skeletonLeading="tile"
         renderItem={({ id, title, state, activeFrom, activeTo }) => (
           <PressableCard onPress={() => navigation.navigate('EditorNewsItem', { newsItemId: id })}>
-            <IconTile icon="newspaper-outline" size="md" tone={STATE_TONES[state]} />
+            <IconTile size="md" {...STATE_TILES[state]} />
             <RowText
               title={title}
               details={t('editor.news.window', {
                 start: formatInstant(activeFrom, today),
                 end: formatInstant(activeTo, today),
               })}
-              tags={[{ label: t(`editor.news.states.${state}`), tone: STATE_TONES[state] }]}
+              tags={[{ label: t(`editor.news.states.${state}`), tone: STATE_TILES[state].tone }]}
             />
             <Icon name="chevron-forward" size="sm" color="textSecondary" />
           </PressableCard>

@@ -42,13 +42,18 @@ function startSession(user = editor) {
   return act(async () => useSessionStore.getState().setSession({ token: 'new-token', user }));
 }
 
-test('a 401 hides the form behind a Sign in button', async () => {
+test('a 401 hides the form', async () => {
+  await saveWithExpiredSession();
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+test('a 401 offers Sign in', async () => {
   const { user, navigations } = await saveWithExpiredSession();
 
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(navigations).toEqual([{ name: 'SignIn' }]);
-  expect(screen.queryByLabelText('Title')).toBeNull();
 });
 
 test('the form keeps its input when the same editor signs in again', async () => {
@@ -79,4 +84,10 @@ test('a list that met a 401 loads once the editor signs in again', async () => {
   await startSession();
 
   expect(await screen.findByText(item.title)).toBeVisible();
+});
+
+test('an offline list says that editing needs a connection', async () => {
+  await renderInSession(NewsListScreen, { device: { isConnected: false } });
+
+  expect(await screen.findByText('Editing needs a connection')).toBeVisible();
 });

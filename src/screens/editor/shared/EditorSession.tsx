@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { OfflineTextContext } from '../../../components/feedback/ErrorState';
 import { AppBar } from '../../../components/layout/AppBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
@@ -34,6 +35,7 @@ function SignedOutScreen() {
  * input, until that account signs in again. Signing in to another account closes the Editor area.
  */
 export function EditorSession({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useSessionStore((state) => state.user?.id);
   const [initialUserId] = useState(userId);
@@ -47,10 +49,10 @@ export function EditorSession({ children }: PropsWithChildren) {
 
   if (isOtherAccount) return null;
   return (
-    <>
+    <OfflineTextContext value={t('editor.offline', { returnObjects: true })}>
       <View style={userId ? styles.visible : styles.hidden}>{children}</View>
       {!userId && <SignedOutScreen />}
-    </>
+    </OfflineTextContext>
   );
 }
 

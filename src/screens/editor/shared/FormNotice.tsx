@@ -1,10 +1,10 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Notice } from '../../../components/feedback/Notice';
 import { i18n } from '../../../i18n';
-import { spacing } from '../../../styles/theme';
+import { createThemedStyles, sizes, spacing } from '../../../styles/theme';
 
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { RecordForm } from './useRecordForm';
@@ -21,6 +21,7 @@ export function FormNotice<Stored, Values extends FieldValues>({
   acceptRemoteValues,
 }: RecordForm<Stored, Values>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { errors, isSubmitted } = useFormState(form);
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -51,8 +52,14 @@ export function FormNotice<Stored, Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   // With large text the notice scrolls, so that the form and its buttons stay on the screen.
-  container: { flexGrow: 0, maxHeight: '33%' },
+  container: {
+    flexGrow: 0,
+    maxHeight: '33%',
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+}));

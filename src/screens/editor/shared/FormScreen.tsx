@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
-import { useIsUploadingPhoto } from '../../../api/editor';
+import { useIsUploadingPhoto } from '../../../api/editorPhotos';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import { ActionBar } from '../../../components/layout/ActionBar';

@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePhotoUpload } from '../../../api/editor';
+import { MAX_PHOTO_BYTES, usePhotoUpload } from '../../../api/editorPhotos';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import type { Photo, VenueCategory } from '../../../api/types';
 import { Button } from '../../../components/controls/Button';
@@ -14,9 +14,7 @@ import { i18n } from '../../../i18n';
 import { useServices } from '../../../services/ServicesContext';
 import { radii, sizes, spacing } from '../../../styles/theme';
 
-import { FieldRow } from './FieldRow';
-
-const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+import { WrappingRow } from './WrappingRow';
 
 function getUploadErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('editor.photo.pickFailed');
@@ -75,21 +73,23 @@ export function PhotoField<Values extends { photo: Photo | null }>({
               size="cover"
               style={styles.photo}
             />
-            <FieldRow>
+            <WrappingRow>
               <Button
                 variant="secondary"
+                icon="image-outline"
                 label={t('editor.photo.replace')}
                 aria-label={t('editor.photo.replaceLabel')}
                 onPress={choosePhoto}
               />
               <Button
-                variant="text"
+                variant="secondary"
+                icon="trash-outline"
                 label={t('editor.photo.remove')}
                 aria-label={t('editor.photo.removeLabel')}
                 disabled={upload.isPending}
                 onPress={() => field.onChange(null)}
               />
-            </FieldRow>
+            </WrappingRow>
           </>
         ) : (
           <Button

@@ -7,7 +7,11 @@ import { Text } from '../../../components/primitives/Text';
 import { createThemedStyles, radii, sizes, spacing } from '../../../styles/theme';
 import { formatWeekday, WEEKDAYS } from '../../../utils/dates';
 
-/** Seven toggles on one line. The value is an array of API weekday numbers, Monday first. */
+/** Monday to Friday, then the weekend, which wraps as a pair when seven toggles do not fit. */
+const DAY_GROUPS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
+const TARGET_PADDING = spacing.xs / 2;
+
+/** A toggle for each day. The value is an array of API weekday numbers, Monday first. */
 export function WeekdayField<Values extends FieldValues>({
   control,
   name,
@@ -21,44 +25,50 @@ export function WeekdayField<Values extends FieldValues>({
     field.onChange(WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)));
   }
 
+  function renderToggle(weekday: number) {
+    const isChosen = weekdays.includes(weekday);
+    return (
+      <Touchable
+        key={weekday}
+        role="checkbox"
+        aria-label={formatWeekday(weekday)}
+        aria-checked={isChosen}
+        onPress={() => toggleWeekday(weekday)}
+        style={styles.target}
+      >
+        <View style={[styles.day, isChosen && styles.chosen]}>
+          <Text variant="tag" color={isChosen ? 'onPrimary' : 'text'}>
+            {formatWeekday(weekday, 'short')}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <View role="group" aria-label={label} style={styles.row}>
-        {WEEKDAYS.map((weekday) => {
-          const isChosen = weekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-label={formatWeekday(weekday)}
-              aria-checked={isChosen}
-              onPress={() => toggleWeekday(weekday)}
-              style={styles.target}
-            >
-              <View style={[styles.day, isChosen && styles.chosen]}>
-                <Text variant="tag" color={isChosen ? 'onPrimary' : 'text'}>
-                  {formatWeekday(weekday, 'short')}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
+      <View role="group" aria-label={label} style={[styles.row, styles.week]}>
+        {DAY_GROUPS.map((days) => (
+          <View key={days.join()} style={[styles.row, { flexGrow: days.length }]}>
+            {days.map(renderToggle)}
+          </View>
+        ))}
       </View>
     </Field>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The negative margin lets seven 44 pt targets fit on a 360 pt screen.
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  target: { minWidth: '14.2%', padding: spacing.xs / 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  // Cancels the outer targets' padding, so that the toggles align with the other fields.
+  week: { marginHorizontal: -TARGET_PADDING },
+  target: { flexGrow: 1, minWidth: sizes.touchTarget, padding: TARGET_PADDING },
   day: {
-    minWidth: sizes.touchTarget - spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: radii.tile,
     borderWidth: sizes.border,
     borderColor: colors.inputBorder,
   },

@@ -9,7 +9,7 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { createThemedStyles, sizes, spacing } from '../../../styles/theme';
 import { listWeeklyHours } from '../../../utils/openingHours';
-import { FieldRow } from '../shared/FieldRow';
+import { WrappingRow } from '../shared/WrappingRow';
 import { WeekdayField } from '../shared/WeekdayField';
 
 import {
@@ -130,7 +130,7 @@ function PeriodFields({
 }: ControlProps & { name: `openingHours.${'groups' | 'exceptions'}.${number}` }) {
   const { t } = useTranslation();
   return (
-    <FieldRow>
+    <WrappingRow>
       <DateTimeField
         control={control}
         name={`${name}.opens`}
@@ -143,7 +143,7 @@ function PeriodFields({
         mode="time"
         label={t('editor.hours.closes')}
       />
-    </FieldRow>
+    </WrappingRow>
   );
 }
 

@@ -54,16 +54,28 @@ test('shows a typed postcode on the map and saves that position', async () => {
   expect(await readSavedBody()).toMatchObject({ ...POSTCODE, publishSiteListing: false });
 });
 
-test('only offers to move a pin that was placed by hand', async () => {
-  const { pressButton } = await renderForm();
-  tapMap(GREENWICH);
+describe('a pin placed by hand, far from the typed postcode', () => {
+  async function renderDistantPin() {
+    const view = await renderForm();
+    tapMap(GREENWICH);
+    fillField('Postcode', 'SW7 2DD');
+    await screen.findByText('The pin is 12 km from SW7 2DD.');
+    return view;
+  }
 
-  fillField('Postcode', 'SW7 2DD');
-  await screen.findByText('The pin is 12 km from SW7 2DD.');
-  expect(getPinPosition()).toEqual(GREENWICH);
+  test('keeps its position', async () => {
+    await renderDistantPin();
 
-  await pressButton('Move the pin there');
-  expect(getPinPosition()?.lon).toBe(POSTCODE.lon);
+    expect(getPinPosition()).toEqual(GREENWICH);
+  });
+
+  test('moves to the postcode on request', async () => {
+    const { pressButton } = await renderDistantPin();
+
+    await pressButton('Move the pin there');
+
+    expect(getPinPosition()).toEqual({ lat: POSTCODE.lat, lon: POSTCODE.lon });
+  });
 });
 
 test('does not keep a postcode’s pin once it is corrected to an unknown postcode', async () => {
@@ -138,7 +150,7 @@ test('offers to add an event at the new venue', async () => {
   ]);
 });
 
-test('adds hours for the remaining days and a closed date', async () => {
+test('adds hours for the remaining days', async () => {
   const weekly = [1, 2, 3, 4, 6, 0].map((weekday) => ({
     weekday,
     opens: '10:00',
@@ -151,16 +163,28 @@ test('adds hours for the remaining days and a closed date', async () => {
   await pressButton('Add different hours');
   await user.press(screen.getAllByRole('button', { name: 'Closes: 17:45' })[1]!);
   confirmPicker('22:00');
+  await pressButton('Save changes');
+
+  expect(await readSavedBody()).toMatchObject({
+    openingHours: {
+      weekly: [...weekly, { weekday: 5, opens: '10:00', closes: '22:00' }],
+    },
+  });
+});
+
+test('adds a closed date', async () => {
+  const weekly = [{ weekday: 1, opens: '10:00', closes: '17:45' }];
+  const { pressButton, readSavedBody } = await renderForm(
+    buildVenue({ openingHours: { weekly, exceptions: [] } }),
+  );
+
   await pressButton('Add a special date');
   await pressButton('Special date: Choose a date');
   confirmPicker('2027-12-25');
   await pressButton('Save changes');
 
   expect(await readSavedBody()).toMatchObject({
-    openingHours: {
-      weekly: [...weekly, { weekday: 5, opens: '10:00', closes: '22:00' }],
-      exceptions: [{ date: '2027-12-25' }],
-    },
+    openingHours: { exceptions: [{ date: '2027-12-25' }] },
   });
 });
 

@@ -55,7 +55,7 @@ test('searches within the state that the screen opened on', async () => {
   });
   await screen.findByText('Barbican');
 
-  fireEvent.changeText(screen.getByLabelText('Search by name or postcode'), 'tate ');
+  fireEvent.changeText(screen.getByLabelText('Name or postcode'), 'tate ');
 
   await screen.findByText('Nothing matches');
   expect(server.getRequests('GET /editor/venues').at(-1)?.query).toMatchObject({

@@ -3,15 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../../styles/theme';
 
-const MIN_FIELD_WIDTH = 136;
+const MIN_ITEM_WIDTH = 136;
 
-/** Puts short fields side by side, and stacks them on a narrow screen or with large text. */
-export function FieldRow({ children }: PropsWithChildren) {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+/** Puts its children side by side in equal widths, and stacks them on a narrow screen or with large text. */
+export function WrappingRow({ children }: PropsWithChildren) {
+  const flexBasis = MIN_ITEM_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={[styles.field, { flexBasis }]}>{child}</View>
+        <View style={[styles.item, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );
@@ -19,5 +19,5 @@ export function FieldRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1 },
+  item: { flexGrow: 1 },
 });
