@@ -1,5 +1,12 @@
 import { getLondonDate } from './support/dates';
-import { addPhoto, getCard, getTextBox, openEditorArea, pickValue } from './support/editorArea';
+import {
+  addPhoto,
+  getCard,
+  getTextBox,
+  openEditorArea,
+  pickValue,
+  saveAndDropResponse,
+} from './support/editorArea';
 import { expect, test } from './support/fixtures';
 import { getButton, requestCode } from './support/members';
 import { EDITOR_EMAIL, requireData } from './support/server';
@@ -108,20 +115,61 @@ test('cancels the later dates of a weekly series', async ({ app, editor, page })
   await expect(getCard(page, 'Late Jazz')).toContainText(['Published', 'Cancelled', 'Cancelled']);
 });
 
-test('publishes a selection of drafts and updates the counts', async ({ app, editor, page }) => {
-  const venue = await editor.createVenue();
-  await editor.createEvent(venue.id, { title: 'First', status: 'draft' });
-  await editor.createEvent(venue.id, { title: 'Second', status: 'draft' });
+test('publishes every draft after Select all, on unloaded pages too', async ({
+  app,
+  editor,
+  page,
+}) => {
+  await editor.createEvent((await editor.createVenue()).id, {
+    status: 'draft',
+    startDate: getLondonDate(1),
+    endDate: getLondonDate(1),
+    repeat: { weekdays: [0, 1, 2, 3, 4, 5, 6], until: getLondonDate(300) },
+  });
   await openEditorArea(app, page, editor);
-  await getButton(page, 'Drafts: 2').click();
+  await getButton(page, 'Drafts: 300').click();
 
-  await page.getByRole('checkbox', { name: 'Select First' }).click();
+  await page.getByRole('checkbox').first().click();
   await getButton(page, 'Select all').click();
+  await page.getByText('300 selected').waitFor();
   await getButton(page, 'Publish').click();
+  await page.getByRole('alertdialog').getByText('Publish', { exact: true }).click();
 
-  await expect(page.getByText('No drafts')).toBeVisible();
+  await page.getByText('No drafts').waitFor();
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'On today: 2')).toBeVisible();
+  await expect(getButton(page, 'Drafts: 0')).toBeVisible();
+});
+
+test.describe('after the response to a create is lost', () => {
+  test('saving again makes one news item', async ({ app, editor, page }) => {
+    await openEditorArea(app, page, editor);
+    await getCard(page, 'News').click();
+    await getButton(page, 'Add news').first().click();
+    await getTextBox(page, 'Title').fill('Open House weekend');
+    await saveAndDropResponse(page, 'Add news item');
+
+    await getButton(page, 'Add news item').click();
+
+    await page.getByText('News item added').waitFor();
+    expect((await requireData(editor.api.GET('/editor/news'))).items).toHaveLength(1);
+  });
+
+  test('the one venue takes a change typed since', async ({ app, editor, page }) => {
+    await openEditorArea(app, page, editor);
+    await getButton(page, 'Add a venue').click();
+    await getTextBox(page, 'Name').fill('Science Museum');
+    await app.tapMap(EXHIBITION_ROAD);
+    await saveAndDropResponse(page, 'Add venue');
+
+    await getTextBox(page, 'Address').fill('Typed since');
+    await getButton(page, 'Add venue').click();
+    await getButton(page, 'Save changes').click();
+
+    await page.getByText('Changes saved').waitFor();
+    expect((await requireData(editor.api.GET('/editor/venues'))).items).toMatchObject([
+      { name: 'Science Museum', address: 'Typed since' },
+    ]);
+  });
 });
 
 test('opens the app on news that an editor has added', async ({ app, editor, page }) => {

@@ -29,10 +29,7 @@ test('an editor imports venues from Excel on Windows, correcting a column', asyn
   expect(data?.pins).toMatchObject([{ name: 'Café Hall', eventCount: 1 }]);
 });
 
-test('an editor imports a calendar at a chosen venue, and its export imports back unchanged', async ({
-  editor,
-  page,
-}) => {
+test('an editor imports a calendar at a chosen venue', async ({ editor, page }) => {
   await editor.createVenue({ name: 'Assembly Hall' });
   const calendar = [
     'BEGIN:VCALENDAR',
@@ -49,7 +46,15 @@ test('an editor imports a calendar at a chosen venue, and its export imports bac
   await page.getByRole('button', { name: /Choose a venue/ }).click();
   await page.getByRole('button', { name: /Assembly Hall/ }).click();
   await page.getByRole('button', { name: 'Import 3 events' }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Show drafts' }).click();
+
+  await expect(page.getByRole('button', { name: /^=Friday talk.*Assembly Hall/ })).toHaveCount(3);
+});
+
+test('an export of events imports back unchanged', async ({ editor, page }) => {
+  await editor.createEvent((await editor.createVenue()).id, { title: '=Fauré, “Requiem”' });
+  await page.getByRole('tab', { name: 'Events' }).click();
 
   await page.getByRole('button', { name: /Export events/ }).click();
   const readSharedBytes = () =>
@@ -57,7 +62,7 @@ test('an editor imports a calendar at a chosen venue, and its export imports bac
   await expect.poll(readSharedBytes).not.toEqual([]);
   await chooseImportFile(page, 'export.csv', Buffer.from(await readSharedBytes()));
 
-  await expect(page.getByRole('group', { name: 'Unchanged: 3' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Unchanged: 1' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 });
 

@@ -1,16 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import { getLondonDate } from '../support/dates';
-import { addPhoto, getCard, getTextBox, openEditorArea, pickValue } from '../support/editorArea';
+import {
+  addPhoto,
+  getCard,
+  getTextBox,
+  openEditorArea,
+  pickValue,
+  saveAndDropResponse,
+} from '../support/editorArea';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/members';
 import { requireData } from '../support/server';
 
-function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
-    heading.scrollIntoView();
-    window.scrollTo(0, 0);
-  });
+import { captureScrolledTo } from './scrolled';
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
 }
 
 test.describe.configure({ timeout: 180_000 });
@@ -32,8 +38,7 @@ test('Editor venues', async ({ app, editor, page }) => {
   await app.captureScreen('editor-venue-invalid');
   await getTextBox(page, 'Name').fill('Victoria & Albert Museum');
   await getTextBox(page, 'Postcode').fill('SW7 2DD');
-  await scrollToHeading(page, 'Where it is');
-  await app.captureScreen('editor-venue-position');
+  await captureScrolledTo(app, getHeading(page, 'Where it is'), 'editor-venue-position');
 
   await page.getByRole('switch', { name: 'Opening hours are known' }).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
@@ -41,15 +46,26 @@ test('Editor venues', async ({ app, editor, page }) => {
   await pickValue(app, page, 'Closes', '22:00');
   await getButton(page, 'Add a special date').click();
   await pickValue(app, page, 'Special date', getLondonDate(20));
-  await scrollToHeading(page, 'Opening');
-  await app.captureScreen('editor-venue-hours');
-  await scrollToHeading(page, 'Access');
-  await app.captureScreen('editor-venue-access');
-  await getButton(page, 'Add venue').click();
+  await captureScrolledTo(app, getHeading(page, 'Opening'), 'editor-venue-hours');
+  await captureScrolledTo(app, getHeading(page, 'Access'), 'editor-venue-access');
 
+  await saveAndDropResponse(page, 'Add venue');
+  await captureScrolledTo(app, getHeading(page, 'About'), 'editor-venue-save-failed');
+  await page.getByRole('radio', { name: 'Museum' }).click();
+  await getButton(page, 'Add venue').click();
+  await getButton(page, 'Save changes').waitFor();
+  await captureScrolledTo(app, getCard(page, 'Events at this venue'), 'editor-venue-retried');
+  await getButton(page, 'Save changes').click();
+
+  await page.getByText('Changes saved').waitFor();
+  await page.getByText('Changes saved').waitFor({ state: 'hidden' });
   await getCard(page, 'Victoria and Albert Museum').click();
   await getCard(page, 'Archive venue').click();
   await app.captureScreen('editor-venue-archive');
+  await page.getByRole('alertdialog').getByText('Archive venue').click();
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await getCard(page, 'Victoria and Albert Museum').click();
+  await app.captureScreen('editor-venue-archived');
 });
 
 test('Editor events', async ({ app, editor, page }) => {
@@ -71,8 +87,12 @@ test('Editor events', async ({ app, editor, page }) => {
   });
   await openEditorArea(app, page, editor);
   await getCard(page, 'Events').click();
-  await page.getByRole('checkbox').click();
   await app.captureScreen('editor-events');
+  await page.getByRole('checkbox').click();
+  await app.captureScreen('editor-events-selection');
+  await getButton(page, 'Publish').click();
+  await app.captureScreen('editor-events-publish');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
   await getCard(page, 'Patterns').click();
@@ -88,8 +108,7 @@ test('Editor events', async ({ app, editor, page }) => {
   await getButton(page, 'Save changes').click();
 
   await getCard(page, 'Late Jazz').first().click();
-  await getCard(page, 'Cancel event').scrollIntoViewIfNeeded();
-  await app.captureScreen('editor-event-actions');
+  await captureScrolledTo(app, getCard(page, 'Duplicate'), 'editor-event-actions');
   await getCard(page, 'Cancel event').click();
   await app.captureScreen('editor-event-scope');
   await getButton(page, 'Close').click();
@@ -100,11 +119,10 @@ test('Editor events', async ({ app, editor, page }) => {
   await getCard(page, venue.name).click();
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await pickValue(app, page, 'Repeat until', getLondonDate(60));
-  await scrollToHeading(page, 'When');
-  await app.captureScreen('editor-event-repeat');
+  await captureScrolledTo(app, getHeading(page, 'When'), 'editor-event-times');
+  await captureScrolledTo(app, page.getByText('Repeat on'), 'editor-event-repeat');
   await addPhoto(page, 'The Hereabouts pin');
-  await scrollToHeading(page, 'About');
-  await app.captureScreen('editor-event-photo');
+  await captureScrolledTo(app, getHeading(page, 'About'), 'editor-event-photo');
   await getButton(page, 'Preview').click();
   await app.captureScreen('editor-event-preview');
 });
@@ -135,11 +153,13 @@ test('Editor home, news and feedback', async ({ app, editor, page, server }) => 
   );
   await openEditorArea(app, page, editor);
   await app.captureScreen('editor-home');
+  await captureScrolledTo(app, getCard(page, 'News'), 'editor-home-inbox');
 
   await getCard(page, 'News').click();
   await app.captureScreen('editor-news');
   await getCard(page, 'Late openings').click();
   await app.captureScreen('editor-news-item');
+  await captureScrolledTo(app, getHeading(page, 'When it shows'), 'editor-news-window');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 

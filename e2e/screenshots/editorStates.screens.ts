@@ -62,7 +62,7 @@ for (const [name, cardTitles] of Object.entries(CARD_PATHS)) {
     await interceptRequests(page, EDITOR_URLS, 403);
     await captureState('not-allowed', 'Not allowed');
     await app.setDevice({ isConnected: false });
-    await captureState('offline', 'Not downloaded yet');
+    await captureState('offline', 'Editing needs a connection');
   });
 }
 
@@ -98,6 +98,18 @@ test('Import in each state', async ({ app, editor, page }) => {
   await openEditorArea(app, page, editor);
   await getCard(page, 'Import').click();
   await capturePreview('longest', 'First rows');
+  await chooseImportFile(page, 'headings.csv', Buffer.from('Name,Postcode\n'));
+  await getButton(page, 'Nothing to import').waitFor();
+  await app.captureScreen('import-preview-empty');
+  await getButton(page, 'Back').click();
+
+  await interceptRequests(page, '**/apply', 503);
+  await chooseImportFile(page, 'venues.csv', Buffer.from(content));
+  await getButton(page, 'Import 1 venue').click();
+  await page.getByText('Nothing was imported').waitFor();
+  await app.captureScreen('import-failed');
+  await getButton(page, 'Back').click();
+
   await interceptRequests(page, '**/preview');
   await capturePreview('loading', 'Preview');
   await interceptRequests(page, '**/preview', 500);

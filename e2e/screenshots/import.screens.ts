@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { chooseImportFile, openImport } from '../support/imports';
 
+import { captureScrolledTo } from './scrolled';
+
 const VENUES = `Name of museum,Address,Postcode,Website,Founded
 Clock Museum,1 Exhibition Road,SW7 2DD,https://example.com,1901
 Café Hall and the Museum of Very Long Names,18 Ashwin Street,E8 3DL,www.example.com,1950
@@ -17,6 +19,7 @@ test.beforeEach(async ({ app, editor, page }) => {
 
 test('captures a venue import from start to summary', async ({ app, page }) => {
   await app.captureScreen('import');
+  await captureScrolledTo(app, page.getByRole('heading', { name: 'Export' }), 'import-export');
   await chooseImportFile(page, 'london-museums.csv', Buffer.from(VENUES));
   await expect(page.getByText('First rows')).toBeVisible();
   await app.captureScreen('import-preview');
@@ -60,8 +63,11 @@ test('captures the encoding question, the venue choice and an unreadable file', 
 
   await page.getByRole('button', { name: 'Excel on Windows' }).click();
   await page.getByRole('button', { name: /Choose a venue/ }).click();
-  await page.getByRole('button', { name: /Assembly Hall/ }).scrollIntoViewIfNeeded();
-  await app.captureScreen('import-venue-choice');
+  await captureScrolledTo(
+    app,
+    page.getByRole('heading', { name: 'Options' }),
+    'import-venue-choice',
+  );
   await page.getByRole('button', { name: /Assembly Hall/ }).click();
   await page.getByText('spring.csv').scrollIntoViewIfNeeded();
   await app.captureScreen('import-encoding-check');

@@ -39,3 +39,15 @@ export async function addPhoto(page: Page, altText: string) {
   await (await fileChooser).setFiles(PHOTO_PATH);
   await getTextBox(page, 'What the photo shows').fill(altText);
 }
+
+/** Presses a form's button, and drops the connection once the server has handled the request. */
+export async function saveAndDropResponse(page: Page, buttonName: string) {
+  await page.route('**/editor/**', async (route) => {
+    if (route.request().method() === 'GET') return route.continue();
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+  await getButton(page, buttonName).click();
+  await page.getByText('Check your connection and try again.').waitFor();
+  await page.unrouteAll({ behavior: 'wait' });
+}

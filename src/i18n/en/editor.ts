@@ -68,13 +68,24 @@ export const editor = {
   form: {
     saveChanges: 'Save changes',
     saved: 'Changes saved',
+    offlineNote: 'Reconnect to save',
     checkFields: 'Check these fields: {{fields}}.',
-    conflictTitle: 'Someone else saved first',
-    conflictMerged: 'Their changes are now in the form, beside yours. Check it and save again.',
-    conflictOverlap: 'You both changed: {{fields}}. Save again to keep yours.',
-    useTheirs: 'Use theirs instead',
     chooseDate: 'Choose a date.',
     chooseWeekday: 'Choose at least one day.',
+  },
+  conflicts: {
+    concurrentEdit: {
+      title: 'Someone else saved first',
+      message: 'Their changes are now in the form, beside yours. Check it and save again.',
+      fieldsMessage: 'You both changed: {{fields}}. Save again to keep yours.',
+    },
+    earlierCreate: {
+      title: 'Your latest changes aren’t saved yet',
+      message: 'Your earlier save went through after all. Save again to update it.',
+      fieldsMessage:
+        'Your earlier save went through after all, and “{{fields}}” can’t be changed now. Save again to update the rest.',
+    },
+    useTheirs: 'Use theirs instead',
   },
   impact: {
     members_zero: 'No members are affected.',

@@ -2,6 +2,7 @@ import { editor } from './editor';
 
 export const imports = {
   title: 'Import',
+  offlineNote: 'Reconnect to import or export',
   subjects: { venues: 'Venues', events: 'Events' },
   start: {
     venues: {

@@ -62,6 +62,7 @@ export const EditorEventRow = memo(function EditorEventRow({
     >
       <ListingImage picture={getEventPicture(event)} size="thumbnail" style={styles.thumbnail} />
       <RowText
+        isTruncated
         title={event.title}
         details={joinDetails([formatEventSchedule(event, today), event.venue.name])}
         tags={listEditorTags(event)}

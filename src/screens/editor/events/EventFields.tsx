@@ -48,7 +48,7 @@ export function EventFields({ form, canRepeat }: EventFieldsProps) {
       <FormSection title={t('editor.events.sections.about')}>
         <TextField {...bindField('description')} optional multiline />
         <PhotoField
-          control={control}
+          form={form}
           category={venue?.category ?? 'other'}
           hint={t('editor.photo.eventHint')}
         />

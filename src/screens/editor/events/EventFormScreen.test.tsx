@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { confirmPicker } from '../../../../test/TestViews';
 import { buildEvent } from '../../../../test/factories';
 import { createProblem, neverRespond, type Routes } from '../../../../test/fakeServer';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -130,6 +131,62 @@ test('saves a duplicate as a new draft', async () => {
   expect(body).not.toHaveProperty('status');
 });
 
+describe('after a create whose outcome is unknown', () => {
+  const original = buildEvent({ startDate: '2027-03-01', endDate: '2027-03-01' });
+
+  /** The server has stored the event as `created`, and refuses a second, different create. */
+  async function renderFailedCreate(created = original) {
+    const view = await renderForm(created, {
+      params: { original },
+      routes: { 'POST /editor/events': createProblem(504, 'unavailable') },
+    });
+    await view.pressButton('Save draft');
+    await screen.findByText(/isn’t available just now/);
+    view.server.setRoutes({ 'POST /editor/events': createProblem(409, 'conflict') });
+    return view;
+  }
+
+  test('retries with the same id', async () => {
+    const { pressButton, server } = await renderFailedCreate();
+    server.setRoutes({ 'POST /editor/events': original });
+
+    await pressButton('Save draft');
+
+    await waitUntilClosed();
+    const [first, second] = server.getRequests('POST /editor/events');
+    expect(first?.body).toHaveProperty('id');
+    expect(second?.body).toEqual(first?.body);
+  });
+
+  test('updates the stored event with only what was typed since', async () => {
+    const created = { ...original, description: 'Added by another editor' };
+    const { pressButton, readUpdateBody } = await renderFailedCreate(created);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Typed since');
+    await pressButton('Save draft');
+    await screen.findByText('Your latest changes aren’t saved yet');
+
+    await pressButton('Save changes');
+
+    await waitUntilClosed();
+    expect(readUpdateBody()).toEqual({
+      title: 'Typed since',
+      scope: 'occurrence',
+      updatedAt: created.updatedAt,
+    });
+  });
+
+  test('says that a repeat rule added since cannot be saved', async () => {
+    const { pressButton } = await renderFailedCreate();
+    fireEvent(screen.getByLabelText('Repeat'), 'valueChange', true);
+    await pressButton(/^Repeat until/);
+    confirmPicker('2027-04-01');
+
+    await pressButton('Save draft');
+
+    expect(await screen.findByText(/“Repeat” can’t be changed now/)).toBeVisible();
+  });
+});
+
 test('keeps the venue when the search for another is left open', async () => {
   const event = buildEvent();
   const { pressButton, readUpdateBody } = await renderForm(event, {
@@ -178,6 +235,25 @@ test('asks for alt text once a photo is uploaded', async () => {
 
   expect(await screen.findByText('Check these fields: Photo.')).toBeVisible();
   expect(readUpdateBody()).toBeUndefined();
+});
+
+test('keeps the alt text typed while a replacement photo uploads', async () => {
+  const photo = { id: 'first', credit: '', altText: 'The entrance' };
+  let finishUpload = () => {};
+  const upload = new Promise<object>((resolve) => (finishUpload = () => resolve({ id: 'second' })));
+  const { pressButton, readUpdateBody } = await renderForm(buildEvent({ photo }), {
+    routes: { 'POST /editor/photos': () => upload },
+  });
+  await pressButton('Replace the photo');
+  fireEvent.changeText(screen.getByLabelText('What the photo shows'), 'The garden');
+  finishUpload();
+  await screen.findByRole('button', { name: 'Replace the photo', busy: false });
+  await screen.findByRole('button', { name: 'Save changes', disabled: false });
+
+  await pressButton('Save changes');
+
+  await waitUntilClosed();
+  expect(readUpdateBody()).toMatchObject({ photo: { id: 'second', altText: 'The garden' } });
 });
 
 test('refuses a photo over 20 MB without uploading it', async () => {

@@ -14,7 +14,12 @@ import { useRecordForm } from '../shared/useRecordForm';
 import { EventFields } from './EventFields';
 import { StoredEventActions } from './StoredEventActions';
 import { listEditorTags } from './editorTags';
-import { createEventSchema, toEventValues, toPreviewEvent } from './eventValues';
+import {
+  createEventSchema,
+  toEventCreateOptions,
+  toEventValues,
+  toPreviewEvent,
+} from './eventValues';
 import { useEventSaving } from './useEventSaving';
 
 export function EventFormScreen({ route: { params } }: ScreenProps<'EditorEvent'>) {
@@ -39,6 +44,7 @@ function EventForm({ event, template = {} }: { event?: Event; template?: Partial
     record: event,
     newValues: toEventValues(template),
     toValues: toEventValues,
+    toCreateOptions: toEventCreateOptions,
     fetchRecord: fetchEvent,
   });
   const { form, stored, submitForm, runAction, closeForm } = recordForm;

@@ -106,7 +106,7 @@ describe('selecting', () => {
 
     await pressButton('Select all');
 
-    expect(await screen.findByText(/isn’t available just now/)).toBeVisible();
+    expect(await screen.findByText(/isn’t available just now/)).toBeOnTheScreen();
   });
 });
 

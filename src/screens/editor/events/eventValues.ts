@@ -73,8 +73,8 @@ export function toEventInput({ venue, repeat, startDate, endDate, ...values }: E
   } satisfies Schemas['EventCreate'];
 }
 
-export function toRepeat({ kind, repeat: { isOn, ...repeat } }: EventValues) {
-  return isOn && kind !== 'site' ? repeat : undefined;
+export function toEventCreateOptions({ kind, repeat: { isOn, ...repeat } }: EventValues) {
+  return { repeat: isOn && kind !== 'site' ? repeat : undefined };
 }
 
 /** Lists a series' start dates. It stops at one more than `MAX_OCCURRENCE_COUNT`. */

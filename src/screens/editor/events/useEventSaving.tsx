@@ -8,7 +8,7 @@ import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { pickChanges } from '../shared/changes';
 import type { RecordForm } from '../shared/useRecordForm';
 
-import { toEventInput, toEventValues, toRepeat, type EventValues } from './eventValues';
+import { toEventCreateOptions, toEventInput, toEventValues, type EventValues } from './eventValues';
 
 type Scope = Schemas['SeriesScope'];
 
@@ -36,7 +36,12 @@ interface Withdrawal {
  * Runs an action on an event's form. It first asks which dates of a series should change, and
  * confirms a cancellation or an unpublication with its impact. Render `prompts` in the screen.
  */
-export function useEventSaving({ stored, submitForm, closeForm }: RecordForm<Event, EventValues>) {
+export function useEventSaving({
+  stored,
+  newId,
+  submitForm,
+  closeForm,
+}: RecordForm<Event, EventValues>) {
   const { t } = useTranslation();
   const { createEvent, updateEvent, fetchEventImpact } = useEventActions();
   const [actionAwaitingScope, setActionAwaitingScope] = useState<EventAction>();
@@ -50,7 +55,7 @@ export function useEventSaving({ stored, submitForm, closeForm }: RecordForm<Eve
       const changes = pickChanges(toEventInput(toEventValues(stored)), input);
       await updateEvent({ ...changes, status, scope, id: stored.id, updatedAt: stored.updatedAt });
     } else {
-      await createEvent({ ...input, status, repeat: toRepeat(values) });
+      await createEvent({ ...input, ...toEventCreateOptions(values), status, id: newId });
     }
     closeForm({ message: t(`editor.events.done.${action}`) });
   }

@@ -7,8 +7,8 @@ import { Icon, type IconName } from '../../../components/primitives/Icon';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { Text } from '../../../components/primitives/Text';
 import { spacing, typography } from '../../../styles/theme';
-import { WrappingRow } from '../shared/WrappingRow';
 import { RowText } from '../shared/RowText';
+import { WrappingRow } from '../shared/WrappingRow';
 
 interface CountCardProps {
   icon: IconName;

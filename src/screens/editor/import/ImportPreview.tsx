@@ -76,7 +76,7 @@ export function ImportPreview({
   const hasEncoding = settingsProps.settings.encoding !== undefined;
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} offlineNote={t('imports.offlineNote')}>
       <ScrollPage>
         {applyError ? (
           <Notice

@@ -53,7 +53,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   }
 
   return (
-    <Screen header={<AppBar title={t('imports.title')} />}>
+    <Screen offlineNote={t('imports.offlineNote')} header={<AppBar title={t('imports.title')} />}>
       <ScrollPage>
         <SegmentedTabs
           tabs={SUBJECTS.map((value) => ({ value, label: t(`imports.subjects.${value}`) }))}

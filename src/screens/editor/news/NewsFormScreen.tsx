@@ -49,13 +49,13 @@ function NewsForm({ item }: { item?: NewsItem }) {
     toValues: toNewsValues,
     fetchRecord: fetchNewsItem,
   });
-  const { form, stored, submitForm, closeForm } = recordForm;
+  const { form, stored, newId, submitForm, closeForm } = recordForm;
   const { control } = form;
 
   function saveItem(endNow?: true) {
     return submitForm(async (values) => {
       if (!stored) {
-        await createNewsItem(toNewsInput(values));
+        await createNewsItem({ ...toNewsInput(values), id: newId });
         return closeForm({ message: t('editor.news.created') });
       }
       const changes = pickChanges(toNewsInput(toNewsValues(stored)), toNewsInput(values));

@@ -51,6 +51,7 @@ export function NewsListScreen({ navigation }: ScreenProps<'EditorNews'>) {
           <PressableCard onPress={() => navigation.navigate('EditorNewsItem', { newsItemId: id })}>
             <IconTile size="md" {...STATE_TILES[state]} />
             <RowText
+              isTruncated
               title={title}
               details={t('editor.news.window', {
                 start: formatInstant(activeFrom, today),

@@ -7,17 +7,29 @@ import { i18n } from '../../../i18n';
 import { createThemedStyles, sizes, spacing } from '../../../styles/theme';
 
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import type { RecordForm } from './useRecordForm';
+import type { Conflict, RecordForm } from './useRecordForm';
 
 function formatFieldLabels(names: string[]): string {
   const labels: Record<string, string> = i18n.t('editor.fields', { returnObjects: true });
   return [...new Set(names.map((name) => labels[name]))].join(', ');
 }
 
+function describeConflict({ cause, keys }: Conflict, acceptRemoteValues: () => void) {
+  const title = i18n.t(`editor.conflicts.${cause}.title`);
+  if (keys.length === 0) return { title, message: i18n.t(`editor.conflicts.${cause}.message`) };
+  const fields = formatFieldLabels(keys);
+  const action = { label: i18n.t('editor.conflicts.useTheirs'), onPress: acceptRemoteValues };
+  return {
+    title,
+    message: i18n.t(`editor.conflicts.${cause}.fieldsMessage`, { fields }),
+    action: cause === 'concurrentEdit' ? action : undefined,
+  };
+}
+
 /** Says why the last save failed: the server's error, the invalid fields or a conflict. */
 export function FormNotice<Stored, Values extends FieldValues>({
   form,
-  conflictingKeys,
+  conflict,
   acceptRemoteValues,
 }: RecordForm<Stored, Values>) {
   const { t } = useTranslation();
@@ -32,14 +44,7 @@ export function FormNotice<Stored, Values extends FieldValues>({
     if (isSubmitted && invalidNames.length > 0) {
       return { message: t('editor.form.checkFields', { fields: formatFieldLabels(invalidNames) }) };
     }
-    if (!conflictingKeys) return undefined;
-    const title = t('editor.form.conflictTitle');
-    if (conflictingKeys.length === 0) return { title, message: t('editor.form.conflictMerged') };
-    return {
-      title,
-      message: t('editor.form.conflictOverlap', { fields: formatFieldLabels(conflictingKeys) }),
-      action: { label: t('editor.form.useTheirs'), onPress: acceptRemoteValues },
-    };
+    return conflict && describeConflict(conflict, acceptRemoteValues);
   }
 
   const noticeProps = getNoticeProps();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useIsUploadingPhoto } from '../../../api/editorPhotos';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
@@ -28,10 +29,12 @@ export function FormScreen<Stored, Values extends FieldValues>({
   headerActions,
   children,
 }: FormScreenProps<Stored, Values>) {
+  const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState(recordForm.form);
   const isUploadingPhoto = useIsUploadingPhoto();
   return (
     <Screen
+      offlineNote={t('editor.form.offlineNote')}
       header={<AppBar title={title} actions={headerActions} />}
       footer={
         <>

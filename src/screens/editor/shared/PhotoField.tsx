@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, type Control, type FieldPath } from 'react-hook-form';
+import { useController, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,7 +23,7 @@ function getUploadErrorMessage(error: unknown): string {
 }
 
 interface PhotoFieldProps<Values extends { photo: Photo | null }> {
-  control: Control<Values>;
+  form: UseFormReturn<Values>;
   /** Selects the cover art that shows while the photo loads. */
   category: VenueCategory;
   hint: string;
@@ -31,7 +31,7 @@ interface PhotoFieldProps<Values extends { photo: Photo | null }> {
 
 /** Uploads a photo as soon as it is chosen, and edits its alt text and credit. */
 export function PhotoField<Values extends { photo: Photo | null }>({
-  control,
+  form: { control, getValues },
   category,
   hint,
 }: PhotoFieldProps<Values>) {
@@ -52,7 +52,8 @@ export function PhotoField<Values extends { photo: Photo | null }>({
         return;
       }
       const { id } = await upload.mutateAsync(file);
-      field.onChange({ id, credit: photo?.credit ?? '', altText: photo?.altText ?? '' });
+      // The alt text and credit can change during the upload.
+      field.onChange({ credit: '', altText: '', ...getValues().photo, id });
     } catch (error) {
       setUploadError(getUploadErrorMessage(error));
     }

@@ -1,9 +1,13 @@
-import { mergeChanges, pickChanges } from './changes';
+import { listKeysChangedSince, mergeChanges, pickChanges } from './changes';
 
 const base = { title: 'Talk', tags: ['a'], note: '' };
 
 test('picks only the fields whose content differs', () => {
   expect(pickChanges(base, { title: 'Tour', tags: ['a'], note: '' })).toEqual({ title: 'Tour' });
+});
+
+test('lists a field that was changed and then changed back', () => {
+  expect(listKeysChangedSince([base, { ...base, title: 'Tour' }], base)).toEqual(['title']);
 });
 
 test('merges edits of different fields without a conflict', () => {

@@ -14,6 +14,14 @@ export function pickChanges<Values extends object>(before: Values, after: Values
   return pickKeys(after, listChangedKeys(before, after));
 }
 
+/** Lists the keys whose value in `current` differs from that in any of `earlierVersions`. */
+export function listKeysChangedSince<Values extends object>(
+  earlierVersions: Values[],
+  current: Values,
+) {
+  return [...new Set(earlierVersions.flatMap((version) => listChangedKeys(version, current)))];
+}
+
 /**
  * Merges two edits of `base` field by field. `local` wins in a field that both changed to
  * different values, and `conflictingKeys` lists those fields.

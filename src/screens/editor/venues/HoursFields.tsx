@@ -9,8 +9,8 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { createThemedStyles, sizes, spacing } from '../../../styles/theme';
 import { listWeeklyHours } from '../../../utils/openingHours';
-import { WrappingRow } from '../shared/WrappingRow';
 import { WeekdayField } from '../shared/WeekdayField';
+import { WrappingRow } from '../shared/WrappingRow';
 
 import {
   createException,

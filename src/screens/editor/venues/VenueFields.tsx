@@ -61,7 +61,7 @@ export function VenueFields({ form, venueId }: VenueFieldsProps) {
           hint={t('editor.venues.otherNamesHint')}
         />
         <TextField {...bindField('websiteUrl')} optional {...URL_INPUT_PROPS} />
-        <PhotoField control={control} category={category} hint={t('editor.photo.venueHint')} />
+        <PhotoField form={form} category={category} hint={t('editor.photo.venueHint')} />
       </FormSection>
 
       <FormSection title={t('editor.venues.sections.opening')}>

@@ -14,7 +14,12 @@ import { RecordLoader } from '../shared/RecordLoader';
 import { useRecordForm } from '../shared/useRecordForm';
 
 import { VenueFields } from './VenueFields';
-import { createVenueSchema, toVenueInput, toVenueValues } from './venueValues';
+import {
+  createVenueSchema,
+  toVenueCreateOptions,
+  toVenueInput,
+  toVenueValues,
+} from './venueValues';
 
 export function VenueFormScreen({ route: { params } }: ScreenProps<'EditorVenue'>) {
   const { t } = useTranslation();
@@ -38,21 +43,22 @@ function VenueForm({ venue, name }: { venue?: Venue; name?: string }) {
     record: venue,
     newValues: toVenueValues({ name }),
     toValues: toVenueValues,
+    toCreateOptions: toVenueCreateOptions,
     fetchRecord: fetchVenue,
   });
-  const { form, stored, submitForm, closeForm } = recordForm;
+  const { form, stored, newId, submitForm, closeForm } = recordForm;
 
   function addVenue() {
     return submitForm(async (values) => {
-      const publishSiteListing = values.category === 'site' && values.publishSiteListing;
-      const created = await createVenue({ ...toVenueInput(values), publishSiteListing });
+      const options = toVenueCreateOptions(values);
+      const created = await createVenue({ ...toVenueInput(values), ...options, id: newId });
       const addEvent = {
         label: t('editor.events.add'),
         onPress: () => navigation.dispatch(StackActions.push('EditorEvent', { venue: created })),
       };
       closeForm({
         message: t('editor.venues.created'),
-        action: publishSiteListing ? undefined : addEvent,
+        action: options.publishSiteListing ? undefined : addEvent,
       });
     });
   }

@@ -76,6 +76,7 @@ export function VenueListScreen({ navigation, route }: ScreenProps<'EditorVenues
           >
             <IconTile icon={CATEGORY_ICONS[venue.category]} tone={venue.category} size="md" />
             <RowText
+              isTruncated
               title={venue.name}
               details={joinDetails([
                 t(`catalog.categories.${venue.category}`),

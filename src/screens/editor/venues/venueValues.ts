@@ -81,6 +81,10 @@ export function toVenueInput({ lat, lon, publishSiteListing, ...values }: VenueV
   } satisfies Schemas['VenueCreate'];
 }
 
+export function toVenueCreateOptions({ category, publishSiteListing }: VenueValues) {
+  return { publishSiteListing: category === 'site' && publishSiteListing };
+}
+
 function findPositionError(position: Coordinates | null): string | undefined {
   if (!position) return i18n.t('editor.venues.positionRequired');
   const { south, north, west, east } = LONDON_BOX;
