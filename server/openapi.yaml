@@ -542,7 +542,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
   /editor/draft-ids:
     get:
-      operationId: listDraftIds
+      operationId: listDraftIDs
       summary: List the ids of all the drafts that match a filter, for a batch
       parameters:
         - $ref: '#/components/parameters/TextFilter'

@@ -12,8 +12,8 @@ import (
 // maxBatchSize is the maxItems of EventBatch.eventIds in openapi.yaml.
 const maxBatchSize = 100_000
 
-// ListDraftIds lists the ids of the drafts that match a filter, as many as fit in one batch.
-func (s *Server) ListDraftIds(ctx context.Context, request ListDraftIdsRequestObject) (ListDraftIdsResponseObject, error) {
+// ListDraftIDs lists the ids of the drafts that match a filter, as many as fit in one batch.
+func (s *Server) ListDraftIDs(ctx context.Context, request ListDraftIDsRequestObject) (ListDraftIDsResponseObject, error) {
 	params := request.Params
 	filter := toEventFilter(ListEditorEventsParams{
 		Q: params.Q, VenueID: params.VenueID, Period: params.Period, Status: new(model.StatusDraft),
@@ -22,7 +22,7 @@ func (s *Server) ListDraftIds(ctx context.Context, request ListDraftIdsRequestOb
 	if err != nil {
 		return nil, err
 	}
-	return ListDraftIds200JSONResponse{Ids: ids}, nil
+	return ListDraftIDs200JSONResponse{Ids: ids}, nil
 }
 
 // DeleteEvent deletes a draft.

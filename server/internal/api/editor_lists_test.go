@@ -29,8 +29,9 @@ func TestEditorVenuesMatchTextAsItIsTypedOnAPhone(t *testing.T) {
 	createEditorVenue(editor, apitest.Object{"name": victoria, "otherNames": []string{"V&A"}})
 
 	for text, expectedNames := range map[string][]any{
-		"soane’s": {soane}, "SOANES": {soane}, "mus joh": {soane}, "wc2a": {soane},
-		"v&a": {victoria}, "cafe": {victoria}, " ": {soane, victoria}, "%": {}, "_": {}, `\`: {},
+		"soane’s": {soane}, "SOANES": {soane}, "mus joh": {soane}, "wc2a": {soane}, "The Soane": {soane},
+		"soane - museum": {soane},
+		"v&a":            {victoria}, "cafe": {victoria}, " ": {soane, victoria}, "%": {}, "_": {}, `\`: {},
 	} {
 		assert.Equal(t, expectedNames, listEditorField(editor, "/editor/venues?q="+url.QueryEscape(text), "name"), text)
 	}
@@ -126,6 +127,17 @@ func TestEditorEventsAreFilteredAndOrderedByLastDay(t *testing.T) {
 	} {
 		assert.Equal(t, expectedTitles, listEditorField(editor, "/editor/events?"+query, "title"), query)
 	}
+}
+
+func TestEditorEventListHasTheWholeEvent(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
+	hours := apitest.Object{"weekly": []any{apitest.Object{"weekday": 2, "opens": "10:00", "closes": "18:00"}}, "exceptions": []any{}}
+	venue := createEditorVenue(editor, apitest.Object{"address": "Exhibition Road", "stepFreeEntry": "yes", "openingHours": hours, "archived": true})
+
+	event := createEditorEvent(editor, apitest.Object{"venueId": venue.ID})
+
+	assert.Equal(t, []api.Event{event}, listEditorItems[api.Event](editor, "/editor/events?"))
 }
 
 func TestEditorListsRefuseAMalformedCursor(t *testing.T) {

@@ -8,10 +8,10 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// nameReplacer removes apostrophes and spells out the characters that Unicode does not decompose.
+// nameReplacer removes apostrophes and spells out the letters that Unicode does not decompose.
 var nameReplacer = strings.NewReplacer(
-	"'", "", "’", "", "‘", "", "ʼ", "", "`", "", "´", "", "&", " and ",
-	"æ", "ae", "œ", "oe", "ø", "o", "ł", "l", "đ", "d", "ı", "i", "ß", "ss",
+	"'", "", "’", "", "‘", "", "‛", "", "ʼ", "", "′", "", "`", "", "&", " and ",
+	"æ", "ae", "œ", "oe", "ß", "ss", "þ", "th", "ø", "o", "ł", "l", "đ", "d", "ð", "d", "ħ", "h", "ı", "i", "ŋ", "n", "ŧ", "t",
 )
 
 // NormalizeName returns the form in which names and titles are compared: the words of SplitName,
@@ -19,12 +19,18 @@ var nameReplacer = strings.NewReplacer(
 func NormalizeName(name string) string { return strings.Join(SplitName(name), " ") }
 
 // SplitName returns a name's words in lower case, without accents, apostrophes or punctuation.
-// "&" becomes "and", and "the" is dropped unless there is no other word.
+// "&" becomes "and", and "the" is dropped unless there is no other word. The SQL function
+// to_search_text applies the same rule for the editor's lists.
 func SplitName(name string) []string {
-	folded := strings.Map(dropAccent, norm.NFKD.String(nameReplacer.Replace(strings.ToLower(name))))
-	words := strings.FieldsFunc(folded, func(character rune) bool {
+	decomposed := norm.NFKD.String(strings.ReplaceAll(name, "´", "")) // "´" would decompose to a space.
+	folded := nameReplacer.Replace(strings.Map(foldCharacter, decomposed))
+	return DropArticles(strings.FieldsFunc(folded, func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
-	})
+	}))
+}
+
+// DropArticles removes "the" from lower-case words, in place, unless there is no other word.
+func DropArticles(words []string) []string {
 	if slices.ContainsFunc(words, func(word string) bool { return !isArticle(word) }) {
 		return slices.DeleteFunc(words, isArticle)
 	}
@@ -33,9 +39,10 @@ func SplitName(name string) []string {
 
 func isArticle(word string) bool { return word == "the" }
 
-func dropAccent(character rune) rune {
+// foldCharacter returns character in lower case, or -1, which strings.Map drops, for a combining accent.
+func foldCharacter(character rune) rune {
 	if character > unicode.MaxASCII && unicode.Is(unicode.Mn, character) {
 		return -1
 	}
-	return unicode.ToLower(character) // Decomposition can yield capitals, as from "™".
+	return unicode.ToLower(character)
 }

@@ -29,20 +29,47 @@ type eventSortKey struct {
 	ID           uuid.UUID
 }
 
-// ListEditorEvents returns a page of events, each with its Venue, by last day and then by start
-// time. Sites come last.
+// ListEditorEvents returns a page of events by last day and then by start time. Sites come last.
+// Each event's Venue has only the fields of a summary.
 func (s *Store) ListEditorEvents(ctx context.Context, filter EventFilter, request PageRequest) (Page[model.Event], error) {
-	page, err := findPage(ctx, s, request, func(tx *gorm.DB, after *eventSortKey) *gorm.DB {
-		pageIDs := filter.selectIDs(tx, after).Limit(request.Limit + 1)
-		return tx.Table("events").Where("id IN (?)", pageIDs).Order(filter.getOrder()).Preload("Venue")
+	db := s.db.WithContext(ctx)
+	rows, err := findPage(request, func(after *eventSortKey) *gorm.DB {
+		pageIDs := filter.selectIDs(db, after).Limit(request.Limit + 1)
+		// An array is cheaper to plan than IN, which PostgreSQL treats as a join.
+		return db.Table("events").Scopes(useCustomPlan).Where("id = ANY(ARRAY(?))", pageIDs).Order(filter.getOrder())
 	}, func(row sortedEvent) eventSortKey { return eventSortKey{row.LastStartsAt, row.ID} })
-	return mapPage(page, func(row sortedEvent) model.Event { return row.Event }), err
+	if err != nil {
+		return Page[model.Event]{}, err
+	}
+	page := mapPage(rows, func(row sortedEvent) model.Event { return row.Event })
+	return page, s.loadVenueSummaries(ctx, page.Items)
+}
+
+// loadVenueSummaries sets each event's Venue. Unlike Preload, it uses one prepared statement for any
+// number of venues.
+func (s *Store) loadVenueSummaries(ctx context.Context, events []model.Event) error {
+	venueIDs := make([]uuid.UUID, len(events))
+	for index := range events {
+		venueIDs[index] = events[index].VenueID
+	}
+	var venues []*model.Venue
+	err := s.db.WithContext(ctx).
+		Select("id, name, category, address, postcode, lat, lon, archived, step_free_entry, photo, opening_hours").
+		Where("id = ANY(?)", toArrayParameter(venueIDs)).Find(&venues).Error
+	venuesByID := make(map[uuid.UUID]*model.Venue, len(venues))
+	for _, venue := range venues {
+		venuesByID[venue.ID] = venue
+	}
+	for index := range events {
+		events[index].Venue = venuesByID[events[index].VenueID]
+	}
+	return translateError(err)
 }
 
 // ListEventIDs returns the IDs of the first limit events of ListEditorEvents.
 func (s *Store) ListEventIDs(ctx context.Context, filter EventFilter, limit int) ([]uuid.UUID, error) {
 	ids := []uuid.UUID{}
-	err := filter.selectIDs(s.db.WithContext(ctx), nil).Limit(limit).Find(&ids).Error
+	err := filter.selectIDs(s.db.WithContext(ctx), nil).Scopes(useCustomPlan).Limit(limit).Find(&ids).Error
 	return ids, translateError(err)
 }
 
@@ -86,7 +113,7 @@ func (s *Store) HasSiteEvent(ctx context.Context, venueID uuid.UUID) (bool, erro
 // ListEventsByID returns the events that exist among ids, in no particular order.
 func (s *Store) ListEventsByID(ctx context.Context, ids []uuid.UUID) ([]model.Event, error) {
 	var events []model.Event
-	err := s.db.WithContext(ctx).Where("id IN ?", ids).Find(&events).Error
+	err := s.db.WithContext(ctx).Where("id = ANY(?)", toArrayParameter(ids)).Find(&events).Error
 	return events, translateError(err)
 }
 

@@ -32,8 +32,8 @@ type venueSortKey struct {
 
 // ListEditorVenues returns a page of venues by name, ignoring case, accents and a leading "The".
 func (s *Store) ListEditorVenues(ctx context.Context, filter VenueFilter, request PageRequest) (Page[model.Venue], error) {
-	page, err := findPage(ctx, s, request, func(query *gorm.DB, after *venueSortKey) *gorm.DB {
-		query = filterByWordPrefixes(query.Table("venues"), filter.Text)
+	page, err := findPage(request, func(after *venueSortKey) *gorm.DB {
+		query := filterByWordPrefixes(s.db.WithContext(ctx).Table("venues").Scopes(useCustomPlan), filter.Text)
 		if filter.Archived != nil {
 			query = query.Where("archived = ?", *filter.Archived)
 		}

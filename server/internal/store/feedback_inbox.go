@@ -19,7 +19,8 @@ type feedbackSortKey struct {
 
 // ListFeedback returns a page of feedback, unhandled first and then newest first.
 func (s *Store) ListFeedback(ctx context.Context, request PageRequest) (Page[model.Feedback], error) {
-	return findPage(ctx, s, request, func(query *gorm.DB, after *feedbackSortKey) *gorm.DB {
+	return findPage(request, func(after *feedbackSortKey) *gorm.DB {
+		query := s.db.WithContext(ctx)
 		if after != nil {
 			query = query.Where("(NOT handled, created_at, id) < (?, ?, ?)", after.IsUnhandled, after.CreatedAt, after.ID)
 		}

@@ -51,7 +51,8 @@ func (s *Store) ListActiveNews(ctx context.Context, now time.Time) ([]model.News
 
 // ListNews returns a page of items in any state, newest first.
 func (s *Store) ListNews(ctx context.Context, request PageRequest) (Page[model.NewsItem], error) {
-	return findPage(ctx, s, request, func(query *gorm.DB, after *newsSortKey) *gorm.DB {
+	return findPage(request, func(after *newsSortKey) *gorm.DB {
+		query := s.db.WithContext(ctx)
 		if after != nil {
 			query = query.Where("(active_from, id) < (?, ?)", after.ActiveFrom, after.ID)
 		}

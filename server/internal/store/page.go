@@ -4,6 +4,8 @@ import (
 	"encoding/base64"
 	"encoding/json"
 
+	"gorm.io/gorm"
+
 	"hereabouts/server/internal/model"
 )
 
@@ -41,6 +43,28 @@ func NewPage[Item, Key any](rows []Item, limit int, getKey func(Item) Key) (Page
 	}
 	encodedKey, err := json.Marshal(getKey(rows[limit-1]))
 	return Page[Item]{Items: rows[:limit], NextCursor: base64.RawURLEncoding.EncodeToString(encodedKey)}, err
+}
+
+// findPage returns one page of the rows that buildQuery selects. buildQuery receives the key of the
+// previous page's last row, or nil for the first page, and must order the rows by that key.
+func findPage[Row, Key any](request PageRequest, buildQuery func(after *Key) *gorm.DB, getKey func(Row) Key) (Page[Row], error) {
+	after, err := DecodeCursor[Key](request.Cursor)
+	if err != nil {
+		return Page[Row]{}, err
+	}
+	rows := make([]Row, 0, request.Limit+1)
+	if err := buildQuery(after).Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+		return Page[Row]{}, translateError(err)
+	}
+	return NewPage(rows, request.Limit, getKey)
+}
+
+func mapPage[Row, Item any](page Page[Row], convert func(Row) Item) Page[Item] {
+	items := make([]Item, len(page.Items))
+	for index, row := range page.Items {
+		items[index] = convert(row)
+	}
+	return Page[Item]{Items: items, NextCursor: page.NextCursor}
 }
 
 // DecodeCursor returns the sort key of the previous page's last row, or nil for an empty cursor.
