@@ -3,7 +3,7 @@ info:
   title: Hereabouts API
   version: 1.0.0
   description: |
-    Dates and times of day are London's. Errors are RFC 9457 problem details.
+    Dates and times of day are London's. Errors are RFC 9457 problem details. HEAD answers as GET does.
 
     An operation needs a session token unless it sets `security`, and every `/editor/` operation needs
     the editor flag. When a token is renewed, the response carries its replacement in `X-Session-Token`.
@@ -342,7 +342,7 @@ paths:
           description: The event.
           content: { text/html: { schema: { type: string } } }
         '404':
-          description: The event is not listed.
+          description: The event is not listed, or the id is malformed.
           content: { text/html: { schema: { type: string } } }
         default: { $ref: '#/components/responses/Problem' }
   /pages/sign-in/{token}:
@@ -351,10 +351,13 @@ paths:
       summary: Offer to open a one-time link in the app without consuming it
       security: []
       parameters:
-        - $ref: '#/components/parameters/Token'
+        - { name: token, in: path, required: true, schema: { type: string, pattern: '^[A-Za-z0-9_-]{22}$' } }
       responses:
         '200':
           description: A link to the app.
+          content: { text/html: { schema: { type: string } } }
+        '404':
+          description: The token is malformed.
           content: { text/html: { schema: { type: string } } }
         default: { $ref: '#/components/responses/Problem' }
   /pages/unsubscribe/{token}:

@@ -4,7 +4,9 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"strings"
 
+	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
 	"hereabouts/server/internal/model"
@@ -61,6 +63,19 @@ func newUnsubscribeResponse(content view.Content, err error) (pageResponse, erro
 		return pageResponse{status: http.StatusNotFound, content: view.NewInvalidUnsubscribePage(), hasTokenInURL: true}, nil
 	}
 	return pageResponse{status: http.StatusOK, content: content, hasTokenInURL: true}, err
+}
+
+// isBrokenPageLink reports whether request is for a web page and failed with status because of its URL.
+func isBrokenPageLink(request *http.Request, status int) bool {
+	return strings.HasPrefix(request.URL.Path, "/pages/") && (status == http.StatusBadRequest || status == http.StatusNotFound)
+}
+
+func abortWithBrokenLinkPage(c *gin.Context) {
+	c.Abort()
+	page := pageResponse{status: http.StatusNotFound, content: view.NewBrokenLinkPage(), hasTokenInURL: true}
+	if err := page.write(c.Writer); err != nil {
+		_ = c.Error(err) // observeRequests logs it.
+	}
 }
 
 // pageResponse is an HTML response. The generated ones cannot set a charset or security headers.

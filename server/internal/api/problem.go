@@ -35,7 +35,7 @@ var statusByErrorCode = map[model.ErrorCode]int{
 }
 
 // abortWithProblem answers with RFC 9457 problem details. The text of an error that is not a
-// model.Error goes only to the log.
+// model.Error goes only to the log. A broken link to a web page gets a web page instead.
 func abortWithProblem(c *gin.Context, err error) {
 	domainError := toDomainError(err)
 	status := statusByErrorCode[domainError.Code]
@@ -45,6 +45,10 @@ func abortWithProblem(c *gin.Context, err error) {
 	if c.Writer.Written() {
 		// Closing the connection keeps the client from accepting a truncated body as complete.
 		panic(http.ErrAbortHandler)
+	}
+	if isBrokenPageLink(c.Request, status) {
+		abortWithBrokenLinkPage(c)
+		return
 	}
 
 	retryAfterSeconds := ceilToSeconds(domainError.RetryAfter)

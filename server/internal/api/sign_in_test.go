@@ -223,3 +223,35 @@ func TestAMailOutageIsReportedAndDoesNotDelayTheNextRequest(t *testing.T) {
 	assert.Equal(t, model.CodeMailUnavailable, problem.Code)
 	requestChallenge(h, signInEmail).submitCode(h).RequireStatus(http.StatusOK)
 }
+
+func TestARefusedRecipientIsAFieldErrorForKnownAndUnknownAddresses(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	h.Member(signInEmail)
+	h.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550})
+
+	known, unknown := postCodeRequest(h.Guest(), signInEmail), postCodeRequest(h.Guest(), "stranger@example.com")
+
+	assert.Equal(t, "cannot receive email", known.RequireFieldError("email").Message)
+	assert.Equal(t, known.RequireProblem(http.StatusBadRequest), unknown.RequireProblem(http.StatusBadRequest))
+}
+
+func TestARefusalToRelayIsAMailOutage(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	h.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550, Status: [3]int{5, 7, 1}})
+
+	problem := postCodeRequest(h.Guest(), signInEmail).RequireProblem(http.StatusServiceUnavailable)
+
+	assert.Equal(t, model.CodeMailUnavailable, problem.Code)
+}
+
+func TestTheEmailedLinkOpensAPageThatConsumesNothing(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	challenge := requestChallenge(h, signInEmail)
+
+	h.Guest().Get("/pages/sign-in/" + challenge.linkToken).RequireStatus(http.StatusOK)
+
+	challenge.submitLink(h).RequireStatus(http.StatusOK)
+}

@@ -21,6 +21,8 @@ func TestNormalizeName(t *testing.T) {
 		"Theatre Royal":           "theatre royal",
 		"The":                     "the",
 		"Søren's Œuvre":           "sorens oeuvre",
+		"Þórður’s ǿ™":             "thordurs otm",
+		"O´Neill":                 "oneill",
 		"% _":                     "",
 	} {
 		assert.Equal(t, expected, model.NormalizeName(name), name)
