@@ -9,6 +9,7 @@ const venues = [
   buildVenue({ name: 'Victoria and Albert Museum', otherNames: ['V&A'] }),
   buildVenue({ name: 'Café Oto' }),
   buildVenue({ name: 'The Old Vic' }),
+  buildVenue({ name: 'Den Danske Sømandskirke' }),
 ];
 const copy = indexListings(buildOfflineListings(venues.map((venue) => buildEvent({ venue }))));
 
@@ -18,6 +19,7 @@ test.each([
   ['v&a', 'Victoria and Albert Museum'],
   ['the cafe', 'Café Oto'],
   ['vic', 'The Old Vic'],
+  ['somand', 'Den Danske Sømandskirke'],
 ])('ranks first for %s the venue %s', (text, name) => {
   expect(searchOfflineVenues(copy, text, TODAY)?.venues[0]?.name).toBe(name);
 });

@@ -2,22 +2,12 @@ import type { SearchResults, Venue } from '../types';
 
 import type { OfflineCopy } from './offlineCopy';
 import { getOfflineVenue } from './offlineDetails';
+import { splitName } from './splitName';
 
 const MAX_RESULT_COUNT = 20;
 
 /** A copy's venues never change, so each one's names are split once. */
 const wordsByVenue = new WeakMap<Venue, string[][]>();
-
-/** Splits into lower-case words without accents, apostrophes or "the". "&" becomes "and". */
-function splitName(name: string): string[] {
-  return name
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\p{Mn}'’‘`]/gu, '')
-    .replaceAll('&', ' and ')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word !== '' && word !== 'the');
-}
 
 function listNameWords(venue: Venue): string[][] {
   const words = wordsByVenue.get(venue) ?? [venue.name, ...venue.otherNames].map(splitName);
