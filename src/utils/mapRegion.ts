@@ -6,7 +6,8 @@ export interface MapRegion extends Coordinates {
   lonDelta: number;
 }
 
-export const METERS_PER_LATITUDE_DEGREE = 111_195;
+/** Rounded down, so that a span computed from it covers its distance. */
+export const METERS_PER_LATITUDE_DEGREE = 111_194.9;
 
 /** Charing Cross, from which distances to London are measured. */
 export const CENTRAL_LONDON: Coordinates = { lat: 51.5074, lon: -0.1278 };

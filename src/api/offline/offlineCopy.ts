@@ -12,7 +12,8 @@ export interface OfflineDay {
 export interface OfflineCopy {
   venuesById: Map<string, Venue>;
   eventsById: Map<string, EventFields>;
-  daysByDate: Map<string, OfflineDay>;
+  /** Returns undefined for a date that the copy lacks. */
+  getDay(date: string): OfflineDay | undefined;
   coverage: Schemas['Box'][];
 }
 
@@ -32,11 +33,20 @@ function indexDay({ venues, events }: OfflineListings, day: Schemas['OfflineDay'
   return { eventsByVenueId, hoursByVenueId };
 }
 
+/** Each day is indexed on its first use, since this runs at launch and most days are never read. */
 export function indexListings(listings: OfflineListings): OfflineCopy {
+  const indexedDays = new Map<string, OfflineDay>();
+
+  function getDay(date: string) {
+    const day = listings.days.find((candidate) => candidate.date === date);
+    if (day && !indexedDays.has(date)) indexedDays.set(date, indexDay(listings, day));
+    return indexedDays.get(date);
+  }
+
   return {
     venuesById: new Map(listings.venues.map((venue) => [venue.id, venue])),
     eventsById: new Map(listings.events.map((event) => [event.id, event])),
-    daysByDate: new Map(listings.days.map((day) => [day.date, indexDay(listings, day)])),
+    getDay,
     coverage: listings.coverage,
   };
 }

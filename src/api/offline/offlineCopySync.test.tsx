@@ -54,19 +54,31 @@ test('prefers the server’s answer to the copy', async () => {
   expect(await screen.findByText('Renamed')).toBeOnTheScreen();
 });
 
-test('refreshes an old copy with a conditional request', async () => {
-  const { server } = await renderScreen(<></>, {
-    services: await storeCopy(),
-    now: TWO_HOURS_LATER,
-    routes: { 'GET /offline-listings': new Response(null, { status: 304 }) },
+describe('an old copy that the server has not changed', () => {
+  async function launchLater() {
+    return renderScreen(<></>, {
+      services: await storeCopy(),
+      now: TWO_HOURS_LATER,
+      routes: { 'GET /offline-listings': new Response(null, { status: 304 }) },
+    });
+  }
+
+  test('is checked with its ETag', async () => {
+    const { server } = await launchLater();
+
+    await waitFor(() => {
+      const [request] = server.getRequests('GET /offline-listings');
+      expect(request?.headers.get('If-None-Match')).toBe('"first"');
+    });
   });
 
-  await waitFor(() =>
-    expect(useOfflineCopyStore.getState().checkedAt).toBe(Date.parse(TWO_HOURS_LATER)),
-  );
-  expect(server.getRequests('GET /offline-listings')[0]?.headers.get('If-None-Match')).toBe(
-    '"first"',
-  );
+  test('counts as current again', async () => {
+    await launchLater();
+
+    await waitFor(() =>
+      expect(useOfflineCopyStore.getState().checkedAt).toBe(Date.parse(TWO_HOURS_LATER)),
+    );
+  });
 });
 
 test('keeps the copy when its refresh fails', async () => {

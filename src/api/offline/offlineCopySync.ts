@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { Services } from '../../services/types';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { ApiClient } from '../client';
 import type { Schemas } from '../types';
 
@@ -59,7 +60,7 @@ async function downloadCopy({ clock, fileStorage, storage }: SyncServices, api: 
  * previous copy. Returns the function that stops it.
  */
 export function syncOfflineCopy(services: SyncServices, api: ApiClient): () => void {
-  let lastTask = restoreCopy(services).catch(() => undefined);
+  const enqueueTask = createSerialQueue();
 
   async function refreshStaleCopy() {
     const { checkedAt, isOutdated } = useOfflineCopyStore.getState();
@@ -70,9 +71,10 @@ export function syncOfflineCopy(services: SyncServices, api: ApiClient): () => v
   }
 
   function queueRefresh() {
-    lastTask = lastTask.then(refreshStaleCopy).catch(() => undefined);
+    enqueueTask(refreshStaleCopy).catch(() => undefined);
   }
 
+  enqueueTask(() => restoreCopy(services)).catch(() => undefined);
   queueRefresh();
   const unsubscribeFunctions = [
     useOfflineCopyStore.subscribe(({ isOutdated }) => isOutdated && queueRefresh()),

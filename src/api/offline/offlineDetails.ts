@@ -5,7 +5,7 @@ import type { EventFields, OfflineCopy } from './offlineCopy';
 /** Returns a venue with its hours on `today`. */
 export function getOfflineVenue(copy: OfflineCopy, id: string, today: string): Venue | undefined {
   const venue = copy.venuesById.get(id);
-  return venue && { ...venue, hours: copy.daysByDate.get(today)?.hoursByVenueId.get(id) };
+  return venue && { ...venue, hours: copy.getDay(today)?.hoursByVenueId.get(id) };
 }
 
 export function getOfflineEvent(copy: OfflineCopy, id: string, today: string): Event | undefined {
@@ -14,8 +14,14 @@ export function getOfflineEvent(copy: OfflineCopy, id: string, today: string): E
   return event && venue && { ...event, venue };
 }
 
-function getStartKey({ startDate, startTime = '', title }: EventFields): string {
-  return `${startDate} ${startTime} ${title}`;
+/** The server's order: sites first, then by start and title. */
+function compareEvents(a: EventFields, b: EventFields): number {
+  return (
+    Number(b.kind === 'site') - Number(a.kind === 'site') ||
+    a.startDate.localeCompare(b.startDate) ||
+    (a.startTime ?? '').localeCompare(b.startTime ?? '') ||
+    a.title.localeCompare(b.title)
+  );
 }
 
 /**
@@ -29,14 +35,12 @@ export function getOfflineVenueDetail(
   searchDate: string,
 ): VenueDetail | undefined {
   const venue = getOfflineVenue(copy, id, today);
-  const currentDay = copy.daysByDate.get(today);
-  const searchDay = copy.daysByDate.get(searchDate);
+  const currentDay = copy.getDay(today);
+  const searchDay = copy.getDay(searchDate);
   if (!venue || !currentDay || !searchDay) return undefined;
 
   const toSortedEvents = (events: EventFields[] = []): Event[] =>
-    events
-      .map((event) => ({ ...event, venue }))
-      .sort((a, b) => getStartKey(a).localeCompare(getStartKey(b)));
+    events.map((event) => ({ ...event, venue })).sort(compareEvents);
   const upcomingEvents = [...copy.eventsById.values()].filter(
     ({ venueId, kind, startDate }) => venueId === id && kind !== 'site' && startDate > today,
   );

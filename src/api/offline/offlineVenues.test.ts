@@ -9,7 +9,7 @@ const CENTER = { lat: 51.5, lon: -0.17 };
 const CRITERIA = { date: TODAY, kind: 'all', free: false, open: false, stepFree: false } as const;
 const DAYTIME = [{ opens: '10:00', closes: '17:00' }];
 
-function search(
+function listVenues(
   events: Event[],
   criteria?: Partial<OfflineCriteria>,
   periods?: DayHours['periods'],
@@ -23,24 +23,24 @@ test('lists the venues inside the radius by distance and then by name', () => {
     ([name, lat]) => buildEvent({ venue: buildVenue({ name, lat, lon: CENTER.lon }) }),
   );
 
-  expect(search(events)?.map(({ name }) => name)).toEqual(['A', 'B', 'Near']);
+  expect(listVenues(events)?.map(({ name }) => name)).toEqual(['A', 'B', 'Near']);
 });
 
 test('counts only the events of the search option', () => {
   const venue = buildVenue();
   const events = [buildEvent({ venue }), buildEvent({ venue, kind: 'event' })];
 
-  expect(search(events, { kind: 'event' })).toMatchObject([{ eventCount: 1 }]);
+  expect(listVenues(events, { kind: 'event' })).toMatchObject([{ eventCount: 1 }]);
 });
 
 test.each(['free', 'open', 'stepFree'])('fails the %s filter for an unknown value', (filter) => {
-  expect(search([buildEvent()], { [filter]: true })).toEqual([]);
+  expect(listVenues([buildEvent()], { [filter]: true })).toEqual([]);
 });
 
 test('passes every filter for a free event at an open, step-free venue', () => {
   const event = buildEvent({ priceType: 'free', venue: buildVenue({ stepFreeEntry: 'yes' }) });
 
-  expect(search([event], { free: true, open: true, stepFree: true }, DAYTIME)).toHaveLength(1);
+  expect(listVenues([event], { free: true, open: true, stepFree: true }, DAYTIME)).toHaveLength(1);
 });
 
 test.each([
@@ -48,11 +48,11 @@ test.each([
   ['16:59', 1],
   ['17:00', 0],
 ])('with the Open filter at %s lists %d venue that closes at 17:00', (currentTime, venueCount) => {
-  expect(search([buildEvent()], { open: true, currentTime }, DAYTIME)).toHaveLength(venueCount);
+  expect(listVenues([buildEvent()], { open: true, currentTime }, DAYTIME)).toHaveLength(venueCount);
 });
 
 test('has no answer for a date after the last day', () => {
-  expect(search([buildEvent()], { date: '2027-01-18' })).toBeUndefined();
+  expect(listVenues([buildEvent()], { date: '2027-01-18' })).toBeUndefined();
 });
 
 test('reports a point outside the coverage', () => {
