@@ -28,9 +28,9 @@ export function useCatalogSearch(text: string) {
   );
 }
 
-async function fetchPostcode(api: ApiClient, code: string) {
+async function fetchPostcode(api: ApiClient, code: string, signal: AbortSignal) {
   try {
-    return await readData(api.GET('/postcodes/{code}', { params: { path: { code } } }));
+    return await readData(api.GET('/postcodes/{code}', { params: { path: { code } }, signal }));
   } catch (error) {
     if (hasStatus(error, 404)) return null;
     throw error;
@@ -41,7 +41,7 @@ async function fetchPostcode(api: ApiClient, code: string) {
 export function getPostcodeOptions(api: ApiClient, code: string | null) {
   return queryOptions({
     queryKey: ['postcodes', code],
-    queryFn: code === null ? skipToken : () => fetchPostcode(api, code),
+    queryFn: code === null ? skipToken : ({ signal }) => fetchPostcode(api, code, signal),
   });
 }
 
