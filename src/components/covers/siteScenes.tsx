@@ -1,93 +1,90 @@
-import { Circle, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { coverColors } from '../../styles/coverPalettes';
 
 import { getCirclePath, repeatPath, type SceneProps } from './scene';
 
-const { paper, glow, gold, water } = coverColors;
+const { paper, stone, glow, gold, ink, water } = coverColors;
 
-function River() {
+function Rooftops({ palette }: Pick<SceneProps, 'palette'>) {
   return (
-    <>
-      <Path d="M0 208h390v52H0z" fill={water} />
-      <Path
-        d="M84 228h44M176 240h56M262 226h36"
-        stroke={paper}
-        strokeWidth={3}
-        strokeLinecap="round"
-        opacity={0.6}
-      />
-    </>
+    <Path
+      d="M0 226v-62h40v-22h36v38h44v46zM262 226v-46h38v-34l22-18 22 18v16h46v64z"
+      fill={palette.deep}
+      opacity={0.22}
+    />
   );
 }
 
-function Bridge({ palette, offset }: SceneProps) {
+function FoldedMap({ palette, offset }: SceneProps) {
   return (
     <>
-      <Circle cx={195 + offset / 2} cy={130 + offset} r={54} fill={glow} />
-      <River />
+      <Circle cx={195} cy={138} r={112} fill={glow} opacity={0.5} />
+      <Path d="M0 226h390v34H0z" fill={palette.ground} />
+      <Path d="M84 98l74-16 74 16 74-16v116l-74 16-74-16-74 16z" fill={paper} />
+      <Path d="M158 82l74 16v116l-74-16z" fill={stone} />
+      <Path d="M84 178q40-34 74-14t74 18 74-32v18q-34 34-74 32t-74-18-74 14z" fill={water} />
       <Path
-        d="M112 108Q70 172 0 180M278 108q42 64 112 72M150 108h90"
-        stroke={palette.accent}
-        strokeWidth={6}
+        d={`M112 140q26-34 54-8t${62 + offset / 2} 10`}
+        stroke={palette.deep}
+        strokeWidth={5}
+        strokeDasharray="1 11"
+        strokeLinecap="round"
         fill="none"
       />
+      <Circle cx={112} cy={140} r={8} fill={palette.deep} />
+      <G transform={`translate(${234 + offset / 2} 142)`}>
+        <Path d="M0 0c-14-22-30-38-30-58a30 30 0 0 1 60 0C30-38 14-22 0 0z" fill={palette.accent} />
+        <Circle cy={-58} r={12} fill={paper} />
+      </G>
+    </>
+  );
+}
+
+function Signpost({ palette, offset }: SceneProps) {
+  return (
+    <>
+      <Circle cx={112 + offset} cy={62} r={30} fill={glow} />
+      <Rooftops palette={palette} />
+      <Path d="M0 226q195-28 390 0v34H0z" fill={palette.ground} />
+      <Path d="M190 64h10v132l8 8v18h-26v-18l8-8z" fill={palette.deep} />
+      <Circle cx={195} cy={58} r={10} fill={gold} />
+      <Path d="M200 76h74l18 15-18 15h-74zM200 146h56l18 15-18 15h-56z" fill={paper} />
+      <Path d="M190 110h-76l-18 15 18 15h76z" fill={palette.accent} />
+      <Path d="M214 91h48M214 161h30" stroke={palette.deep} strokeWidth={5} strokeLinecap="round" />
+      <Path d="M126 125h50" stroke={paper} strokeWidth={5} strokeLinecap="round" />
+    </>
+  );
+}
+
+function TourBus({ palette, offset }: SceneProps) {
+  return (
+    <>
+      <Circle cx={280 + offset} cy={66} r={30} fill={glow} />
+      <Rooftops palette={palette} />
+      <Path d="M0 214h390v46H0z" fill={palette.ground} />
       <Path
-        d="M112 212V92l20-34 20 34v120zM238 212V92l20-34 20 34v120zM0 180h390v8H0z"
+        d={repeatPath(4, (index) => {
+          const x = 118 + index * 35;
+          return getCirclePath(x, 92, 8) + getCirclePath(x, 114, 13);
+        })}
         fill={palette.deep}
       />
+      <Path d="M92 112h154V88h36q16 0 16 16v90q0 10-10 10H102q-10 0-10-10z" fill={palette.accent} />
+      <Path d="M92 130h206v7H92z" fill={gold} />
+      <Path
+        d={`${repeatPath(5, (index) => `M${104 + index * 38} 147h30v26h-30z`)}M256 98h30v22h-30z`}
+        fill={paper}
+      />
+      <Path
+        d={getCirclePath(138, 204, 11) + getCirclePath(254, 204, 11)}
+        fill={stone}
+        stroke={ink}
+        strokeWidth={11}
+      />
     </>
   );
 }
 
-function ClockTower({ palette, offset }: SceneProps) {
-  return (
-    <>
-      <Circle cx={250 + offset} cy={112 + offset / 2} r={46} fill={glow} />
-      <Path
-        d={`M170 210v-50${repeatPath(8, () => 'h16l6-18 6 18')}v50zM0 210v-30h130v30z`}
-        fill={palette.ground}
-      />
-      <Path d="M128 210V122h-5V76h7l20-48 20 48h7v46h-5v88z" fill={palette.deep} />
-      <Circle cx={150} cy={99} r={17} fill={paper} />
-      <Path d="M150 87v12l8 5" stroke={palette.deep} strokeWidth={3} fill="none" />
-      <Path
-        d={`M141 134h5v60h-5zM154 134h5v60h-5z${repeatPath(8, (index) => `M${184 + index * 28} 174h7v20h-7z`)}`}
-        fill={gold}
-      />
-      <River />
-    </>
-  );
-}
-
-function Wheel({ palette, offset }: SceneProps) {
-  const getRimPoint = (index: number) => {
-    const angle = (index * Math.PI) / 7 + offset / 40;
-    return { x: 195 + 74 * Math.cos(angle), y: 116 + 74 * Math.sin(angle) };
-  };
-  const rimPoints = Array.from({ length: 14 }, (_, index) => getRimPoint(index));
-  return (
-    <>
-      <Circle cx={292 + offset} cy={70} r={26} fill={glow} />
-      <Path
-        d="M0 210v-44h36v-20h30v34h40v30zM280 210v-38h30v-34h28v22h52v50z"
-        fill={palette.ground}
-      />
-      <Path
-        d={rimPoints.map(({ x, y }) => `M195 116L${x} ${y}`).join('')}
-        stroke={paper}
-        strokeWidth={1.5}
-      />
-      <Circle cx={195} cy={116} r={74} stroke={paper} strokeWidth={5} fill="none" />
-      <Path
-        d={rimPoints.map(({ x, y }) => getCirclePath(x, y, 8)).join('')}
-        fill={palette.accent}
-      />
-      <Path d="M163 212l32-96 32 96" stroke={palette.deep} strokeWidth={7} fill="none" />
-      <Circle cx={195} cy={116} r={10} fill={palette.deep} />
-      <River />
-    </>
-  );
-}
-
-export const siteScenes = [Bridge, ClockTower, Wheel] as const;
+/** These show sightseeing and no landmark, which would be mistaken for the listed site. */
+export const siteScenes = [FoldedMap, Signpost, TourBus] as const;
