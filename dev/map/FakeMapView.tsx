@@ -93,7 +93,12 @@ export function FakeMapView({ ref, ...props }: MapViewProps) {
         onWheel={handleWheel}
       >
         <div ref={originRef} style={{ position: 'absolute', left: '50%', top: top + height / 2 }}>
-          <MapDrawing camera={camera} circle={props.circle} polyline={props.polyline} />
+          <MapDrawing
+            camera={camera}
+            circle={props.circle}
+            polyline={props.polyline}
+            showsUserLocation={props.showsUserLocation}
+          />
           {props.markers?.map((marker) => (
             <Marker key={marker.key} marker={marker} camera={camera} />
           ))}

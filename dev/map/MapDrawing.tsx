@@ -4,16 +4,20 @@ import { fonts, useTheme } from '../../src/styles/theme';
 import type { Coordinates } from '../../src/utils/distance';
 import { METERS_PER_LATITUDE_DEGREE } from '../../src/utils/mapRegion';
 
+import { SideStreets } from './SideStreets';
+import { UserLocationDot } from './UserLocationDot';
 import { AREAS, PARKS, ROADS, THAMES } from './londonSketch';
 import { projectPosition, type Camera } from './projection';
 
 const THAMES_WIDTH_METERS = 250;
 const MIN_LABEL_SCALE = 3000;
 
-type MapDrawingProps = Pick<MapViewProps, 'circle' | 'polyline'> & { camera: Camera };
+type MapDrawingProps = Pick<MapViewProps, 'circle' | 'polyline' | 'showsUserLocation'> & {
+  camera: Camera;
+};
 
 /** Draws the base map and its shapes around the origin of the parent element. */
-export function MapDrawing({ camera, circle, polyline }: MapDrawingProps) {
+export function MapDrawing({ camera, circle, polyline, showsUserLocation }: MapDrawingProps) {
   const { isDark, colors } = useTheme();
   const palette = getMapPalette(isDark);
   const pixelsPerMeter = camera.scale / METERS_PER_LATITUDE_DEGREE;
@@ -27,6 +31,7 @@ export function MapDrawing({ camera, circle, polyline }: MapDrawingProps) {
   return (
     <svg aria-hidden width={1} height={1} style={{ position: 'absolute', overflow: 'visible' }}>
       <g fill="none" strokeLinejoin="round" strokeLinecap="round">
+        <SideStreets camera={camera} color={palette.road} />
         {PARKS.map((park, index) => (
           <polygon key={index} points={formatPoints(park)} fill={palette.park} />
         ))}
@@ -67,6 +72,7 @@ export function MapDrawing({ camera, circle, polyline }: MapDrawingProps) {
             </text>
           ))}
       </g>
+      {showsUserLocation && <UserLocationDot camera={camera} />}
     </svg>
   );
 }
