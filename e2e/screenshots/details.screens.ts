@@ -29,6 +29,14 @@ test('captures a venue with nothing on, on a later search date', async ({ app, p
   await app.captureScreen('venue-search-date');
 });
 
+test('captures an archived venue', async ({ app, editor }) => {
+  const { id, updatedAt } = (await createMuseum(editor)).venue;
+  const body = { archived: true, updatedAt };
+  await requireData(editor.api.PATCH('/editor/venues/{id}', { params: { path: { id } }, body }));
+  await app.launch({ link: `venues/${id}` });
+  await app.captureScreen('venue-archived');
+});
+
 test('captures Event detail', async ({ app, page, editor, server }) => {
   const { event } = await createMuseum(editor);
   await app.launch({ link: `events/${event.id}`, session: await server.signIn() });

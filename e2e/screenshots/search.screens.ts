@@ -28,10 +28,12 @@ test('captures Search', async ({ app, page, editor }) => {
   await app.captureScreen('search-recent');
 });
 
-test('captures the longest results', async ({ app, page, editor }) => {
+test('captures the longest results, online and offline', async ({ app, page, editor }) => {
   await createLongestListing(editor);
   await openSearch(app, page, 'clockmakers');
   await app.captureScreen('search-longest-text');
+  await app.setDevice({ isConnected: false });
+  await app.captureScreen('search-offline');
 });
 
 test('captures Search without data', ({ app, page, server }) =>

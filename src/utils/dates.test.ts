@@ -78,9 +78,9 @@ it.each([
 });
 
 it.each([
-  [4, '4 min'],
-  [120, '2 h'],
-  [100, '1 h 40 min'],
+  [4, '4\u00A0min'],
+  [120, '2\u00A0h'],
+  [100, '1\u00A0h 40\u00A0min'],
 ])('formats %d minutes as "%s"', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });

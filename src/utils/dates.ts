@@ -90,11 +90,14 @@ export function formatRelativeDay(date: string, today: string): string {
   return date === addDays(today, 1) ? i18n.t('common.tomorrow') : formatDay(date, today);
 }
 
-/** Formats an inclusive range without repeating a shared month or year: "14–16 May 2027". */
-export function formatDateRange(startDate: string, endDate: string): string {
+/**
+ * Formats an inclusive range without repeating a shared month or year: "14–16 May 2027". With
+ * `today`, a range that ends in the current year has no year.
+ */
+export function formatDateRange(startDate: string, endDate: string, today?: string): string {
   if (startDate === endDate) return formatFullDate(startDate);
   const start = dayjs.utc(startDate);
-  const end = dayjs.utc(endDate).format('D MMM YYYY');
+  const end = today ? formatShortDate(endDate, today) : dayjs.utc(endDate).format('D MMM YYYY');
   if (startDate.slice(0, 7) === endDate.slice(0, 7)) return `${start.format('D')}–${end}`;
   return `${formatShortDate(startDate, endDate)} – ${end}`;
 }
@@ -103,9 +106,9 @@ export function formatDateRange(startDate: string, endDate: string): string {
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  if (hours === 0) return i18n.t('common.units.minutes', { minutes });
-  if (minutes === 0) return i18n.t('common.units.hours', { hours });
-  return i18n.t('common.units.hoursAndMinutes', { hours, minutes });
+  if (hours === 0) return i18n.t('catalog.units.minutes', { minutes });
+  if (minutes === 0) return i18n.t('catalog.units.hours', { hours });
+  return i18n.t('catalog.units.hoursAndMinutes', { hours, minutes });
 }
 
 /** Formats an elapsed time as "just now", "12 min ago", "3 hours ago" or "2 days ago". */

@@ -34,11 +34,11 @@ it.each([
 });
 
 it.each([
-  [287, '290 m'],
-  [994, '990 m'],
-  [996, '1 km'],
-  [1240, '1.2 km'],
-  [343_560, '344 km'],
+  [287, '290\u00A0m'],
+  [994, '990\u00A0m'],
+  [996, '1\u00A0km'],
+  [1240, '1.2\u00A0km'],
+  [343_560, '344\u00A0km'],
 ])('formats %d m as "%s"', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });

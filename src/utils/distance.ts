@@ -30,8 +30,8 @@ export function getWalkingMinutes(distanceMeters: number): number {
 /** Formats to the nearest 10 m below 1 km, to 0.1 km below 100 km, and to 1 km beyond. */
 export function formatDistance(distanceMeters: number): string {
   const roundedMeters = Math.round(distanceMeters / 10) * 10;
-  if (roundedMeters < 1000) return i18n.t('common.units.meters', { value: roundedMeters });
+  if (roundedMeters < 1000) return i18n.t('catalog.units.meters', { value: roundedMeters });
   const kilometers = distanceMeters / 1000;
   const value = Number(kilometers.toFixed(kilometers < 100 ? 1 : 0));
-  return i18n.t('common.units.kilometers', { value });
+  return i18n.t('catalog.units.kilometers', { value });
 }

@@ -60,6 +60,7 @@ it.each([
   [{ endDate: '2027-06-20', startTime: '14:30', kind: 'event' as const }, '14:30 · Until 20 Jun'],
   [{ endDate: '2028-02-01' }, 'Until 1 Feb 2028'],
   [{ startDate: '2027-07-01', endDate: '2027-08-30' }, '1 Jul – 30 Aug'],
+  [{ startDate: '2027-07-01', endDate: '2027-07-05' }, '1–5 Jul'],
   [{ endDate: '2027-03-14' }, 'Ended 14 Mar'],
 ])('formats the schedule %j as "%s"', (fields, expected) => {
   expect(formatEventSchedule(buildEvent(fields), '2027-06-12')).toBe(expected);

@@ -84,7 +84,7 @@ export function formatEventSchedule(event: Schedule, today: string): string {
   return joinDetails([
     isTimeShown && startTime,
     startDate > today
-      ? `${formatShortDate(startDate, endDate)} – ${date}`
+      ? formatDateRange(startDate, endDate, today)
       : i18n.t('catalog.until', { date }),
   ]);
 }

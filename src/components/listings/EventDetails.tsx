@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
 import { spacing } from '../../styles/theme';
-import { formatAddress } from '../../utils/address';
+import { formatAddressLabel } from '../../utils/address';
 import { formatEventDates, formatEventTimes, getEventStatusLabel } from '../../utils/eventLabels';
 import { joinDetails } from '../../utils/text';
 import { SectionHeader } from '../layout/SectionHeader';
@@ -87,7 +87,7 @@ export function EventDetails({ event, onOpenVenue, extraRow }: EventDetailsProps
         <Row
           icon="location-outline"
           title={venue.name}
-          subtitle={formatAddress(venue)}
+          subtitle={formatAddressLabel(venue)}
           onPress={onOpenVenue}
         />
         {hasPrice && <PriceRow event={event} />}

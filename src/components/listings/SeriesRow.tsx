@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, sizes, spacing } from '../../styles/theme';
+import { formatRelativeDay } from '../../utils/dates';
 import { formatOccurrence } from '../../utils/eventLabels';
 import { Chip } from '../controls/Chip';
 import { Touchable } from '../controls/Touchable';
@@ -13,13 +14,14 @@ import { useLondonNow } from '../useLondonNow';
 
 import { EventRow, type EventRowProps } from './EventRow';
 
+/** A date shows its time only when that differs from the time in the row above. */
 function LaterDates({ event, onOpen }: Pick<EventRowProps, 'event' | 'onOpen'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useLondonNow().date;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { title, laterOccurrences = [] } = event;
+  const { title, startTime, laterOccurrences = [] } = event;
   const label = t('catalog.moreDates', { count: laterOccurrences.length });
 
   function openOccurrence(eventId: string) {
@@ -46,7 +48,11 @@ function LaterDates({ event, onOpen }: Pick<EventRowProps, 'event' | 'onOpen'>) 
           {laterOccurrences.map((occurrence) => (
             <Chip
               key={occurrence.id}
-              label={formatOccurrence(occurrence, today)}
+              label={
+                occurrence.startTime === startTime
+                  ? formatRelativeDay(occurrence.startDate, today)
+                  : formatOccurrence(occurrence, today)
+              }
               onPress={() => openOccurrence(occurrence.id)}
             />
           ))}

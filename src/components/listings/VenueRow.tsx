@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NearbyVenue, VenueSummary } from '../../api/types';
 import { formatDistance } from '../../utils/distance';
 import { getHoursStatus } from '../../utils/openingHours';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { PressableCard } from '../layout/Card';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
@@ -36,7 +36,7 @@ export const VenueRow = memo(function VenueRow({ venue, isFromUser, onOpen }: Ve
       : t(isFromUser ? 'catalog.away' : 'catalog.fromPin', {
           distance: formatDistance(distanceMeters),
         }),
-    venue.postcode,
+    venue.postcode && preventLineBreaks(venue.postcode),
     eventCount !== undefined && t('catalog.eventCount', { count: eventCount }),
     !hoursStatus && firstStartTime && t('catalog.from', { start: firstStartTime }),
   ]);

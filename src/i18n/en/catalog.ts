@@ -27,8 +27,16 @@ export const catalog = {
     audio_described: 'Audio-described',
     relaxed: 'Relaxed',
   },
-  eventCount_one: '{{count}} event',
-  eventCount_other: '{{count}} events',
+  // A no-break space keeps a number on the same line as its unit.
+  units: {
+    meters: '{{value}}\u00A0m',
+    kilometers: '{{value}}\u00A0km',
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
+  },
+  eventCount_one: '{{count}}\u00A0event',
+  eventCount_other: '{{count}}\u00A0events',
   moreDates_one: '{{count}} more date',
   moreDates_other: '{{count}} more dates',
   moreDatesOf: '{{label}} of {{title}}',

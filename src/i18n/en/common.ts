@@ -29,13 +29,6 @@ export const common = {
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
-  units: {
-    meters: '{{value}} m',
-    kilometers: '{{value}} km',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
-  },
   filters: { free: 'Free', open: 'Open', stepFree: 'Step-free' },
   form: {
     optional: 'Optional',

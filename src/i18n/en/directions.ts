@@ -5,7 +5,7 @@ export const directions = {
   openInMaps: 'Open in maps app',
   mapsFailed: 'No maps app could be opened on this phone.',
   locating: 'Finding your location…',
-  estimate: 'A straight-line estimate. Streets may take longer.',
+  estimate: 'A straight-line estimate. Allow a bit longer.',
   farTitle: 'Best used when nearby',
   farMessage: 'You’re {{distance}} away. The Tube or a bus may be quicker.',
   closingTitle: 'Closes at {{time}}',

@@ -96,6 +96,15 @@ it('says when the position is approximate', async () => {
   expect(await screen.findByText(/only a rough location/)).toBeOnTheScreen();
 });
 
+it('shows the age of the venue’s details while offline', async () => {
+  const { device } = await openDirections();
+  await screen.findByText(venue.name);
+
+  act(() => device.updateSettings({ isConnected: false }));
+
+  expect(screen.getByText(/^Updated /)).toBeOnTheScreen();
+});
+
 describe('on a return to the foreground', () => {
   const returnToForeground = () =>
     act(async () => [false, true].forEach((isFocused) => focusManager.setFocused(isFocused)));

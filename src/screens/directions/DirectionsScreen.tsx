@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { useSearchStore } from '../../stores/searchState';
 import { createThemedStyles, radii, spacing, useTheme } from '../../styles/theme';
-import { formatAddress } from '../../utils/address';
+import { formatAddressLabel } from '../../utils/address';
 import { getHoursStatus } from '../../utils/openingHours';
 import { joinDetails } from '../../utils/text';
 
@@ -27,7 +27,7 @@ import { RouteMap } from './RouteMap';
 import { RouteSummary } from './RouteSummary';
 import { useCurrentLocation } from './useCurrentLocation';
 
-function Directions({ venue }: { venue: VenueLocation }) {
+function Directions({ venue, updatedAt }: { venue: VenueLocation; updatedAt: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -49,6 +49,7 @@ function Directions({ venue }: { venue: VenueLocation }) {
   return (
     <Screen
       header={<AppBar title={t('directions.title')} />}
+      updatedAt={updatedAt}
       footer={
         <ActionBar>
           <Button icon="navigate" label={t('directions.openInMaps')} onPress={openMapsApp} />
@@ -72,7 +73,7 @@ function Directions({ venue }: { venue: VenueLocation }) {
             icon={CATEGORY_ICONS[venue.category]}
             tone={venue.category}
             title={venue.name}
-            subtitle={joinDetails([formatAddress({ address, postcode }), hoursStatus?.label])}
+            subtitle={joinDetails([formatAddressLabel({ address, postcode }), hoursStatus?.label])}
           />
         </RowGroup>
       </ScrollView>
@@ -88,7 +89,7 @@ export function DirectionsScreen({ route }: ScreenProps<'Directions'>) {
   const cachedVenue = useCachedVenue(venueId);
   const venue = query.data ?? cachedVenue;
   if (!venue) return <DetailFallback title={t('directions.title')} query={query} />;
-  return <Directions venue={venue} />;
+  return <Directions venue={venue} updatedAt={query.dataUpdatedAt} />;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({

@@ -7,7 +7,7 @@ import { CATEGORY_ICONS } from '../../components/listings/categoryIcons';
 import { Icon } from '../../components/primitives/Icon';
 import { useServices } from '../../services/ServicesContext';
 import type { MapHandle, MapMarker } from '../../services/mapTypes';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles/theme';
+import { createThemedStyles, radii, sizes, useTheme } from '../../styles/theme';
 import type { Coordinates } from '../../utils/distance';
 import { getRegionContaining } from '../../utils/mapRegion';
 
@@ -67,7 +67,10 @@ export function RouteMap({ venue, path }: { venue: VenueLocation; path?: Coordin
 
 const useStyles = createThemedStyles(({ colors }) => ({
   marker: {
-    padding: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     borderRadius: radii.pill,
     borderWidth: sizes.focusBorder,
     borderColor: colors.surface,

@@ -12,7 +12,7 @@ const NO_RESULTS = { venues: [], events: [] };
 const postcode = { postcode: 'SW7 2DD', lat: 51.4978, lon: -0.1745 };
 const venue = buildVenue();
 
-async function searchFor(text: string, options: EnvironmentOptions = {}) {
+async function enterSearch(text: string, options: EnvironmentOptions = {}) {
   const view = await renderScreen(SearchScreen, {
     ...options,
     routes: { 'GET /search': NO_RESULTS, ...options.routes },
@@ -22,7 +22,7 @@ async function searchFor(text: string, options: EnvironmentOptions = {}) {
 }
 
 it('lists matching venues and events', async () => {
-  await searchFor('V&A', {
+  await enterSearch('V&A', {
     routes: { 'GET /search': { venues: [venue], events: [buildEvent()] } },
   });
 
@@ -32,7 +32,7 @@ it('lists matching venues and events', async () => {
 
 it('centres the map on a postcode when the keyboard’s Search key is pressed', async () => {
   const routes = { 'GET /postcodes/{code}': postcode };
-  const { user, server, navigations } = await searchFor('sw7', { routes });
+  const { user, server, navigations } = await enterSearch('sw7', { routes });
 
   await user.type(screen.getByRole('searchbox'), '2dd', { submitEditing: true });
 
@@ -43,7 +43,7 @@ it('centres the map on a postcode when the keyboard’s Search key is pressed', 
 
 it('offers a matching district as a row', async () => {
   const routes = { 'GET /postcodes/{code}': { ...postcode, postcode: 'SW7' } };
-  const { user } = await searchFor('sw7', { routes });
+  const { user } = await enterSearch('sw7', { routes });
 
   await user.press(await screen.findByRole('button', { name: /^SW7/ }));
 
@@ -51,7 +51,7 @@ it('offers a matching district as a row', async () => {
 });
 
 it.each(['ZZ9 9ZZ', 'not a postcode'])('says that "%s" is not found', async (text) => {
-  await searchFor(text);
+  await enterSearch(text);
 
   expect(await screen.findByText('Postcode not found')).toBeOnTheScreen();
   expect(screen.getByText(`No venue or event matches “${text}” either.`)).toBeOnTheScreen();
@@ -59,20 +59,20 @@ it.each(['ZZ9 9ZZ', 'not a postcode'])('says that "%s" is not found', async (tex
 
 it('finds a venue whose name looks like a district', async () => {
   const results = { venues: [buildVenue({ name: 'The O2' })], events: [] };
-  await searchFor('O2', { routes: { 'GET /search': results } });
+  await enterSearch('O2', { routes: { 'GET /search': results } });
 
   expect(await screen.findByText('The O2')).toBeOnTheScreen();
 });
 
 it('does not report a failed postcode lookup as not found', async () => {
   const routes = { 'GET /postcodes/{code}': createProblem(503, 'unavailable') };
-  await searchFor('SW7 2DD', { routes });
+  await enterSearch('SW7 2DD', { routes });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('does not report a postcode as not found while offline', async () => {
-  await searchFor('SW7 2DD', { device: { isConnected: false } });
+  await enterSearch('SW7 2DD', { device: { isConnected: false } });
 
   expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ it('does not report a postcode as not found while offline', async () => {
 describe('recent searches', () => {
   async function relaunchAfterOpeningVenue() {
     const routes = { 'GET /search': { venues: [venue], events: [] } };
-    const { user, services, unmount } = await searchFor('V&A', { routes });
+    const { user, services, unmount } = await enterSearch('V&A', { routes });
     await user.press(await screen.findByText(venue.name));
     unmount();
     return renderScreen(SearchScreen, { routes, services: { storage: services.storage } });

@@ -7,7 +7,7 @@ import { useApi } from '../../api/ApiContext';
 import { getPostcodeOptions, useCatalogSearch } from '../../api/search';
 import type { Postcode } from '../../api/types';
 import { SearchInput } from '../../components/form/SearchInput';
-import { AppBar } from '../../components/layout/AppBar';
+import { AppBar, MAX_TITLE_SCALE } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
@@ -65,6 +65,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           <SearchInput
             autoFocus
             label={t('search.label')}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             value={input}
             onChangeText={setInput}
             onSubmitEditing={submitSearch}

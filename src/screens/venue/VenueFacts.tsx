@@ -6,7 +6,7 @@ import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { useOpenUrl } from '../../components/useOpenUrl';
 import { useSearchStore } from '../../stores/searchState';
-import { formatAddress } from '../../utils/address';
+import { formatAddressLabel } from '../../utils/address';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
 import { joinDetails } from '../../utils/text';
 
@@ -23,7 +23,7 @@ function AddressRow({ venue }: { venue: Venue }) {
   return (
     <Row
       icon="location-outline"
-      title={formatAddress(venue) || venue.name}
+      title={formatAddressLabel(venue) || venue.name}
       subtitle={distance && t(isFromUser ? 'catalog.away' : 'catalog.fromPin', { distance })}
       accessory={
         <WalkButton venue={venue} metersFromUser={isFromUser ? distanceMeters : undefined} />

@@ -13,7 +13,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useSearchStore } from '../../stores/searchState';
 import { getHoursStatus } from '../../utils/openingHours';
 
-import { SearchDateEvents, VenueEventTabs } from './VenueEvents';
+import { SearchDateEvents } from './SearchDateEvents';
+import { VenueEventTabs } from './VenueEventTabs';
 import { VenueFacts } from './VenueFacts';
 
 /** A longer description goes below the events, so that it does not push them out of view. */
