@@ -18,6 +18,11 @@ test.describe('with the sample catalogue', () => {
     await app.setDevice({ isConnected: true });
     await page.getByRole('button', { name: 'See all: Must-see sites' }).click();
     await app.captureScreen('listings-section');
+
+    await page.route(/\/(events|listings)\?/, (route) => route.fulfill({ status: 503 }));
+    await page.getByRole('radio', { name: 'Tomorrow' }).click();
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await app.captureScreen('listings-section-error');
   });
 });
 

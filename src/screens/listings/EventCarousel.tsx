@@ -64,10 +64,11 @@ const listStyles = StyleSheet.create({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { width: CARD_WIDTH },
-  // Cards share the height of the tallest.
+  // Cards share the height of the tallest, and the cover takes what the text leaves.
   card: { flexGrow: 1 },
   content: { flexDirection: 'column', alignItems: 'stretch', gap: 0, padding: 0 },
   cover: {
+    flexGrow: 1,
     height: CAROUSEL_COVER_HEIGHT,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   getSectionPage,
@@ -7,7 +8,7 @@ import {
   type Listings,
   type ListingSection,
 } from '../../api/listings';
-import { QueryView } from '../../components/feedback/QueryView';
+import { QueryFallback } from '../../components/feedback/QueryView';
 import { ListSkeleton, Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
@@ -60,35 +61,36 @@ function SectionPreview({ listings, section }: { listings: Listings; section: Li
   );
 }
 
+function SectionPreviews({ listings }: { listings: Listings }) {
+  const sections = SECTIONS.filter((section) => getSectionPage(listings, section).items.length > 0);
+  if (sections.length === 0) return <NoListings />;
+  return sections.map((section) => (
+    <SectionPreview key={section} listings={listings} section={section} />
+  ));
+}
+
 /** The What's on tab: the start of each section that has something in it. */
 export function ListingsScreen() {
   const { t } = useTranslation();
   const criteria = useListingCriteria();
   const query = useListings(criteria);
-
-  function renderSections(listings: Listings) {
-    const sections = SECTIONS.filter((section) => getSectionPage(listings, section).items.length);
-    return (
-      // The key returns the page to the top when the criteria change.
-      <ScrollPage
-        key={JSON.stringify(criteria)}
-        onRefresh={query.refetch}
-        contentContainerStyle={{ paddingTop: 0 }}
-      >
-        {sections.length === 0 && <NoListings />}
-        {sections.map((section) => (
-          <SectionPreview key={section} listings={listings} section={section} />
-        ))}
-      </ScrollPage>
-    );
-  }
-
   return (
     <Screen header={<TabAppBar title={t('map.tabs.Listings')} />} updatedAt={query.dataUpdatedAt}>
       <ScopeBar />
-      <QueryView query={query} skeleton={skeleton}>
-        {renderSections}
-      </QueryView>
+      {/* The key returns the page to the top when the criteria change. */}
+      <ScrollPage
+        key={JSON.stringify(criteria)}
+        onRefresh={query.refetch}
+        contentContainerStyle={styles.page}
+      >
+        {query.data ? (
+          <SectionPreviews listings={query.data} />
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )}
+      </ScrollPage>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { paddingTop: spacing.xs } });
