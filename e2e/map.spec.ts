@@ -54,6 +54,27 @@ test('finds a venue 2 km away after Wider area', async ({ app, editor, page }) =
   await expect(page.getByTestId('map-circle')).toHaveAttribute('data-radius-meters', '3000');
 });
 
+test('keeps Wider area beside the title on a small phone', async ({ app, editor, page }) => {
+  await editor.createEvent((await editor.createVenue(getPositionNorth(400))).id);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+
+  await app.tapMap(TAPPED_POINT);
+
+  const titleBox = await page.getByRole('heading', { name: /^1 venue/ }).boundingBox();
+  const chipBox = await page.getByRole('button', { name: 'Wider area' }).boundingBox();
+  expect(chipBox?.x).toBeGreaterThanOrEqual((titleBox?.x ?? NaN) + (titleBox?.width ?? NaN));
+});
+
+test('shows both actions of the empty state on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+
+  await app.tapMap(TAPPED_POINT);
+
+  await expect(page.getByRole('button', { name: 'Change date' })).toBeInViewport({ ratio: 1 });
+});
+
 test('finds a later event after the date is changed', async ({ app, editor, page }) => {
   const venue = await editor.createVenue(getPositionNorth(400));
   const date = getLondonDate(5);

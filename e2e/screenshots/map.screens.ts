@@ -4,6 +4,8 @@ import { expect, test } from '../support/fixtures';
 import { createLongestListing } from './catalog';
 import { captureFallbackStates } from './states';
 
+const WATFORD = { lat: 51.6565, lon: -0.3903 };
+
 test.describe('with the sample catalogue', () => {
   test.use({ catalog: 'sample' });
 
@@ -36,6 +38,35 @@ test('captures the denied and empty states, and the date picker', async ({ app, 
 
   await page.getByRole('button', { name: /Search date/ }).click();
   await app.captureScreen('map-date-picker');
+});
+
+test('captures an approximate position, and one that never arrives', async ({ app, page }) => {
+  await app.setDevice({ location: { status: 'unavailable' } });
+  await app.launch();
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await app.captureScreen('map-no-position');
+
+  await app.setDevice({
+    location: { status: 'located', position: SOUTH_KENSINGTON, isApproximate: true },
+  });
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await app.captureScreen('map-approximate-position');
+});
+
+test('captures a point outside London', async ({ app }) => {
+  await app.launch();
+  await app.tapMap(WATFORD);
+  await app.captureScreen('map-outside-london');
+});
+
+test('captures venues that share a position', async ({ app, editor, page }) => {
+  for (const category of ['gallery', 'music', 'theatre'] as const) {
+    const venue = await editor.createVenue({ category, name: `Barbican ${category} hall` });
+    await editor.createEvent(venue.id);
+  }
+  await app.launch();
+  await page.getByRole('button', { name: '3 venues' }).dispatchEvent('click');
+  await app.captureScreen('map-shared-position');
 });
 
 test('captures the longest text, and the list offline', async ({ app, editor, page }) => {

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { confirmPicker, getMapProps, getPickerProps, tapMap } from '../../../test/TestViews';
 import { buildPin } from '../../../test/factories';
@@ -82,6 +82,13 @@ describe('the summary', () => {
     await user.press(retryHint);
 
     expect(await screen.findByText('1 thing on today')).toBeOnTheScreen();
+  });
+
+  test('announces a failure to screen readers', async () => {
+    await renderScreen(MapScreen, { routes: { 'GET /pins': createProblem(500, 'internal') } });
+    await screen.findByText('That didn’t load');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('That didn’t load');
   });
 
   test('says that pins are not downloaded when offline without a cache', async () => {

@@ -22,7 +22,7 @@ import { useNearMe } from './useNearMe';
 import { useSharedPosition } from './useSharedPosition';
 
 const SHEET_HEIGHT_RATIO = 0.47;
-/** Fits the sheet's header with the empty state's message and first action. */
+/** Fits the sheet's header with the empty state's message and actions. */
 const MIN_SHEET_HEIGHT = 240;
 
 export function MapScreen() {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { usePins } from '../../api/pins';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { PressableCard } from '../../components/layout/Card';
 import type { IconName } from '../../components/primitives/Icon';
 import { IconTile } from '../../components/primitives/IconTile';
@@ -78,6 +79,7 @@ function useSummary({ query, onSearchCenter, onChangeDate }: MapSummaryProps): S
 /** Says how much is on, or why there are no pins. Pressing it takes the next useful step. */
 export function MapSummary(props: MapSummaryProps) {
   const { icon, title, hint, label, onPress } = useSummary(props);
+  useAnnouncement(props.query.error && !props.query.data ? title : undefined);
   return (
     <PressableCard aria-label={label} onPress={onPress}>
       <IconTile icon={icon} tone="warning" size="md" />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Pin } from '../../api/types';
@@ -9,7 +10,8 @@ import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../style
 const CLUSTER_HALO_ALPHA = '38';
 
 /** A venue's category and event count. Transparent padding brings it to the touch target size. */
-export function VenueMarkerView({ pin: { category, eventCount } }: { pin: Pin }) {
+export const VenueMarkerView = memo(function VenueMarkerView({ pin }: { pin: Pin }) {
+  const { category, eventCount } = pin;
   const styles = useStyles();
   const backgroundColor = useTheme().tones[category].foreground;
   return (
@@ -22,9 +24,13 @@ export function VenueMarkerView({ pin: { category, eventCount } }: { pin: Pin })
       </View>
     </View>
   );
-}
+});
 
-export function ClusterMarkerView({ venueCount }: { venueCount: number }) {
+export const ClusterMarkerView = memo(function ClusterMarkerView({
+  venueCount,
+}: {
+  venueCount: number;
+}) {
   const styles = useStyles();
   return (
     <View style={styles.halo}>
@@ -35,7 +41,7 @@ export function ClusterMarkerView({ venueCount }: { venueCount: number }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: { justifyContent: 'center', height: sizes.touchTarget },

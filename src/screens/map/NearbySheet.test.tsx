@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { SOUTH_KENSINGTON } from '../../../dev/fakeDevice';
 import { getMapProps, tapMap } from '../../../test/TestViews';
@@ -26,10 +26,16 @@ async function renderSearch(route: Routes['GET /venues']) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a tap lists the venues within 1 km, measured from the pin', async () => {
-  const { server } = await renderSearch(buildList(VENUE));
+test('a row gives the distance from the pin and the event count', async () => {
+  await renderSearch(buildList(VENUE));
 
   expect(await screen.findByText('400 m from the pin · 1 event')).toBeOnTheScreen();
+});
+
+test('a tap requests today’s venues within 1 km of the point', async () => {
+  const { server } = await renderSearch(buildList(VENUE));
+  await screen.findByText(VENUE.name);
+
   expect(server.getRequests('GET /venues')).toMatchObject([
     { query: { lat: '51.4941', lon: '-0.1738', radius: '1', date: TODAY, kind: 'all' } },
   ]);
@@ -44,6 +50,12 @@ test('a tap draws the marker and the radius, and centres the map', async () => {
     circle: { center: SOUTH_KENSINGTON, radiusMeters: 1000 },
     markers: [{ position: SOUTH_KENSINGTON }],
   });
+});
+
+test('a long list mounts only its first rows', async () => {
+  await renderSearch(buildList(...Array.from({ length: 200 }, () => buildNearbyVenue())));
+
+  expect((await screen.findAllByText(VENUE.name)).length).toBeLessThan(10);
 });
 
 test('a row shows the venue’s hours', async () => {
@@ -103,6 +115,15 @@ test('a failed search can be retried', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText(VENUE.name)).toBeOnTheScreen();
+});
+
+test('a failed search is announced to screen readers', async () => {
+  await renderSearch(createProblem(503, 'unavailable'));
+  await screen.findByRole('button', { name: 'Retry' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('isn’t available just now'),
+  );
 });
 
 test('an offline search of another point never shows the previous results', async () => {

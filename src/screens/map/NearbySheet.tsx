@@ -1,70 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { getErrorMessage } from '../../api/errors';
 import type { useNearbyVenues } from '../../api/nearbyVenues';
 import { Chip } from '../../components/controls/Chip';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
-import { useIsOnline } from '../../stores/connectivity';
-import {
-  DEFAULT_RADIUS_KM,
-  hasActiveFilter,
-  useSearchStore,
-  WIDE_RADIUS_KM,
-} from '../../stores/searchState';
-import { CENTRAL_LONDON } from '../../utils/mapRegion';
+import { DEFAULT_RADIUS_KM, useSearchStore, WIDE_RADIUS_KM } from '../../stores/searchState';
 import { joinDetails } from '../../utils/text';
 
+import { NearbyFallback } from './NearbyFallback';
 import { VenueSheet, type SheetLayout } from './VenueSheet';
 
-interface NoVenuesProps {
-  insideCoverage: boolean;
-  onChangeDate: () => void;
-}
-
-function NoVenues({ insideCoverage, onChangeDate }: NoVenuesProps) {
-  const { t } = useTranslation();
-  const { filters, radiusKm, clearFilters, searchAround, setRadius } = useSearchStore();
-  const actions = [
-    !insideCoverage && {
-      label: t('map.list.goToLondon'),
-      onPress: () => searchAround(CENTRAL_LONDON, 'pin'),
-    },
-    insideCoverage &&
-      hasActiveFilter(filters) && { label: t('map.list.clearFilters'), onPress: clearFilters },
-    radiusKm < WIDE_RADIUS_KM && {
-      label: t('map.list.widerArea'),
-      onPress: () => setRadius(WIDE_RADIUS_KM),
-    },
-    insideCoverage && { label: t('map.list.changeDate'), onPress: onChangeDate },
-  ].filter((action) => action !== false);
-  return (
-    <EmptyState
-      message={t(insideCoverage ? 'map.list.empty' : 'map.list.outsideCoverage')}
-      action={actions[0]}
-      secondaryAction={actions[1]}
-    />
-  );
-}
-
-/** The states of `QueryFallback` without its illustration, which would fill the collapsed sheet. */
-function PendingVenues({ query }: Pick<NearbySheetProps, 'query'>) {
-  const { t } = useTranslation();
-  if (!useIsOnline()) {
-    return (
-      <EmptyState
-        title={t('common.offline.notDownloadedTitle')}
-        message={t('common.offline.notDownloadedMessage')}
-      />
-    );
-  }
-  if (query.error) {
-    const action = { label: t('common.retry'), onPress: () => query.refetch() };
-    return <EmptyState message={getErrorMessage(query.error)} action={action} />;
-  }
-  return <ListSkeleton leading="tile" rowCount={3} />;
-}
+/** In a narrower window the header's text is shortened, to fit beside the radius chip. */
+const MIN_FULL_HEADER_WIDTH = 390;
 
 function RadiusChip() {
   const { t } = useTranslation();
@@ -91,26 +38,21 @@ export function NearbySheet({ query, layout, onChangeDate }: NearbySheetProps) {
   const { origin, postcode, radiusKm: radius, clearCenter } = useSearchStore();
   const { data } = query;
   const count = data?.venues.length ?? 0;
-  const title = count > 0 ? t('map.list.count', { count }) : t('map.list.title');
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
+  const countLabel = t(isNarrow ? 'map.list.shortCount' : 'map.list.count', { count });
   useAnnouncement(data && t('map.list.count', { count }));
 
   return (
     <VenueSheet
-      title={title}
+      title={count > 0 ? countLabel : t('map.list.title')}
       subtitle={joinDetails([
         postcode ? t('map.list.withinOf', { radius, postcode }) : t('map.list.within', { radius }),
-        count > 1 && t('map.list.nearestFirst'),
+        count > 1 && !isNarrow && !postcode && t('map.list.nearestFirst'),
       ])}
       action={count > 0 && <RadiusChip />}
       venues={data?.venues}
       isFromUser={origin === 'user'}
-      fallback={
-        data ? (
-          <NoVenues insideCoverage={data.insideCoverage} onChangeDate={onChangeDate} />
-        ) : (
-          <PendingVenues query={query} />
-        )
-      }
+      fallback={<NearbyFallback query={query} onChangeDate={onChangeDate} />}
       layout={layout}
       onClose={clearCenter}
     />

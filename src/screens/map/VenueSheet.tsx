@@ -12,8 +12,13 @@ import { VenueRow } from '../../components/listings/VenueRow';
 import { Text } from '../../components/primitives/Text';
 import { createThemedStyles, radii, sizes, spacing } from '../../styles/theme';
 
-/** Below this width for the title, the header's action wraps to a line of its own. */
-const MIN_TITLE_WIDTH = 160;
+/** When large text leaves the title less than this, the header's action wraps to its own line. */
+const MIN_TITLE_WIDTH = '45%';
+
+/** Fills the collapsed sheet. */
+const INITIAL_ROW_COUNT = 4;
+/** In list heights. The default of 21 mounts about 80 rows while the sheet slides in. */
+const LIST_WINDOW_SIZE = 5;
 
 export interface SheetLayout {
   collapsedHeight: number;
@@ -101,6 +106,8 @@ export function VenueSheet(props: VenueSheetProps) {
         data={venues}
         keyExtractor={(venue) => venue.id}
         renderItem={({ item }) => <VenueRow venue={item} isFromUser={isFromUser} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={LIST_WINDOW_SIZE}
         ListEmptyComponent={<View>{fallback}</View>}
         contentContainerStyle={styles.list}
       />
@@ -131,6 +138,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  titles: {
+    flexGrow: 1,
+    flexBasis: MIN_TITLE_WIDTH,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
   list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 }));
