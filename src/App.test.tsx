@@ -1,11 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../dev/fakeDevice';
 import { TestMapView } from '../test/TestViews';
+import { createTestEnvironment } from '../test/environment';
 import { buildEvent, buildNewsItem, buildVenueDetail } from '../test/factories';
 import { createProblem, neverRespond } from '../test/fakeServer';
 import { renderApp } from '../test/renderApp';
 
+import { App } from './App';
 import type { MapViewProps } from './services/mapTypes';
 
 const ACTIVE_NEWS = { 'GET /news/active': { items: [buildNewsItem()] } };
@@ -81,19 +83,44 @@ describe('a deep link', () => {
   });
 });
 
-test('reports a render error and recovers on "Start again"', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
+describe('a render error', () => {
   const error = new Error('render failed');
-  let shouldFail = true;
-  function MapView(props: MapViewProps) {
-    if (shouldFail) throw error;
-    return <TestMapView {...props} />;
+
+  async function launchBrokenApp() {
+    jest.spyOn(console, 'error').mockImplementation();
+    let shouldFail = true;
+    function MapView(props: MapViewProps) {
+      if (shouldFail) throw error;
+      return <TestMapView {...props} />;
+    }
+    const app = await renderApp({ services: { MapView } });
+    shouldFail = false;
+    return app;
   }
-  const { device, user } = await renderApp({ services: { MapView } });
-  expect(device.log.reportedErrors).toEqual([error]);
 
-  shouldFail = false;
-  await user.press(screen.getByRole('button', { name: 'Start again' }));
+  test('is reported', async () => {
+    const { device } = await launchBrokenApp();
 
-  expect(await screen.findByTestId('map')).toBeOnTheScreen();
+    expect(device.log.reportedErrors).toEqual([error]);
+  });
+
+  test('is cleared by "Start again"', async () => {
+    const { user } = await launchBrokenApp();
+
+    await user.press(screen.getByRole('button', { name: 'Start again' }));
+
+    expect(await screen.findByTestId('map')).toBeOnTheScreen();
+  });
+});
+
+test('holds the splash screen until the icon font has loaded', async () => {
+  jest
+    .spyOn(jest.requireMock('expo-font'), 'useFonts')
+    .mockImplementation((fonts) => [!Object.hasOwn(fonts as object, 'ionicons'), null]);
+  const onReady = jest.fn();
+
+  render(<App services={createTestEnvironment().services} onReady={onReady} />);
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(onReady).not.toHaveBeenCalled();
 });
