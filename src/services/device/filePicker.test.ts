@@ -22,8 +22,8 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
-function setPickedPhoto(width: number) {
-  const assets = [{ uri: 'file:///original.heic', width, height: width }];
+function setPickedPhoto(width: number, height: number) {
+  const assets = [{ uri: 'file:///original.heic', width, height }];
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 }
 
@@ -40,16 +40,17 @@ test('returns a document’s name, size and bytes', async () => {
 });
 
 test('converts a HEIC photo to JPEG', async () => {
-  setPickedPhoto(1000);
+  setPickedPhoto(1000, 750);
 
   expect(await filePicker.pickPhoto()).toMatchObject({ uri: 'file:///output.jpeg' });
 });
 
 test.each([
-  [8000, [[{ width: 2400 }]]],
-  [1000, []],
-])('scales a photo %i pixels wide down only if it is over the limit', async (width, expected) => {
-  setPickedPhoto(width);
+  [4000, 3000, [[{ width: 1920 }]]],
+  [1000, 8000, [[{ height: 1920 }]]],
+  [1000, 1920, []],
+])('limits the longer edge of a %i by %i photo', async (width, height, expected) => {
+  setPickedPhoto(width, height);
 
   await filePicker.pickPhoto();
 

@@ -5,8 +5,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { FilePickerService, PickedFile } from '../types';
 
-/** Wider than the server's largest rendition, and a fraction of a camera original to upload. */
-const MAX_PHOTO_WIDTH = 2400;
+/** Longer than the server's largest rendition, and a fraction of a camera original to upload. */
+const MAX_PHOTO_EDGE = 1920;
 const JPEG_QUALITY = 0.9;
 
 function createPickedFile(name: string, uri: string): PickedFile {
@@ -27,8 +27,9 @@ export const filePicker: FilePickerService = {
       return null;
     }
     const context = ImageManipulator.manipulate(asset.uri);
-    if (asset.width > MAX_PHOTO_WIDTH) {
-      context.resize({ width: MAX_PHOTO_WIDTH });
+    const longerEdge = asset.width >= asset.height ? 'width' : 'height';
+    if (asset[longerEdge] > MAX_PHOTO_EDGE) {
+      context.resize({ [longerEdge]: MAX_PHOTO_EDGE });
     }
     const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
