@@ -77,3 +77,12 @@ test('does not reopen the Android dialog when its parent renders again', () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
+
+test('counts an Android dialog that fails to open as dismissed', () => {
+  const onDismiss = jest.fn();
+  renderPicker({ mode: 'date', value: '2027-03-20', onDismiss });
+
+  getNativeProps().onError?.(new Error('no activity'));
+
+  expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});

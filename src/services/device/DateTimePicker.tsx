@@ -40,6 +40,8 @@ function AndroidPicker(props: DateTimePickerProps) {
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => dismissPicker(),
+      // Otherwise the library drops the error, and the field could never open its picker again.
+      onError: () => dismissPicker(),
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);
