@@ -1,7 +1,10 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
+
+const ENTRANCE = FadeIn.duration(150);
 
 const useOpenModalCount = create<number>(() => 0);
 
@@ -13,7 +16,14 @@ export function ModalPortal({ children }: PropsWithChildren) {
     useOpenModalCount.setState((count) => count + 1);
     return () => useOpenModalCount.setState((count) => count - 1);
   }, []);
-  return <Portal>{children}</Portal>;
+  // Paper animates a change of `visible`, but not a modal that mounts open.
+  return (
+    <Portal>
+      <Animated.View entering={ENTRANCE} style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+    </Portal>
+  );
 }
 
 /** Hides `children` from VoiceOver and TalkBack while a `ModalPortal` covers them. */
