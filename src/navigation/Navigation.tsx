@@ -11,7 +11,6 @@ import { createLinkingOptions } from './deepLinks';
 import { discoveryRoutes } from './discoveryRoutes';
 import { editorRoutes } from './editorRoutes';
 import { importRoutes } from './importRoutes';
-import { listingRoutes } from './listingRoutes';
 import { Stack } from './navigators';
 import { useLaunchGate } from './useLaunchGate';
 
@@ -38,7 +37,6 @@ export function Navigation({ onReady }: { onReady?: () => void }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {discoveryRoutes}
-        {listingRoutes}
         {accountRoutes}
         {editorRoutes}
         {importRoutes}

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_TITLE_SCALE } from '../components/layout/AppBar';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { Text } from '../components/primitives/Text';
+import { ListingsScreen } from '../screens/listings/ListingsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
 import { spacing } from '../styles/theme';
 
-import { savedTab } from './accountRoutes';
-import { listingsTab } from './listingRoutes';
 import { Tab } from './navigators';
 import type { TabParamList } from './types';
 
@@ -49,8 +49,8 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} />
-      {listingsTab}
-      {savedTab}
+      <Tab.Screen name="Listings" component={ListingsScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
     </Tab.Navigator>
   );
 }

@@ -2,9 +2,8 @@ import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DisplayNameScreen } from '../screens/profile/DisplayNameScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import { SavedScreen } from '../screens/saved/SavedScreen';
 
-import { Stack, Tab } from './navigators';
+import { Stack } from './navigators';
 
 export type AccountParamList = {
   SignIn: undefined;
@@ -12,8 +11,6 @@ export type AccountParamList = {
   Profile: undefined;
   DisplayName: undefined;
 };
-
-export const savedTab = <Tab.Screen name="Saved" component={SavedScreen} />;
 
 export const accountRoutes = (
   <>

@@ -5,7 +5,6 @@ import type { AccountParamList } from './accountRoutes';
 import type { DiscoveryParamList } from './discoveryRoutes';
 import type { EditorParamList } from './editorRoutes';
 import type { ImportParamList } from './importRoutes';
-import type { ListingParamList } from './listingRoutes';
 
 export type TabParamList = {
   Map: undefined;
@@ -18,8 +17,7 @@ export type RootStackParamList = {
 } & AccountParamList &
   DiscoveryParamList &
   EditorParamList &
-  ImportParamList &
-  ListingParamList;
+  ImportParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
