@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
+import { buildText } from '../support/longestText';
+import { getButton } from '../support/members';
 
-import { createLongText } from './catalog';
 import { captureFallbackStates } from './states';
 
 async function openAbout(app: AppDriver, page: Page) {
@@ -17,15 +18,23 @@ async function openNews(app: AppDriver, page: Page) {
 }
 
 test('captures About', async ({ app, page }) => {
+  test.slow();
   await openAbout(app, page);
   await app.captureScreen('about');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await app.captureScreen('about-invalid');
+  await page.route('**/feedback', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await page.getByRole('textbox', { name: 'Message' }).fill(buildText(2000));
+  await getButton(page, 'Send').click();
+  await app.captureScreen('about-error-longest-text');
+  await getButton(page, 'Send').click();
+  await app.captureScreen('about-sent');
   await page.getByRole('textbox', { name: 'Message' }).fill('An idea');
   await app.setDevice({ isConnected: false });
-  await page.getByRole('button', { name: 'Send', exact: true }).scrollIntoViewIfNeeded();
+  await getButton(page, 'Send').scrollIntoViewIfNeeded();
   await app.captureScreen('about-offline');
   await page.getByRole('button', { name: /^What we store/ }).click();
+  await page.getByText('Your location', { exact: true }).scrollIntoViewIfNeeded();
   await app.captureScreen('about-privacy');
   await page.getByRole('button', { name: 'Back' }).click();
   await app.captureScreen('about-discard');
@@ -37,7 +46,7 @@ test('captures News', async ({ app, page, editor }) => {
   await editor.createNewsItem();
   await app.launch();
   await app.captureScreen('news');
-  await editor.createNewsItem({ title: createLongText(100), body: createLongText(5000) });
+  await editor.createNewsItem({ title: buildText(100), body: buildText(5000) });
   await app.launch();
   await app.captureScreen('news-longest-text');
 });

@@ -11,6 +11,7 @@ import {
 import { MEMBER_EMAIL } from '../support/server';
 
 const LONGEST_NAME = 'A Test Member With a Very Long Name Here';
+const LONGEST_EMAIL = 'a.member.with.a.very.long.address@subdomain.example.com';
 
 test.describe.configure({ timeout: 180_000 });
 
@@ -40,6 +41,17 @@ test('Sign in', async ({ app, page, server, editor }) => {
   await app.captureScreen('last-chance-offer');
 });
 
+test('Sign in from Account', async ({ app, page }) => {
+  await app.launch();
+  await getButton(page, 'Account').click();
+  await app.captureScreen('sign-in');
+  const errors = [{ field: 'email', message: 'cannot receive email' }];
+  await page.route('**/auth/request', (route) => route.fulfill({ status: 400, json: { errors } }));
+  await page.getByRole('textbox', { name: 'Email' }).fill(LONGEST_EMAIL);
+  await getButton(page, 'Send code').click();
+  await app.captureScreen('sign-in-refused-address');
+});
+
 test('Sign-in link', async ({ app, page, server }) => {
   const link = 'sign-in/AAAAAAAAAAAAAAAAAAAAAA';
   await page.route('**/auth/verify-link', () => undefined, { times: 1 });
@@ -63,8 +75,7 @@ test('Profile', async ({ app, page, server, editor }) => {
   await getButton(page, 'Delete account').click();
   await app.captureScreen('profile-delete');
 
-  const email = 'a.member.with.a.very.long.address@subdomain.example.com';
-  await app.launch({ session: await server.signIn(email, LONGEST_NAME) });
+  await app.launch({ session: await server.signIn(LONGEST_EMAIL, LONGEST_NAME) });
   await getButton(page, 'Account').click();
   await getButton(page, 'Edit display name').click();
   await app.captureScreen('profile-name');
@@ -142,6 +153,9 @@ test('Saved', async ({ app, page, server, editor }) => {
   await page.getByRole('button', { name: 'Unsave Drawing the River' }).click();
   await swipeLeft(page.getByRole('button', { name: /^Patterns/ }), 110);
   await app.captureScreen('saved-offline-swiped');
+  await getButton(page, 'Account').click();
+  await getButton(page, 'Sign out').click();
+  await app.captureScreen('profile-unsent-changes');
   await app.setDevice({ isConnected: true });
   await app.launch({ link: 'saved' });
   await getButton(page, `Reminder for ${run.title}: Both`).waitFor();

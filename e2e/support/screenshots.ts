@@ -16,7 +16,7 @@ const NOTCHED_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bo
  */
 function enlargeText() {
   const textElements = Array.from(
-    document.querySelectorAll<HTMLElement>('[dir], input, textarea, select'),
+    document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea, select'),
   )
     .filter((element) => !element.closest('[data-testid=map]'))
     .map((element) => {

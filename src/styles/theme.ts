@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -17,6 +18,7 @@ export const sizes = {
   multilineInput: 120,
   pickerWheel: 112,
   appIcon: 64,
+  avatar: 72,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
@@ -56,6 +58,8 @@ const lightColors = {
   error: '#B3394A',
   onError: '#FFFFFF',
   star: '#A67C1A',
+  skyline: '#B9DCE6',
+  sun: '#F0CF7E',
   headerStart: '#6CC5DF',
   headerEnd: '#E8DCC8',
   headerButton: 'rgba(255, 255, 255, 0.82)',
@@ -83,6 +87,8 @@ const darkColors: Record<ColorName, string> = {
   error: '#F29CA7',
   onError: '#3A1218',
   star: '#E5C46B',
+  skyline: '#24444F',
+  sun: '#C9AC5E',
   headerStart: '#14566A',
   headerEnd: '#4A4232',
   headerButton: 'rgba(18, 25, 28, 0.72)',
@@ -146,9 +152,18 @@ export const darkTheme: Theme = {
   },
 };
 
+function subscribeToAppearance(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
 /** Returns the theme for the system's colour scheme. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getSystemTheme);
 }
 
 /** Builds a style sheet once per theme and returns a hook that selects the current one. */

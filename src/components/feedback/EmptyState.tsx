@@ -7,15 +7,15 @@ import { Text } from '../primitives/Text';
 
 import { Illustration } from './Illustration';
 
-type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
+export type EmptyStateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 
 interface EmptyStateProps {
   /** Without an icon there is no illustration, which suits a short sheet. */
   icon?: IconName;
   title?: string;
   message: string;
-  action?: Action;
-  secondaryAction?: Action;
+  action?: EmptyStateAction;
+  secondaryAction?: EmptyStateAction;
 }
 
 /** Says why there is nothing to show and what to do next. It centres itself in the free space. */
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { alignSelf: 'stretch', gap: spacing.xs },
-  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
+  action: { minWidth: '60%', marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -45,11 +45,12 @@ export function OfflineBanner(props: OfflineBannerProps) {
 const useStyles = createThemedStyles(({ tones }) => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: tones.warning.tint,
   },
-  details: { flex: 1 },
+  details: { flexShrink: 1 },
 }));

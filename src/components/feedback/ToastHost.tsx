@@ -17,33 +17,31 @@ const ICONS = {
 
 /** Clears the tab bar and the pinned action bar. */
 const BOTTOM_BAR_CLEARANCE = sizes.control + spacing.xxl;
-/** Below this width for the message, the action wraps to a line of its own. */
-const MIN_MESSAGE_WIDTH = 160;
 
 function ToastMessage({ props, hide }: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
   const { message, tone = 'success', action } = props;
   return (
     <View role="alert" style={styles.toast}>
-      <Icon name={ICONS[tone]} color="onInverseSurface" />
       <View style={styles.content}>
+        <Icon name={ICONS[tone]} color="onInverseSurface" />
         <Text color="onInverseSurface" style={styles.message}>
           {message}
         </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          >
-            <Text variant="bodyStrong" color="inversePrimary">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
       </View>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="bodyStrong" color="inversePrimary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -66,25 +64,32 @@ export function ToastHost() {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  // The action takes a line of its own unless the whole message fits beside it.
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg,
+    padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
+    gap: spacing.md,
   },
-  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, paddingVertical: spacing.lg },
-  action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  message: { flexShrink: 1 },
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+  },
 }));

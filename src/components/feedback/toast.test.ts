@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { showToast } from './toast';
@@ -13,4 +13,12 @@ it.each([
   showToast({ message: 'Saved' });
 
   expect(show).toHaveBeenLastCalledWith(expect.objectContaining({ position }));
+});
+
+it('announces the message to screen readers', () => {
+  jest.spyOn(Toast, 'show').mockImplementation();
+
+  showToast({ message: 'Saved' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved');
 });

@@ -1,6 +1,8 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { getErrorMessage } from '../../api/errors';
+
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -20,4 +22,9 @@ export function showToast(options: ToastOptions) {
     visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+/** Shows the user's text for any failure. */
+export function showErrorToast(error: unknown) {
+  showToast({ message: getErrorMessage(error), tone: 'error' });
 }

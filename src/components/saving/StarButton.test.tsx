@@ -5,6 +5,7 @@ import { createMemoryStorage } from '../../../dev/fakeDevice';
 import type { EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildSavedEvent, buildUser } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
+import { getButton } from '../../../test/queries';
 import { renderScreen } from '../../../test/renderScreen';
 import { createSavedServer } from '../../../test/savedServer';
 import { getSavedEventsKey } from '../../api/savedEvents';
@@ -41,10 +42,6 @@ async function renderStars(
   return { ...environment, savedServer, renderedTitles };
 }
 
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
 /** Returns a storage whose writes of the queue go to `writeQueue`. */
 function interceptQueueWrites(writeQueue: () => Promise<void>) {
   const storage = createMemoryStorage();
@@ -53,12 +50,19 @@ function interceptQueueWrites(writeQueue: () => Promise<void>) {
   return { ...storage, setItem };
 }
 
-test('a save reaches the server, with a light haptic', async () => {
-  const { user, savedServer, device } = await renderStars();
+test('a save reaches the server', async () => {
+  const { user, savedServer } = await renderStars();
 
   await user.press(getButton('Save Talk'));
 
   await waitFor(() => expect(savedServer.getChoices(member.id)).toEqual({ Talk: 'both' }));
+});
+
+test('a save plays a light haptic', async () => {
+  const { user, device } = await renderStars();
+
+  await user.press(getButton('Save Talk'));
+
   expect(device.log.hapticCount).toBe(1);
 });
 

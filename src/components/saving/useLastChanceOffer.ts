@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errors';
 import { useUpdateProfile } from '../../api/profile';
 import type { Event, User } from '../../api/types';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsOnline, useConnectivityStore } from '../../stores/connectivity';
 import { recordLastChanceOffer } from '../../stores/lastChanceOffer';
 import { getDaysBetween, getLondonDateTime } from '../../utils/dates';
-import { showToast } from '../feedback/toast';
+import { showErrorToast, showToast } from '../feedback/toast';
 
 import { canHaveReminders } from './reminderText';
 
@@ -35,7 +34,7 @@ export function useLastChanceOffer() {
       await updateProfile({ endingSoonEmailsOn: true });
       showToast({ message: t('saved.lastChance.accepted') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'error' });
+      showErrorToast(error);
     }
   }
 

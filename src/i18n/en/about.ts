@@ -1,10 +1,19 @@
 export const about = {
-  tagline: 'What’s on in London, near you.',
+  tagline: 'What’s on in London',
   version: 'Version {{version}}',
   newsHint: 'The latest from Hereabouts',
+  smallPrint: 'Small print',
   privacy: {
     title: 'What we store about you',
     hint: 'Very little, and you can delete it',
+    topics: {
+      member: 'Your account',
+      location: 'Your location',
+      feedback: 'Your messages',
+      limits: 'Sign-in limits',
+      crashes: 'Crash reports',
+      deletion: 'Deleting it all',
+    },
     member:
       'If you sign in, we store your email address, display name, reminder settings, saved events and active sign-ins. A request for a sign-in code is kept for about a day.',
     location:

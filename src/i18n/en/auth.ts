@@ -1,10 +1,15 @@
 export const auth = {
   signIn: 'Sign in',
   signedIn: 'Signed in as {{email}}',
-  offline: 'Signing in needs a connection. It will work again as soon as you’re back online.',
+  offlineNote: 'Reconnect to sign in',
+  benefits: {
+    save: 'Save events for later',
+    remind: 'Get a reminder by email',
+    plan: 'Share and add to your calendar',
+  },
   email: {
     title: 'Sign in or sign up',
-    message: 'No password needed, whether or not you’re new. We’ll email you a code.',
+    message: 'We’ll email you a code.\nNo password needed.',
     label: 'Email',
     placeholder: 'name@example.com',
     submit: 'Send code',
@@ -21,12 +26,14 @@ export const auth = {
   },
   name: {
     title: 'Welcome to Hereabouts',
-    message: 'You’re in. What should we call you?',
+    message: 'Last step: what should we call you?',
     submit: 'Continue',
   },
   link: {
     verifying: 'Signing you in…',
-    failed: 'That link didn’t work',
+    verifyingMessage: 'We’re checking the link from your email.',
+    refused: 'That link didn’t work',
+    interrupted: 'We couldn’t sign you in',
     signedInTitle: 'You’re already signed in',
     signedInMessage:
       'This phone is signed in as {{email}}. Using the link switches to the account it was sent to.',

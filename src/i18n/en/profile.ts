@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Profile',
-  guest: 'Sign in to see your profile.',
+  guest: { title: 'Not signed in', message: 'Sign in to see your profile.' },
   offlineNote: 'Reconnect to change your profile',
   displayName: 'Display name',
   displayNameHint: 'Up to 40 characters.',

@@ -49,7 +49,7 @@ export const saved = {
     unlisted: 'Skipped: this event is no longer listed',
   },
   lastChance: {
-    offer: 'Saved. Want a Last chance email a week before long runs end?',
+    offer: 'Saved. Want a Last chance email a week before a long run ends?',
     accept: 'Turn on',
     accepted: 'Last chance is on. You can change this in your profile.',
   },

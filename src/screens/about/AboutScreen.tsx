@@ -8,7 +8,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/primitives/Text';
-import { DisclosureRow } from '../../components/rows/DisclosureRow';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,16 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 import { radii, sizes, spacing } from '../../styles/theme';
 
 import { FeedbackForm } from './FeedbackForm';
-
-const PRIVACY_PARAGRAPHS = [
-  'member',
-  'location',
-  'feedback',
-  'limits',
-  'crashes',
-  'deletion',
-] as const;
-const CREDIT_PARAGRAPHS = ['os', 'royalMail', 'ons', 'fonts'] as const;
+import { SmallPrint } from './SmallPrint';
 
 export function AboutScreen({ navigation, route }: ScreenProps<'About'>) {
   const { t } = useTranslation();
@@ -50,38 +40,18 @@ export function AboutScreen({ navigation, route }: ScreenProps<'About'>) {
             subtitle={t('about.newsHint')}
             onPress={() => navigation.navigate('News')}
           />
-          <DisclosureRow
-            icon="shield-checkmark-outline"
-            title={t('about.privacy.title')}
-            subtitle={t('about.privacy.hint')}
-          >
-            {PRIVACY_PARAGRAPHS.map((name) => (
-              <Text key={name} color="textSecondary">
-                {t(`about.privacy.${name}`)}
-              </Text>
-            ))}
-          </DisclosureRow>
-          <DisclosureRow
-            icon="ribbon-outline"
-            title={t('about.credits.title')}
-            subtitle={t('about.credits.hint')}
-          >
-            {CREDIT_PARAGRAPHS.map((name) => (
-              <Text key={name} color="textSecondary">
-                {t(`about.credits.${name}`)}
-              </Text>
-            ))}
-          </DisclosureRow>
         </RowGroup>
         <SectionHeader title={t('about.feedback.title')} />
         <FeedbackForm missingVenueName={route.params?.missingVenueName} />
+        <SectionHeader title={t('about.smallPrint')} />
+        <SmallPrint />
       </ScrollPage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  identityText: { flex: 1 },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  identityText: { flexShrink: 1 },
   appIcon: { width: sizes.appIcon, height: sizes.appIcon, borderRadius: radii.card },
 });

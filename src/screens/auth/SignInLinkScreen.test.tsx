@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { TEST_TOKEN, type EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildUser } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
+import { findButton } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { usePendingActionStore } from '../../stores/pendingAction';
 import { useSessionStore } from '../../stores/session';
@@ -18,10 +20,6 @@ function launchByLink(options: EnvironmentOptions = {}) {
     ...options,
     routes: { [VERIFY_LINK]: session, 'POST /auth/sign-out': null, ...options.routes },
   });
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
 }
 
 test('a link signs a guest in from a cold start', async () => {
@@ -56,6 +54,16 @@ test.each([
   await user.press(await findButton('Get a new code'));
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a refusal is announced to screen readers', async () => {
+  await launchByLink({ routes: { [VERIFY_LINK]: createProblem(400, 'used_code') } });
+
+  await findButton('Get a new code');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/already been used/),
+  );
 });
 
 test('a link opened offline can be retried', async () => {

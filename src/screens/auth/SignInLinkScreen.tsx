@@ -3,7 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useVerifyLink } from '../../api/auth';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState, type EmptyStateAction } from '../../components/feedback/EmptyState';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
@@ -11,6 +12,35 @@ import type { ScreenProps } from '../../navigation/types';
 import { useSessionStore } from '../../stores/session';
 
 import { getLinkRefusalMessage, getSignInErrorMessage } from './signInErrors';
+
+interface LinkFailureProps {
+  error: unknown;
+  /** Offered when the link can never work. */
+  exitAction: EmptyStateAction;
+  onRetry: () => void;
+}
+
+function LinkFailure({ error, exitAction, onRetry }: LinkFailureProps) {
+  const { t } = useTranslation();
+  const refusalMessage = getLinkRefusalMessage(error);
+  const message = refusalMessage ?? getSignInErrorMessage(error);
+  useAnnouncement(message);
+  return refusalMessage ? (
+    <EmptyState
+      icon="unlink-outline"
+      title={t('auth.link.refused')}
+      message={message}
+      action={exitAction}
+    />
+  ) : (
+    <EmptyState
+      icon="rainy-outline"
+      title={t('auth.link.interrupted')}
+      message={message}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
 
 function LinkVerification({ token }: { token: string }) {
   const { t } = useTranslation();
@@ -35,18 +65,10 @@ function LinkVerification({ token }: { token: string }) {
 
   const stayAction = { label: t('auth.link.stay'), onPress: () => navigation.goBack() };
   if (error) {
-    const refusalMessage = getLinkRefusalMessage(error);
     const exitAction = initialUser
       ? stayAction
       : { label: t('auth.link.requestCode'), onPress: openSignIn };
-    return (
-      <EmptyState
-        icon="unlink-outline"
-        title={t('auth.link.failed')}
-        message={refusalMessage ?? getSignInErrorMessage(error)}
-        action={refusalMessage ? exitAction : { label: t('common.retry'), onPress: verifyLink }}
-      />
-    );
+    return <LinkFailure error={error} exitAction={exitAction} onRetry={verifyLink} />;
   }
   if (initialUser && isIdle) {
     return (
@@ -59,7 +81,13 @@ function LinkVerification({ token }: { token: string }) {
       />
     );
   }
-  return <EmptyState icon="key-outline" message={t('auth.link.verifying')} />;
+  return (
+    <EmptyState
+      icon="key-outline"
+      title={t('auth.link.verifying')}
+      message={t('auth.link.verifyingMessage')}
+    />
+  );
 }
 
 /** Consumes the one-time link of a sign-in email. */

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildUser, NOW } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
+import { getButton } from '../../../test/queries';
 import { renderScreen } from '../../../test/renderScreen';
 import { usePendingActionStore } from '../../stores/pendingAction';
 import { useSessionStore } from '../../stores/session';
@@ -34,10 +35,6 @@ async function renderSignIn(options: EnvironmentOptions = {}) {
       fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
     },
   };
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
 }
 
 function setPendingAction() {
@@ -188,6 +185,12 @@ test('names the pending action', async () => {
 
   expect(screen.getByText('We’ll save this once you’re in')).toBeOnTheScreen();
   expect(screen.getByText('Patterns of the Silk Road')).toBeOnTheScreen();
+});
+
+test('says what an account is for when no action is pending', async () => {
+  await renderSignIn();
+
+  expect(screen.getByText('Save events for later')).toBeOnTheScreen();
 });
 
 test('going back drops the pending action', async () => {

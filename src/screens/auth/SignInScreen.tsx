@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '../../components/account/DisplayNameForm';
 import { Button } from '../../components/controls/Button';
-import { Notice } from '../../components/feedback/Notice';
 import { showToast } from '../../components/feedback/toast';
 import { AppBar } from '../../components/layout/AppBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
-import { useIsOnline } from '../../stores/connectivity';
-import { settlePendingAction } from '../../stores/pendingAction';
+import { settlePendingAction, usePendingActionStore } from '../../stores/pendingAction';
 import { useSessionStore } from '../../stores/session';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { MemberBenefits } from './MemberBenefits';
 import { PendingActionCard } from './PendingActionCard';
 import { StepHeader } from './StepHeader';
 import { useChallengeStore } from './challenge';
 
 function CredentialSteps() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const pendingAction = usePendingActionStore((state) => state.action);
   const challenge = useChallengeStore((state) => state.challenge);
   const [isCodeSent, setIsCodeSent] = useState(false);
   return (
@@ -31,8 +30,8 @@ function CredentialSteps() {
       ) : (
         <EmailStep onCodeSent={() => setIsCodeSent(true)} />
       )}
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('auth.offline')} />}
       <PendingActionCard />
+      {!pendingAction && !isCodeSent && <MemberBenefits />}
       {isCodeSent && (
         <Button
           variant="text"
@@ -83,7 +82,7 @@ export function SignInScreen() {
   useEffect(() => settlePendingAction, []);
 
   return (
-    <Screen header={<AppBar title={t('auth.signIn')} />}>
+    <Screen header={<AppBar title={t('auth.signIn')} />} offlineNote={t('auth.offlineNote')}>
       <ScrollPage>
         {!user && <CredentialSteps />}
         {user && !user.displayName && <NameStep />}

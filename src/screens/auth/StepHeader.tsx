@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BrandGradient } from '../../components/primitives/BrandGradient';
-import { Icon, type IconName } from '../../components/primitives/Icon';
+import type { IconName } from '../../components/primitives/Icon';
+import { IconDisc } from '../../components/primitives/IconDisc';
 import { Text } from '../../components/primitives/Text';
-import { radii, sizes, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 
 /** With less height or larger text, the disc would push the step's field under the keyboard. */
 const MIN_HEIGHT_FOR_DISC = 800;
@@ -21,9 +21,9 @@ export function StepHeader({ icon, title, message, emphasis }: StepHeaderProps) 
   return (
     <View style={styles.header}>
       {height / fontScale >= MIN_HEIGHT_FOR_DISC && (
-        <BrandGradient style={styles.disc}>
-          <Icon name={icon} size="xl" />
-        </BrandGradient>
+        <View style={styles.disc}>
+          <IconDisc icon={icon} />
+        </View>
       )}
       <Text variant="display" centered>
         {title}
@@ -38,13 +38,5 @@ export function StepHeader({ icon, title, message, emphasis }: StepHeaderProps) 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, marginBottom: spacing.sm },
-  disc: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.illustration,
-    height: sizes.illustration,
-    marginBottom: spacing.sm,
-    borderRadius: radii.pill,
-  },
+  disc: { marginVertical: spacing.sm },
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useDeleteAccount, useSignOut } from '../../api/auth';
-import { getErrorMessage } from '../../api/errors';
-import { showToast } from '../../components/feedback/toast';
+import { showErrorToast, showToast } from '../../components/feedback/toast';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
@@ -42,7 +41,7 @@ export function AccountActions({ userId }: { userId: string }) {
       await deletion.mutateAsync();
       closeProfile(t('profile.deletion.done'));
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'error' });
+      showErrorToast(error);
     }
   }
 

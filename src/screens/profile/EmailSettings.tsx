@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errors';
 import { useOptimisticProfile, useUpdateProfile, type ProfileUpdate } from '../../api/profile';
 import type { User } from '../../api/types';
-import { showToast } from '../../components/feedback/toast';
+import { showErrorToast } from '../../components/feedback/toast';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { ReminderSheet } from '../../components/saving/ReminderSheet';
 import { useIsOnline } from '../../stores/connectivity';
+import { joinDetails } from '../../utils/text';
 
 export function EmailSettings({ user }: { user: User }) {
   const { t } = useTranslation();
@@ -19,9 +19,7 @@ export function EmailSettings({ user }: { user: User }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function changeSetting(update: ProfileUpdate) {
-    updateProfile(update).catch((error: unknown) =>
-      showToast({ message: getErrorMessage(error), tone: 'error' }),
-    );
+    updateProfile(update).catch(showErrorToast);
   }
 
   return (
@@ -30,7 +28,10 @@ export function EmailSettings({ user }: { user: User }) {
         <Row
           icon="notifications-outline"
           title={t('profile.defaultReminder')}
-          subtitle={t(`saved.choices.${defaultReminder}`)}
+          subtitle={joinDetails([
+            t(`saved.choices.${defaultReminder}`),
+            t(`saved.choiceDescriptions.${defaultReminder}`),
+          ])}
           disabled={!isOnline}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -10,8 +10,6 @@ import { Text } from '../../components/primitives/Text';
 import { useIsOnline } from '../../stores/connectivity';
 import { radii, sizes, spacing } from '../../styles/theme';
 
-const AVATAR_SIZE = sizes.tile.md + spacing.lg;
-
 export function IdentityCard({ user: { displayName, email } }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,35 +19,40 @@ export function IdentityCard({ user: { displayName, email } }: { user: User }) {
   return (
     <Card style={styles.card}>
       <BrandGradient aria-hidden style={styles.avatar}>
-        <Text variant="display" allowFontScaling={false}>
+        <Text variant="display" numberOfLines={1} allowFontScaling={false}>
           {initial}
         </Text>
       </BrandGradient>
-      <View style={styles.text}>
-        <Text variant="heading">{displayName || t('profile.addName')}</Text>
-        <Text variant="meta" color="textSecondary">
+      <View>
+        <Text variant="title" centered>
+          {displayName || t('profile.addName')}
+        </Text>
+        <Text color="textSecondary" centered>
           {email}
         </Text>
       </View>
-      <IconButton
-        icon="create-outline"
-        color="primary"
-        label={t('profile.editName')}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('DisplayName')}
-      />
+      <View style={styles.edit}>
+        <IconButton
+          icon="create-outline"
+          color="primary"
+          label={t('profile.editName')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('DisplayName')}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  card: { gap: spacing.sm },
   avatar: {
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
+    width: sizes.avatar,
+    height: sizes.avatar,
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  edit: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { createMemoryStorage } from '../../../dev/fakeDevice';
 import { TEST_TOKEN, type EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildSavedEvent, buildUser } from '../../../test/factories';
 import { createProblem, type RecordedRequest } from '../../../test/fakeServer';
+import { findButton } from '../../../test/queries';
 import { renderScreen } from '../../../test/renderScreen';
 import { recordLastChanceOffer } from '../../stores/lastChanceOffer';
 import { enqueueSave, getQueuedChanges } from '../../stores/saveQueue';
@@ -23,10 +24,6 @@ function renderProfile(options: EnvironmentOptions = {}, subject = ProfileScreen
   return renderScreen(subject, { user: member, ...options, routes });
 }
 
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
 // Testing Library's role query and `toBeChecked` do not recognise Android's native switch.
 function getSwitch(name: string) {
   return screen.getByLabelText(name);
@@ -37,11 +34,16 @@ function isSwitchOn(name: string): boolean {
   return props.on ?? props.value;
 }
 
-test('shows the name and email, and no Editor area to a member', async () => {
+test('shows the name and email', async () => {
   await renderProfile();
 
   expect(screen.getByText('Test Member')).toBeOnTheScreen();
   expect(screen.getByText('member@example.com')).toBeOnTheScreen();
+});
+
+test('offers a member no Editor area', async () => {
+  await renderProfile();
+
   expect(screen.queryByText('Editor area')).toBeNull();
 });
 
@@ -107,14 +109,24 @@ test('refuses a display name over 40 characters', async () => {
   expect(await screen.findByText('Use 40 characters or fewer.')).toBeOnTheScreen();
 });
 
-test('signing out revokes the session and forgets it', async () => {
-  const { user, server, services } = await renderProfile();
+test('signing out revokes the session', async () => {
+  const { user, server } = await renderProfile();
 
   await user.press(await findButton('Sign out'));
 
   await screen.findByText('You’re signed out.');
   const [request] = server.getRequests('POST /auth/sign-out');
   expect(request?.headers.get('Authorization')).toBe(`Bearer ${TEST_TOKEN}`);
+});
+
+test('signing out removes the stored session, even when the server fails', async () => {
+  const { user, services } = await renderProfile({
+    routes: { 'POST /auth/sign-out': createProblem(503, 'unavailable') },
+  });
+
+  await user.press(await findButton('Sign out'));
+
+  await screen.findByText('You’re signed out.');
   expect(await services.secureStorage.getItem(SESSION_KEY)).toBeNull();
 });
 

@@ -54,7 +54,8 @@ export function ProfileScreen() {
         ) : (
           <EmptyState
             icon="person-outline"
-            message={t('profile.guest')}
+            title={t('profile.guest.title')}
+            message={t('profile.guest.message')}
             action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
           />
         )}

@@ -4,6 +4,7 @@ import { createMemoryStorage } from '../../../dev/fakeDevice';
 import type { EnvironmentOptions } from '../../../test/environment';
 import { buildEvent, buildSavedEvent, buildUser, buildVenue } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
+import { findButton } from '../../../test/queries';
 import { renderScreen } from '../../../test/renderScreen';
 import { createSavedServer } from '../../../test/savedServer';
 import { QUERY_CACHE_KEY } from '../../api/queryPersistence';
@@ -36,10 +37,6 @@ function createAccount(saves: (Partial<SavedEvent> & { event: Event })[]) {
     return renderScreen(SavedScreen, { user: member, services, ...options, routes });
   }
   return { launchApp, ...services, getServerChoices: () => savedServer.getChoices(member.id) };
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 function listTitles() {

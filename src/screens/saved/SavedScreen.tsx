@@ -3,13 +3,12 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
-import { getErrorMessage } from '../../api/errors';
 import { useSavedItems } from '../../api/savedEvents';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryFallback } from '../../components/feedback/QueryView';
-import { showToast } from '../../components/feedback/toast';
+import { showErrorToast } from '../../components/feedback/toast';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -67,7 +66,7 @@ function MemberSaved() {
 
   async function refreshList() {
     const { error } = await refetch();
-    if (error) showToast({ message: getErrorMessage(error), tone: 'error' });
+    if (error) showErrorToast(error);
   }
 
   return (

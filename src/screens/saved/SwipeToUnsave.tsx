@@ -44,7 +44,7 @@ function UnsaveAction({ translation, isRevealed, onFullSwipeChange, onPress }: U
       <Animated.View style={[styles.stretch, stretchStyle]}>
         <Touchable disabled={!isRevealed} onPress={onPress} style={styles.button}>
           <Icon name="star-outline" color="onError" />
-          <Text variant="label" color="onError">
+          <Text variant="label" color="onError" numberOfLines={1} adjustsFontSizeToFit>
             {t('saved.unsave')}
           </Text>
         </Touchable>
