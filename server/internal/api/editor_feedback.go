@@ -12,11 +12,7 @@ func (s *Server) ListFeedback(ctx context.Context, request ListFeedbackRequestOb
 	if err != nil {
 		return nil, err
 	}
-	items := make([]Feedback, len(page.Items))
-	for index := range page.Items {
-		items[index] = toFeedback(&page.Items[index])
-	}
-	return ListFeedback200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+	return ListFeedback200JSONResponse{Items: convertEach(page.Items, toFeedback), NextCursor: page.NextCursor}, nil
 }
 
 // UpdateFeedback marks or unmarks feedback as handled.
@@ -25,5 +21,5 @@ func (s *Server) UpdateFeedback(ctx context.Context, request UpdateFeedbackReque
 	if err != nil {
 		return nil, err
 	}
-	return UpdateFeedback200JSONResponse(toFeedback(&feedback)), nil
+	return UpdateFeedback200JSONResponse(toFeedback(feedback)), nil
 }

@@ -75,6 +75,10 @@ func listEditorField(editor *apitest.Client, path, field string) []any {
 	return values
 }
 
+func listPinsOnDate(client *apitest.Client, date string) []api.Pin {
+	return apitest.Decode[api.PinList](client.Get("/pins?date="+date), http.StatusOK).Pins
+}
+
 func saveEventsForMember(t *testing.T, h *apitest.Harness, email string, events ...api.Event) (userID uuid.UUID) {
 	t.Helper()
 	userID = h.Member(email).User.ID

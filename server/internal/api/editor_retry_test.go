@@ -3,7 +3,6 @@ package api_test
 import (
 	"maps"
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -104,13 +103,8 @@ func TestConcurrentRetriesOnTwoReplicasGetOneAnswer(t *testing.T) {
 	t.Parallel()
 	runCreateCases(t, func(t *testing.T, h *apitest.Harness, create createCase) {
 		editors := []*apitest.Client{h.Editor(), h.Editor().WithReplica(h.NewReplica())}
-		responses := make([]*apitest.Response, 6)
 
-		var group sync.WaitGroup
-		for index := range responses {
-			group.Go(func() { responses[index] = editors[index%2].Post(create.path, create.body) })
-		}
-		group.Wait()
+		responses := apitest.SendConcurrently(6, func(index int) *apitest.Response { return editors[index%2].Post(create.path, create.body) })
 
 		for _, response := range responses {
 			assert.JSONEq(t, string(responses[0].Body), string(response.RequireStatus(http.StatusCreated).Body))

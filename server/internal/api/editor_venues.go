@@ -3,7 +3,6 @@ package api
 import (
 	"context"
 	"math"
-	"strings"
 
 	"hereabouts/server/internal/editing"
 	"hereabouts/server/internal/geo"
@@ -27,10 +26,7 @@ func (s *Server) ListEditorVenues(ctx context.Context, request ListEditorVenuesR
 	if err != nil {
 		return nil, err
 	}
-	items := make([]Venue, len(page.Items))
-	for index := range page.Items {
-		items[index] = toVenue(&page.Items[index], today)
-	}
+	items := convertEach(page.Items, func(venue model.Venue) Venue { return toVenue(&venue, today) })
 	return ListEditorVenues200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
@@ -96,11 +92,10 @@ func (s *Server) ListSimilarVenues(ctx context.Context, request ListSimilarVenue
 	if err != nil {
 		return nil, err
 	}
-	items := make([]SimilarVenue, len(venues))
-	for index, venue := range venues {
+	items := convertEach(venues, func(venue model.Venue) SimilarVenue {
 		distanceMeters := math.Round(geo.MeasureDistance(center, geo.Point{Lat: venue.Lat, Lon: venue.Lon}))
-		items[index] = SimilarVenue{ID: venue.ID, Name: venue.Name, Address: venue.Address, DistanceMeters: distanceMeters}
-	}
+		return SimilarVenue{ID: venue.ID, Name: venue.Name, Address: venue.Address, DistanceMeters: distanceMeters}
+	})
 	return ListSimilarVenues200JSONResponse{Items: items}, nil
 }
 
@@ -130,11 +125,4 @@ func toVenueEdit(body *VenueUpdate) (editing.VenueEdit, error) {
 		return edit, model.NewFieldError("lat", "is required with lon")
 	}
 	return edit, nil
-}
-
-func toTextFilter(text *TextFilter) string {
-	if text == nil {
-		return ""
-	}
-	return strings.TrimSpace(*text)
 }

@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -153,15 +152,12 @@ func TestUpdateVenueAcceptsOneOfSeveralConcurrentEdits(t *testing.T) {
 	t.Parallel()
 	editor := apitest.New(t).Editor()
 	venue := createEditorVenue(editor, nil)
-	statuses := make([]int, 4)
 
-	var requests sync.WaitGroup
-	for index := range statuses {
-		requests.Go(func() { statuses[index] = patchEditorVenue(editor, venue, apitest.Object{"address": "Here"}).Status })
-	}
-	requests.Wait()
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response {
+		return patchEditorVenue(editor, venue, apitest.Object{"address": "Here"})
+	})
 
-	assert.ElementsMatch(t, []int{200, 409, 409, 409}, statuses)
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 3}, apitest.CountStatuses(responses))
 }
 
 func TestArchivingAVenueSkipsRemindersUntilItIsRestored(t *testing.T) {

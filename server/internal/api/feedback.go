@@ -36,10 +36,10 @@ func (s *Server) SendFeedback(ctx context.Context, request SendFeedbackRequestOb
 	if err := s.store.CreateFeedback(ctx, &feedback); err != nil {
 		return nil, err
 	}
-	return SendFeedback201JSONResponse(toFeedback(&feedback)), nil
+	return SendFeedback201JSONResponse(toFeedback(feedback)), nil
 }
 
-func toFeedback(feedback *model.Feedback) Feedback {
+func toFeedback(feedback model.Feedback) Feedback {
 	return Feedback{
 		ID:         feedback.ID,
 		UserID:     feedback.UserID,

@@ -8,7 +8,7 @@ import (
 	"hereabouts/server/internal/importer/table"
 )
 
-// UploadImportFile implements POST /editor/imports.
+// UploadImportFile stores a file to preview and apply.
 func (s *Server) UploadImportFile(ctx context.Context, request UploadImportFileRequestObject) (UploadImportFileResponseObject, error) {
 	content, err := importer.ReadContent(request.Body)
 	if err != nil {
@@ -22,7 +22,7 @@ func (s *Server) UploadImportFile(ctx context.Context, request UploadImportFileR
 	return UploadImportFile201JSONResponse{ID: id}, nil
 }
 
-// PreviewImport implements POST /editor/imports/{id}/preview.
+// PreviewImport reports what applying an upload would do.
 func (s *Server) PreviewImport(ctx context.Context, request PreviewImportRequestObject) (PreviewImportResponseObject, error) {
 	report, err := s.imports.PreviewUpload(ctx, request.ID, toImporterOptions(request.Body))
 	if err != nil {
@@ -31,7 +31,7 @@ func (s *Server) PreviewImport(ctx context.Context, request PreviewImportRequest
 	return PreviewImport200JSONResponse(toImportReport(report)), nil
 }
 
-// ApplyImport implements POST /editor/imports/{id}/apply.
+// ApplyImport applies an upload in one transaction.
 func (s *Server) ApplyImport(ctx context.Context, request ApplyImportRequestObject) (ApplyImportResponseObject, error) {
 	report, err := s.imports.ApplyUpload(ctx, request.ID, toImporterOptions(request.Body))
 	if err != nil {
@@ -40,7 +40,7 @@ func (s *Server) ApplyImport(ctx context.Context, request ApplyImportRequestObje
 	return ApplyImport200JSONResponse(toImportReport(report)), nil
 }
 
-// GetImportProgress implements GET /editor/imports/{id}.
+// GetImportProgress returns the progress of applying an upload, with its report once it is applied.
 func (s *Server) GetImportProgress(ctx context.Context, request GetImportProgressRequestObject) (GetImportProgressResponseObject, error) {
 	progress, report, err := s.imports.GetProgress(ctx, request.ID)
 	if err != nil {
@@ -96,12 +96,4 @@ func toImportReport(report *importer.Report) ImportReport {
 		}),
 		ProblemCount: report.ProblemCount,
 	}
-}
-
-func convertEach[From, To any](values []From, convert func(From) To) []To {
-	converted := make([]To, len(values))
-	for index, value := range values {
-		converted[index] = convert(value)
-	}
-	return converted
 }

@@ -36,12 +36,31 @@ func getImportProgress(editor *apitest.Client, path string) api.ImportProgress {
 	return apitest.Decode[api.ImportProgress](editor.Get(path), http.StatusOK)
 }
 
-func TestImportPreviewUsesEveryOptionAndWritesNothing(t *testing.T) {
+func TestImportPreviewAsksForTheEncodingOfTextThatIsNotUnicode(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
+	path, _ := uploadImportFile(editor, "venues", "name,postcode\nCaf\xe9,SW7 2DD\n")
+
+	problem := editor.Post(path+"/preview", apitest.Object{}).RequireProblem(http.StatusBadRequest)
+
+	assert.Equal(t, model.CodeEncodingRequired, problem.Code)
+}
+
+func TestImportPreviewWritesNothing(t *testing.T) {
 	t.Parallel()
 	h := apitest.New(t)
 	editor := h.Editor()
+	path, _ := uploadImportFile(editor, "venues", importedVenueCSV)
+
+	editor.Post(path+"/preview", apitest.Object{}).RequireStatus(http.StatusOK)
+
+	assert.Zero(t, h.CountRows(t, "venues"))
+}
+
+func TestImportPreviewUsesEveryOption(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
 	path, _ := uploadImportFile(editor, "venues", "Building,postcode\nCaf\xe9,SW7 2DD\n")
-	assert.Equal(t, model.CodeEncodingRequired, editor.Post(path+"/preview", apitest.Object{}).RequireProblem(http.StatusBadRequest).Code)
 
 	report := apitest.Decode[api.ImportReport](editor.Post(path+"/preview", apitest.Object{
 		"encoding": "windows-1252", "category": "music", "siteListings": true,
@@ -50,7 +69,6 @@ func TestImportPreviewUsesEveryOptionAndWritesNothing(t *testing.T) {
 
 	assert.Equal(t, api.ImportCounts{Created: 1, SiteListings: 1}, report.Counts)
 	assert.Equal(t, []api.ImportRow{{Line: 2, Outcome: "created", Name: "Café", Summary: "music · SW7 2DD"}}, report.Rows)
-	assert.Zero(t, h.CountRows(t, "venues"))
 }
 
 func TestImportReportListsAtMost1000ProblemsWithRefusalsFirst(t *testing.T) {
@@ -74,11 +92,10 @@ func TestImportOutcomeIsReadableFromAnotherReplica(t *testing.T) {
 		getImportProgress(editor.WithReplica(h.NewReplica()), path))
 }
 
-func TestImportInProgressIsVisibleAndCannotBeAppliedAgain(t *testing.T) {
-	t.Parallel()
+// runDuringImport calls check while another replica is applying the upload at path.
+func runDuringImport(t *testing.T, check func(editor *apitest.Client, path string)) {
 	h := apitest.New(t)
-	editor := h.Editor()
-	otherEditor := editor.WithReplica(h.NewReplica())
+	editor := h.Editor().WithReplica(h.NewReplica())
 	path, upload := uploadImportFile(editor, "venues", importedVenueCSV)
 	result := make(chan error, 1)
 
@@ -88,14 +105,34 @@ func TestImportInProgressIsVisibleAndCannotBeAppliedAgain(t *testing.T) {
 			_, err := importer.NewUploads(h.Store, h.Clock.Now).ApplyUpload(t.Context(), upload.ID, importer.Options{})
 			result <- err
 		}()
-		require.Eventually(t, func() bool { return getImportProgress(otherEditor, path).TotalRowCount == 1 }, 20*time.Second, 50*time.Millisecond)
-		assert.EqualValues(t, "applying", getImportProgress(otherEditor, path).State)
-		otherEditor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
+		require.Eventually(t, func() bool { return getImportProgress(editor, path).TotalRowCount == 1 }, 20*time.Second, 50*time.Millisecond)
+		check(editor, path)
 		return nil
 	}))
-
 	require.NoError(t, <-result)
-	otherEditor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
+}
+
+func TestImportInProgressIsVisibleToAnotherReplica(t *testing.T) {
+	t.Parallel()
+	runDuringImport(t, func(editor *apitest.Client, path string) {
+		assert.EqualValues(t, "applying", getImportProgress(editor, path).State)
+	})
+}
+
+func TestImportInProgressCannotBeAppliedAgain(t *testing.T) {
+	t.Parallel()
+	runDuringImport(t, func(editor *apitest.Client, path string) {
+		editor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
+	})
+}
+
+func TestAppliedImportCannotBeAppliedAgain(t *testing.T) {
+	t.Parallel()
+	editor := apitest.New(t).Editor()
+	path, _ := uploadImportFile(editor, "venues", importedVenueCSV)
+	editor.Post(path+"/apply", apitest.Object{}).RequireStatus(http.StatusOK)
+
+	editor.Post(path+"/apply", apitest.Object{}).RequireProblem(http.StatusConflict)
 }
 
 func TestImportCompletesAfterItsRequestIsCancelled(t *testing.T) {

@@ -75,9 +75,5 @@ func toNewsItem(item model.NewsItem, now time.Time) NewsItem {
 }
 
 func toNewsItems(items []model.NewsItem, now time.Time) []NewsItem {
-	converted := make([]NewsItem, len(items))
-	for index, item := range items {
-		converted[index] = toNewsItem(item, now)
-	}
-	return converted
+	return convertEach(items, func(item model.NewsItem) NewsItem { return toNewsItem(item, now) })
 }

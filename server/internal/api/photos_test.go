@@ -24,7 +24,7 @@ func uploadPhoto(t *testing.T, editor *apitest.Client) uuid.UUID {
 	return apitest.Decode[api.Upload](editor.Post("/editor/photos", file.Bytes()), http.StatusCreated).ID
 }
 
-func TestGuestGetsEachSizeOfAPhotoAsAnImmutableJPEG(t *testing.T) {
+func TestGuestGetsEachSizeOfAPhotoAsAJPEG(t *testing.T) {
 	t.Parallel()
 	h := apitest.New(t)
 	editor := h.Editor()
@@ -36,8 +36,16 @@ func TestGuestGetsEachSizeOfAPhotoAsAnImmutableJPEG(t *testing.T) {
 		config, format, err := image.DecodeConfig(bytes.NewReader(response.Body))
 		require.NoError(t, err)
 		assert.Equal(t, []any{"jpeg", expectedWidth}, []any{format, config.Width})
-		assert.Equal(t, "public, max-age=31536000, immutable", response.Header.Get("Cache-Control"))
 	}
+}
+
+func TestPhotoIsCachedAsImmutable(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+
+	response := h.Guest().Get("/photos/" + uploadPhoto(t, h.Editor()).String() + "/cover")
+
+	assert.Equal(t, "public, max-age=31536000, immutable", response.Header.Get("Cache-Control"))
 }
 
 func TestMissingPhotoIsNotCachedAsImmutable(t *testing.T) {

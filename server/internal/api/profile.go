@@ -8,12 +8,12 @@ import (
 	"hereabouts/server/internal/store"
 )
 
-// GetProfile implements StrictServerInterface.
+// GetProfile returns the member's profile.
 func (s *Server) GetProfile(ctx context.Context, _ GetProfileRequestObject) (GetProfileResponseObject, error) {
 	return GetProfile200JSONResponse(toUser(*getCurrentUser(ctx))), nil
 }
 
-// UpdateProfile implements StrictServerInterface.
+// UpdateProfile changes the given fields, and the reminders that depend on them.
 func (s *Server) UpdateProfile(ctx context.Context, request UpdateProfileRequestObject) (UpdateProfileResponseObject, error) {
 	var user model.User
 	err := s.store.Transaction(ctx, func(tx *store.Store) (err error) {
@@ -35,21 +35,15 @@ func (s *Server) UpdateProfile(ctx context.Context, request UpdateProfileRequest
 	return UpdateProfile200JSONResponse(toUser(user)), err
 }
 
-// DeleteAccount implements StrictServerInterface.
+// DeleteAccount deletes the member with their sessions and saved events.
 func (s *Server) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
 	return DeleteAccount204Response{}, s.store.DeleteUser(ctx, getCurrentUser(ctx))
 }
 
 func applyProfileUpdate(user *model.User, update *ProfileUpdate) error {
-	if update.DefaultReminder != nil {
-		user.DefaultReminder = *update.DefaultReminder
-	}
-	if update.EmailRemindersOn != nil {
-		user.EmailRemindersOn = *update.EmailRemindersOn
-	}
-	if update.EndingSoonEmailsOn != nil {
-		user.EndingSoonEmailsOn = *update.EndingSoonEmailsOn
-	}
+	assignIfPresent(&user.DefaultReminder, update.DefaultReminder)
+	assignIfPresent(&user.EmailRemindersOn, update.EmailRemindersOn)
+	assignIfPresent(&user.EndingSoonEmailsOn, update.EndingSoonEmailsOn)
 	if update.DisplayName != nil {
 		return user.SetDisplayName(*update.DisplayName)
 	}

@@ -7,21 +7,18 @@ import (
 	"hereabouts/server/internal/reminder"
 )
 
-// ListSavedEvents implements GET /saved.
+// ListSavedEvents lists the member's saved events by start.
 func (s *Server) ListSavedEvents(ctx context.Context, _ ListSavedEventsRequestObject) (ListSavedEventsResponseObject, error) {
 	saves, err := s.store.ListSavedEventsOfUser(ctx, getCurrentUser(ctx).ID)
 	if err != nil {
 		return nil, err
 	}
 	today := model.ToLondonDate(s.now())
-	items := make([]SavedEvent, len(saves))
-	for index := range saves {
-		items[index] = toSavedEvent(&saves[index], today)
-	}
+	items := convertEach(saves, func(saved model.SavedEvent) SavedEvent { return toSavedEvent(&saved, today) })
 	return ListSavedEvents200JSONResponse{Items: items}, nil
 }
 
-// SaveEvent implements PUT /saved/{eventId}.
+// SaveEvent saves an event or changes its reminder.
 func (s *Server) SaveEvent(ctx context.Context, request SaveEventRequestObject) (SaveEventResponseObject, error) {
 	var choice *model.ReminderChoice
 	if request.Body != nil {
@@ -35,7 +32,7 @@ func (s *Server) SaveEvent(ctx context.Context, request SaveEventRequestObject) 
 	return SaveEvent200JSONResponse(toSavedEvent(saved, model.ToLondonDate(now))), nil
 }
 
-// UnsaveEvent implements DELETE /saved/{eventId}.
+// UnsaveEvent unsaves an event, and succeeds when it was not saved.
 func (s *Server) UnsaveEvent(ctx context.Context, request UnsaveEventRequestObject) (UnsaveEventResponseObject, error) {
 	if err := s.store.DeleteSavedEvent(ctx, getCurrentUser(ctx).ID, request.EventID); err != nil {
 		return nil, err

@@ -6,7 +6,7 @@ import (
 	"hereabouts/server/internal/auth"
 )
 
-// RequestSignInCode implements StrictServerInterface.
+// RequestSignInCode emails a code and a one-time link.
 func (s *Server) RequestSignInCode(ctx context.Context, request RequestSignInCodeRequestObject) (RequestSignInCodeResponseObject, error) {
 	if err := s.enforceIPLimit(ctx, auth.CodeRequestLimit); err != nil {
 		return nil, err
@@ -18,7 +18,7 @@ func (s *Server) RequestSignInCode(ctx context.Context, request RequestSignInCod
 	return RequestSignInCode200JSONResponse{ChallengeID: challenge.ID, ResendAfterSeconds: ceilToSeconds(challenge.ResendAfter)}, nil
 }
 
-// VerifySignInCode implements StrictServerInterface.
+// VerifySignInCode exchanges a code for a session.
 func (s *Server) VerifySignInCode(ctx context.Context, request VerifySignInCodeRequestObject) (VerifySignInCodeResponseObject, error) {
 	if err := s.enforceIPLimit(ctx, auth.VerificationLimit); err != nil {
 		return nil, err
@@ -30,7 +30,7 @@ func (s *Server) VerifySignInCode(ctx context.Context, request VerifySignInCodeR
 	return VerifySignInCode200JSONResponse{Token: session.Token, User: toUser(session.User)}, nil
 }
 
-// VerifySignInLink implements StrictServerInterface.
+// VerifySignInLink exchanges the token of a one-time link for a session.
 func (s *Server) VerifySignInLink(ctx context.Context, request VerifySignInLinkRequestObject) (VerifySignInLinkResponseObject, error) {
 	if err := s.enforceIPLimit(ctx, auth.VerificationLimit); err != nil {
 		return nil, err
@@ -42,7 +42,7 @@ func (s *Server) VerifySignInLink(ctx context.Context, request VerifySignInLinkR
 	return VerifySignInLink200JSONResponse{Token: session.Token, User: toUser(session.User)}, nil
 }
 
-// SignOut implements StrictServerInterface.
+// SignOut revokes the request's session.
 func (s *Server) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
 	return SignOut204Response{}, s.store.DeleteSession(ctx, getCurrentSession(ctx).ID)
 }

@@ -3,7 +3,6 @@ package api_test
 import (
 	"net/http"
 	"regexp"
-	"sync"
 	"testing"
 	"time"
 
@@ -68,12 +67,7 @@ func assertSignInRefused(t *testing.T, response *apitest.Response, expectedCode 
 // responses by error code. A success counts under "".
 func countConcurrentOutcomes(h *apitest.Harness, send func(*apitest.Harness) *apitest.Response) map[model.ErrorCode]int {
 	replicas := []*apitest.Harness{h, h.NewReplica()}
-	responses := make([]*apitest.Response, 50)
-	var requests sync.WaitGroup
-	for index := range responses {
-		requests.Go(func() { responses[index] = send(replicas[index%len(replicas)]) })
-	}
-	requests.Wait()
+	responses := apitest.SendConcurrently(50, func(index int) *apitest.Response { return send(replicas[index%len(replicas)]) })
 
 	counts := map[model.ErrorCode]int{}
 	for _, response := range responses {

@@ -80,13 +80,20 @@ func prepareEventWithReferences(ctx context.Context, db *store.Store, event *mod
 	if err := PrepareEvent(event); err != nil {
 		return err
 	}
-	venue, err := db.GetVenue(ctx, event.VenueID)
+	if err := loadVenue(ctx, db, event); err != nil {
+		return err
+	}
+	return checkPhotoExists(ctx, db, event.Photo)
+}
+
+// loadVenue sets event.Venue, unless it is already the venue of event.VenueID.
+func loadVenue(ctx context.Context, db *store.Store, event *model.Event) (err error) {
+	if event.Venue != nil && event.Venue.ID == event.VenueID {
+		return nil
+	}
+	event.Venue, err = db.GetVenue(ctx, event.VenueID)
 	if model.HasErrorCode(err, model.CodeNotFound) {
 		return model.NewFieldError("venueId", "must be an existing venue")
 	}
-	if err != nil {
-		return err
-	}
-	event.Venue = venue
-	return checkPhotoExists(ctx, db, event.Photo)
+	return err
 }

@@ -10,8 +10,7 @@ import (
 	"hereabouts/server/internal/store"
 )
 
-// MaxOccurrenceCount is the length of the longest series.
-const MaxOccurrenceCount = 366
+const maxOccurrenceCount = 366
 
 // Repeat makes an event recur on Weekdays, from its start date to Until inclusive.
 type Repeat struct {
@@ -51,9 +50,9 @@ func listStartDates(firstDate model.Date, repeat Repeat) ([]model.Date, error) {
 		if !slices.Contains(repeat.Weekdays, date.Weekday()) {
 			continue
 		}
-		if len(dates) == MaxOccurrenceCount {
+		if len(dates) == maxOccurrenceCount {
 			return nil, model.NewFieldError("repeat.until",
-				"must be before %s, because a series has at most %d dates", date, MaxOccurrenceCount)
+				"must be before %s, because a series has at most %d dates", date, maxOccurrenceCount)
 		}
 		dates = append(dates, date)
 	}

@@ -9,6 +9,12 @@ import (
 
 const secondsPerDay = 24 * 60 * 60
 
+// The range of the dates that a record may have.
+var (
+	minStoredDate = NewDate(1900, time.January, 1)
+	maxStoredDate = NewDate(2199, time.December, 31)
+)
+
 // Date is a calendar date without a time zone. Dates are comparable with ==.
 type Date struct {
 	daysSinceEpoch int32

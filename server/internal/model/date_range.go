@@ -21,11 +21,3 @@ func (dates DateRange) Intersect(other DateRange) DateRange {
 	}
 	return dates
 }
-
-// GetRunDates returns the dates on which the event is on while published: every date for a site.
-func (event *Event) GetRunDates() DateRange {
-	if event.Kind == KindSite {
-		return DateRange{First: minStoredDate, Last: maxStoredDate}
-	}
-	return DateRange{First: event.StartDate, Last: event.EndDate}
-}

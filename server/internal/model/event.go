@@ -59,11 +59,6 @@ const (
 // AccessFeatures lists every AccessFeature.
 var AccessFeatures = []AccessFeature{AccessSigned, AccessCaptioned, AccessAudioDescribed, AccessRelaxed}
 
-var (
-	minStoredDate = NewDate(1900, time.January, 1)
-	maxStoredDate = NewDate(2199, time.December, 31)
-)
-
 // Event is one listing at a venue. An optional text field is empty when it has no value.
 type Event struct {
 	ID             uuid.UUID
@@ -104,6 +99,14 @@ func NewEvent() Event {
 	}
 }
 
+// GetRunDates returns the dates on which the event is on while published: every date for a site.
+func (event *Event) GetRunDates() DateRange {
+	if event.Kind == KindSite {
+		return DateRange{First: minStoredDate, Last: maxStoredDate}
+	}
+	return DateRange{First: event.StartDate, Last: event.EndDate}
+}
+
 // IsOn reports whether the event is published and runs on date. A published site is always on.
 func (event *Event) IsOn(date Date) bool {
 	return event.Status == StatusPublished && event.GetRunDates().Contains(date)
@@ -136,9 +139,4 @@ func (event *Event) Validate() error {
 	v.checkPhoto(event.Photo)
 	checkOneOf(&v, "status", event.Status, EventStatuses)
 	return v.toError()
-}
-
-func (v *validator) checkDateRange(field string, date Date) {
-	isInRange := !date.Before(minStoredDate) && !date.After(maxStoredDate)
-	v.check(isInRange, field, "must be from %s to %s", minStoredDate, maxStoredDate)
 }

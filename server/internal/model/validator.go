@@ -38,6 +38,11 @@ func (v *validator) checkOptionalURL(field, text string) {
 	v.checkText(field, text, maxURLLength)
 }
 
+func (v *validator) checkDateRange(field string, date Date) {
+	isInRange := !date.Before(minStoredDate) && !date.After(maxStoredDate)
+	v.check(isInRange, field, "must be from %s to %s", minStoredDate, maxStoredDate)
+}
+
 func checkOneOf[T comparable](v *validator, field string, value T, allowedValues []T) {
 	v.check(slices.Contains(allowedValues, value), field, "must be one of %v", allowedValues)
 }

@@ -45,7 +45,7 @@ func (s *Store) GetVenueImpact(ctx context.Context, venueID uuid.UUID, today mod
 
 // GetEventsImpact counts what cancelling the events on today affects.
 func (s *Store) GetEventsImpact(ctx context.Context, eventIDs []uuid.UUID, today model.Date) (Impact, error) {
-	return s.countImpact(ctx, today, "events.id IN ?", eventIDs)
+	return s.countImpact(ctx, today, "events.id = ANY(?)", toArrayParameter(eventIDs))
 }
 
 func (s *Store) countImpact(ctx context.Context, today model.Date, condition string, argument any) (Impact, error) {

@@ -1,6 +1,8 @@
 package api
 
 import (
+	"strings"
+
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 )
@@ -40,4 +42,12 @@ func assignNullable[Value any](target **Value, field nullable.Nullable[Value]) {
 // isEqualTo reports whether an optional field is present and equals expected.
 func isEqualTo[Value comparable](field *Value, expected Value) bool {
 	return field != nil && *field == expected
+}
+
+// toTextFilter returns the trimmed q parameter, or "" when it is absent.
+func toTextFilter(text *TextFilter) string {
+	if text == nil {
+		return ""
+	}
+	return strings.TrimSpace(*text)
 }
