@@ -140,7 +140,7 @@ func TestLogsHoldNoPersonalData(t *testing.T) {
 	member.Get("/venues?lat=51.49661&lon=-0.17642")
 	member.Get("/postcodes/SW72DD")
 	member.Patch("/me", apitest.Object{"displayName": "Lovelace"})
-	h.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550})
+	h.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550, Status: [3]int{5, 7, 1}})
 	postCodeRequest(member, "grace@example.com").RequireProblem(http.StatusServiceUnavailable)
 	h.Exec(t, "ALTER TABLE feedback ADD CHECK (false)")
 	postSuggestion(member).RequireProblem(http.StatusInternalServerError)
