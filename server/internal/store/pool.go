@@ -23,6 +23,7 @@ var sessionDefaults = map[string]string{
 	"application_name":  "hereabouts",
 	"statement_timeout": "60s",
 	"timezone":          "UTC",
+	"datestyle":         "ISO", // The only style that pgx parses from text.
 	"jit":               "off", // Compiling a query takes longer than running any of ours.
 
 	// Releases the locks of a replica whose host disappeared during a transaction.
@@ -68,15 +69,23 @@ func parseDatabaseURL(databaseURL string) (*pgxpool.Config, error) {
 			config.ConnConfig.RuntimeParams[name] = value
 		}
 	}
-	config.AfterConnect = scanInstantsAsUTC
+	config.AfterConnect = registerTypes
 	return config, nil
 }
 
-func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	// uuid.UUID and model's dates and times are driver.Valuers of text. For the binary format, pgx
+	// would build an error for each, parse the text and encode it again.
+	for _, name := range []string{"uuid", "_uuid", "date", "time"} {
+		original, _ := connection.TypeMap().TypeForName(name)
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name: name, OID: original.OID, Codec: &pgtype.TextFormatOnlyCodec{Codec: original.Codec},
+		})
+	}
 	return nil
 }
