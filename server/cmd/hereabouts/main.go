@@ -11,11 +11,6 @@ import (
 	"slices"
 	"syscall"
 	"text/tabwriter"
-
-	"github.com/caarlos0/env/v11"
-
-	"hereabouts/server/internal/app"
-	"hereabouts/server/internal/store"
 )
 
 const (
@@ -25,14 +20,6 @@ const (
 
 // errUsage makes the command print its usage line and exit with exitUsage.
 var errUsage = errors.New("wrong arguments")
-
-// invocation is what a subcommand receives from the process.
-type invocation struct {
-	args        []string // The arguments after the subcommand's name.
-	environment []string
-	stdout      io.Writer
-	stderr      io.Writer
-}
 
 type subcommand struct {
 	name      string
@@ -92,27 +79,4 @@ func printUsage(output io.Writer, commands []subcommand) {
 		fmt.Fprintf(table, "  hereabouts %s %s\t%s\n", command.name, command.arguments, command.summary)
 	}
 	_ = table.Flush() // There is nowhere to report a failure to print.
-}
-
-// useStore opens and migrates the database at DATABASE_URL for the duration of use.
-func (call invocation) useStore(ctx context.Context, use func(*store.Store) error) error {
-	config, err := parseEnvironment[app.DatabaseConfig](call)
-	if err != nil {
-		return err
-	}
-	database, err := config.OpenStore(ctx)
-	if err != nil {
-		return err
-	}
-	return errors.Join(use(database), database.Close())
-}
-
-// printResult prints one line of a subcommand's result.
-func (call invocation) printResult(format string, args ...any) error {
-	_, err := fmt.Fprintf(call.stdout, format+"\n", args...)
-	return err
-}
-
-func parseEnvironment[Config any](call invocation) (Config, error) {
-	return env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(call.environment)})
 }

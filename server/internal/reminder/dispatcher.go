@@ -64,7 +64,9 @@ func (d *Dispatcher) DeliverDue(ctx context.Context, getTime func() time.Time) (
 	}
 	err := workers.Wait()
 
-	report := Report{outcomeCounts[outcomeSent], outcomeCounts[outcomeRefused], outcomeCounts[outcomeExpired]}
+	report := Report{
+		SentCount: outcomeCounts[outcomeSent], RefusedCount: outcomeCounts[outcomeRefused], ExpiredCount: outcomeCounts[outcomeExpired],
+	}
 	if report != (Report{}) {
 		d.logger.InfoContext(ctx, "delivered due emails",
 			"sent_count", report.SentCount, "refused_count", report.RefusedCount, "expired_count", report.ExpiredCount)
@@ -112,12 +114,16 @@ func (d *Dispatcher) deliverNext(
 		result, sendErr = d.sendEmail(ctx, session, emailAttempt, claim)
 	}
 	countOutcome(result)
+	return false, errors.Join(sendErr, d.completeClaim(ctx, runCtx, claim, emailAttempt, result))
+}
 
-	// Retrying through a database restart avoids sending the email again when the lease expires.
+// completeClaim records result. Until ctx or runCtx ends it retries through a database restart, which
+// avoids sending the email again when the lease expires.
+func (d *Dispatcher) completeClaim(ctx, runCtx context.Context, claim store.EmailClaim, emailAttempt attempt, result outcome) error {
 	for {
 		err := d.store.CompleteClaim(ctx, claim, func(schedule *model.EmailSchedule) { emailAttempt.recordOutcome(schedule, result) })
 		if !model.HasErrorCode(err, model.CodeUnavailable) || ctx.Err() != nil || runCtx.Err() != nil {
-			return false, errors.Join(sendErr, ignoreNotFound(err))
+			return ignoreNotFound(err)
 		}
 		time.Sleep(completionRetryDelay)
 	}

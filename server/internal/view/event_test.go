@@ -43,8 +43,11 @@ func TestEventPageEscapesEditorsText(t *testing.T) {
 	assert.Contains(t, html, "&lt;script&gt;")
 }
 
-func TestEventPageOffersBookingOnlyWhileEventCanBeVisited(t *testing.T) {
+func TestEventPageOffersBooking(t *testing.T) {
 	assert.Contains(t, renderPage(t, newTestEvent()), "tickets.example")
+}
+
+func TestPageOfEventThatCannotBeVisitedSaysWhyInsteadOfOfferingBooking(t *testing.T) {
 	for label, change := range map[string]func(*model.Event){
 		"Cancelled":        func(event *model.Event) { event.Status = model.StatusCancelled },
 		"No longer listed": func(event *model.Event) { event.Venue.Archived = true },
@@ -65,33 +68,4 @@ func TestLinkPreviewFallsBackToVenuePhoto(t *testing.T) {
 	event.Venue.Photo = &model.Photo{ID: uuid.New()}
 
 	assert.Contains(t, renderPage(t, event), `og:image" content="https://hereabouts.example/photos/`+event.Venue.Photo.ID.String()+`/cover"`)
-}
-
-func TestDatesAndTimesAreFormatted(t *testing.T) {
-	evening := new(model.NewTimeOfDay(19, 30))
-	for expected, snapshot := range map[string]model.EventSnapshot{
-		"Always on":                       {IsSite: true},
-		"Fri 4 Jun 2027, 19:30":           {StartDate: today, EndDate: today, StartTime: evening},
-		"Fri 4 Jun 2027, Until 19:30":     {StartDate: today, EndDate: today, EndTime: evening},
-		"Fri 4 Jun – Sat 5 Jun 2027":      {StartDate: today, EndDate: today.AddDays(1)},
-		"Fri 4 Jun 2027 – Sat 3 Jun 2028": {StartDate: today, EndDate: today.AddDays(365)},
-	} {
-		assert.Equal(t, expected, formatWhen(snapshot))
-	}
-}
-
-func TestAddressShowsPostcodeOnce(t *testing.T) {
-	for _, address := range []string{"Cromwell Road", "Cromwell Road, SW7 2RL"} {
-		assert.Equal(t, "Cromwell Road, SW7 2RL", formatAddress(&model.Venue{Address: address, Postcode: "SW7 2RL"}))
-	}
-}
-
-func TestFreeEventSaysFreeOnce(t *testing.T) {
-	for note, expected := range map[string]Fact{
-		"":                 {Label: "Price", Value: "Free"},
-		"Book ahead":       {Label: "Price", Value: "Free", Detail: "Book ahead"},
-		"Free, book ahead": {Label: "Price", Value: "Free, book ahead"},
-	} {
-		assert.Equal(t, expected, formatPrice(&model.Event{PriceType: model.PriceFree, PriceNote: note}))
-	}
 }

@@ -89,6 +89,3 @@ func (content Content) RenderText() (string, error) {
 	}
 	return output.String(), nil
 }
-
-// CollapseWhitespace replaces each run of white space, line breaks included, with one space.
-func CollapseWhitespace(text string) string { return strings.Join(strings.Fields(text), " ") }
