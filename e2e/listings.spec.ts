@@ -65,7 +65,7 @@ test.describe('a venue that is closed on Mondays except one', () => {
   test('is counted and labelled closed on a Monday', async ({ app, page }) => {
     await app.confirmPicker(closedMonday);
 
-    await expect(page.getByTestId('venue-list')).toContainText(/1 event.*Closed on Mondays/);
+    await expect(page.getByTestId('venue-list')).toContainText(/1\sevent.*Closed on Mondays/);
   });
 
   test('is removed by the Open filter on a Monday', async ({ app, page }) => {

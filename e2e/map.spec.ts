@@ -57,9 +57,10 @@ test('finds a venue 2 km away after Wider area', async ({ app, editor, page }) =
 test('keeps Wider area beside the title on a small phone', async ({ app, editor, page }) => {
   await editor.createEvent((await editor.createVenue(getPositionNorth(400))).id);
   await page.setViewportSize({ width: 320, height: 568 });
+  await app.setPosition(TAPPED_POINT);
   await app.launch();
 
-  await app.tapMap(TAPPED_POINT);
+  await page.getByRole('button', { name: 'Near me' }).click();
 
   const titleBox = await page.getByRole('heading', { name: /^1 venue/ }).boundingBox();
   const chipBox = await page.getByRole('button', { name: 'Wider area' }).boundingBox();

@@ -3,14 +3,11 @@ import path from 'node:path';
 
 import { getLondonDate } from '../support/dates';
 import type { Editor } from '../support/editor';
+import { buildText } from '../support/longestText';
 import { PROJECT_DIRECTORY } from '../support/paths';
 import { requireData } from '../support/server';
 
 const PHOTO_PATH = path.join(PROJECT_DIRECTORY, 'assets/icon.png');
-
-export function createLongText(length: number): string {
-  return ''.padEnd(length, 'The Worshipful Company of Extraordinarily Long-Lived Clockmakers ');
-}
 
 /** Creates a venue with every optional field, an exhibition, a site and a series. */
 export async function createMuseum(editor: Editor) {
@@ -59,21 +56,21 @@ export async function createLongestListing(editor: Editor) {
     }),
   );
   const venue = await editor.createVenue({
-    name: createLongText(120),
+    name: buildText(120),
     category: 'theatre',
-    address: createLongText(300),
-    description: createLongText(5000),
-    openingNotes: createLongText(1000),
+    address: buildText(300),
+    description: buildText(5000),
+    openingNotes: buildText(1000),
     stepFreeEntry: 'yes',
-    photo: { id, credit: createLongText(200), altText: createLongText(300) },
+    photo: { id, credit: buildText(200), altText: buildText(300) },
   });
   const event = await editor.createEvent(venue.id, {
-    title: createLongText(150),
+    title: buildText(150),
     endDate: getLondonDate(3),
     priceType: 'paid',
-    priceNote: createLongText(200),
+    priceNote: buildText(200),
     bookingUrl: 'https://tickets.example.com/',
-    description: createLongText(5000),
+    description: buildText(5000),
   });
   return { venue, event };
 }

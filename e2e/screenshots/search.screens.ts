@@ -30,7 +30,7 @@ test('captures Search', async ({ app, page, editor }) => {
 
 test('captures the longest results, online and offline', async ({ app, page, editor }) => {
   await createLongestListing(editor);
-  await openSearch(app, page, 'clockmakers');
+  await openSearch(app, page, 'panoramas');
   await app.captureScreen('search-longest-text');
   await app.setDevice({ isConnected: false });
   await app.captureScreen('search-offline');
