@@ -21,4 +21,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // Each screen's tests add about 100 MB to a worker's heap. Jest gives a worker 500 ms to exit,
+  // which is too short to free a large heap, and then reports it as a leak.
+  workerIdleMemoryLimit: '400MB',
+};

@@ -194,6 +194,9 @@ test('a list over 2 MB survives a restart on Android’s AsyncStorage', async ()
 });
 
 test('an unreadable cache does not discard the queue', async () => {
+  // TanStack Query logs the parse error, then warns that it is discarding the cache.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const { launchApp, storage, fileStorage, getServerChoices } = createAccount([]);
   await enqueueSave(storage, member, eventA);
   await storage.setItem(QUERY_CACHE_KEY, '{"clientState":');
@@ -202,4 +205,5 @@ test('an unreadable cache does not discard the queue', async () => {
   await launchApp();
 
   await waitFor(() => expect(getServerChoices()).toEqual({ A: 'both' }));
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('cache will be discarded'));
 });
