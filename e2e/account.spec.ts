@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton, requestCode, saveEvent, signUp, submitDisplayName } from './support/members';
-import { MEMBER_EMAIL, requireData } from './support/server';
+import { MEMBER_EMAIL, requireData, type Server } from './support/server';
 
 test('a guest who taps Save signs in, and the event appears in Saved', async ({
   app,
@@ -23,6 +23,21 @@ test('a guest who taps Save signs in, and the event appears in Saved', async ({
     .poll(() => server.runQuery('SELECT event_id FROM saved_events'))
     .toEqual([{ event_id: event.id }]);
 });
+
+for (const [label, logName] of [
+  ['Share', 'sharedTexts'],
+  ['Add to calendar', 'calendarEntries'],
+] as const) {
+  test(`a guest’s ${label} completes once after sign-in`, async ({ app, page, server, editor }) => {
+    const event = await editor.createEvent((await editor.createVenue()).id);
+    await app.launch({ link: `events/${event.id}` });
+    await getButton(page, label).click();
+
+    await signUp(page, server);
+
+    await expect.poll(async () => (await app.readDeviceLog())[logName]).toHaveLength(1);
+  });
+}
 
 test('a cancelled sign-in drops the save that started it', async ({
   app,
@@ -82,18 +97,32 @@ test('Profile, its name form and its dialog are accessible', async ({ app, page,
   await app.expectAccessible();
 });
 
-test('the one-time link signs in from a cold start, once', async ({ app, page, server }) => {
-  await requireData(server.createApi().POST('/auth/request', { body: { email: MEMBER_EMAIL } }));
-  const [email] = await server.listEmails(MEMBER_EMAIL);
-  const link = email?.text.match(/sign-in\/[\w-]+/)?.[0];
+test.describe('the one-time link', () => {
+  async function requestLink(server: Server) {
+    await requireData(server.createApi().POST('/auth/request', { body: { email: MEMBER_EMAIL } }));
+    const [email] = await server.listEmails(MEMBER_EMAIL);
+    return email?.text.match(/sign-in\/[\w-]+/)?.[0];
+  }
 
-  await app.launch({ link });
-  await submitDisplayName(page);
-  await expect(page.getByText(`Signed in as ${MEMBER_EMAIL}`)).toBeVisible();
+  test('signs in from a cold start', async ({ app, page, server }) => {
+    await app.launch({ link: await requestLink(server) });
 
-  await app.launch({ link });
-  await getButton(page, 'Use this link').click();
-  await expect(page.getByText('This link has already been used.')).toBeVisible();
+    await submitDisplayName(page);
+
+    await expect(page.getByText(`Signed in as ${MEMBER_EMAIL}`)).toBeVisible();
+  });
+
+  test('works only once', async ({ app, page, server }) => {
+    const link = await requestLink(server);
+    await app.launch({ link });
+    await submitDisplayName(page);
+    await page.getByText(`Signed in as ${MEMBER_EMAIL}`).waitFor();
+
+    await app.launch({ link });
+    await getButton(page, 'Use this link').click();
+
+    await expect(page.getByText('This link has already been used.')).toBeVisible();
+  });
 });
 
 test('profile changes reach the server', async ({ app, page, server }) => {

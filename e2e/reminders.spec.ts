@@ -1,8 +1,11 @@
+import type { Page } from '@playwright/test';
+
 import type { Session } from '../src/api/types';
 
 import { getLondonDate } from './support/dates';
 import type { Editor } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { saveEvent } from './support/members';
 import { deliverDueEmails } from './support/reminders';
 import { requireData, type Server } from './support/server';
 
@@ -22,14 +25,20 @@ async function createUpcomingEvent(editor: Editor) {
 async function saveUpcomingEvent(server: Server, editor: Editor) {
   const event = await createUpcomingEvent(editor);
   const session = await server.signIn();
-  const params = { path: { eventId: event.id } };
-  await requireData(server.createApi(session).PUT('/saved/{eventId}', { params }));
+  await saveEvent(server, session, event.id);
   return { event, session };
 }
 
 async function listReminderStates(server: Server, session: Session) {
   const { items } = await requireData(server.createApi(session).GET('/saved'));
   return items.flatMap((item) => [item.startReminderState, item.endReminderState]);
+}
+
+/** Delivers the start reminder, and follows its link labelled `name`. */
+async function followReminderLink(page: Page, server: Server, name: string) {
+  const [email] = await deliverDueEmails(server, `${START_DATE}T08:00`);
+  await page.setContent(email?.html ?? '');
+  await page.getByRole('link', { name }).click();
 }
 
 test('a saved event sends one email at 08:00 on its start date', async ({
@@ -81,29 +90,24 @@ test('cancelling a saved event skips its reminders and tags it in Saved', async 
   ]);
 });
 
-test('the links in a reminder open the event and stop further emails', async ({
-  app,
-  page,
-  server,
-  editor,
-}) => {
-  const { event, session } = await saveUpcomingEvent(server, editor);
-  const [email] = await deliverDueEmails(server, `${START_DATE}T08:00`);
-  async function followLink(name: string) {
-    await page.goto('about:blank');
-    await page.setContent(email?.html ?? '');
-    await page.getByRole('link', { name }).click();
-  }
+test('a reminder links to a page that opens the event', async ({ app, page, server, editor }) => {
+  const { event } = await saveUpcomingEvent(server, editor);
 
-  await followLink('View event');
+  await followReminderLink(page, server, 'View event');
+
   await expect(page.getByRole('link', { name: 'Open in the app' })).toHaveAttribute(
     'href',
     `hereabouts://events/${event.id}`,
   );
   await app.expectAccessible();
+});
 
-  await followLink('Stop reminder emails');
+test('a reminder links to a page that stops further emails', async ({ page, server, editor }) => {
+  const { session } = await saveUpcomingEvent(server, editor);
+  await followReminderLink(page, server, 'Stop reminder emails');
+
   await page.getByRole('button', { name: 'Stop reminder emails' }).click();
+
   await expect(page.getByRole('heading', { name: 'Reminder emails are off' })).toBeVisible();
   expect(await listReminderStates(server, session)).toEqual(['sent', 'skipped']);
 });

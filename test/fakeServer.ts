@@ -3,7 +3,7 @@ import type { ErrorCode, Problem } from '../src/api/types';
 
 export const API_BASE_URL = 'https://api.test';
 
-export type Operation = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} ${keyof paths}`;
+type Operation = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} ${keyof paths}`;
 
 export interface RecordedRequest {
   operation: Operation;

@@ -24,7 +24,7 @@ export type CalendarEntry = { title: string; location: string; notes: string } &
 );
 
 /** `unavailable` means that the device has no writable calendar. */
-export type CalendarResult = 'added' | 'duplicate' | 'denied' | 'unavailable';
+type CalendarResult = 'added' | 'duplicate' | 'denied' | 'unavailable';
 
 export interface CalendarService {
   /** Prompts for the permission if necessary. Skips an entry with the same title and start. */

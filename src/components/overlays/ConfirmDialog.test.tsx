@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { renderScreen } from '../../../test/renderScreen';
 import { Button } from '../controls/Button';
@@ -45,4 +45,15 @@ it('dismisses the keyboard, which would cover it', async () => {
   await openDialog();
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('takes Android’s back button before the navigator, and closes', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openDialog();
+  // The latest listener is called first, and returning true stops the others.
+  const pressBack = addListener.mock.lastCall?.[1] as () => boolean;
+
+  await act(async () => expect(pressBack()).toBe(true));
+
+  expect(screen.queryByText('Are you sure?')).toBeNull();
 });
