@@ -1,10 +1,11 @@
 import { getLondonDate } from './support/dates';
+import { getCard, openEditorArea } from './support/editorArea';
 import { expect, test } from './support/fixtures';
-import { chooseImportFile, openImport } from './support/imports';
+import { chooseImportFile } from './support/imports';
 
 test.beforeEach(async ({ app, editor, page }) => {
-  await app.launch({ session: editor.session });
-  await openImport(page);
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'Import').click();
 });
 
 test('an editor imports venues from Excel on Windows, correcting a column', async ({

@@ -1,5 +1,6 @@
+import { getCard, openEditorArea } from '../support/editorArea';
 import { expect, test } from '../support/fixtures';
-import { chooseImportFile, openImport } from '../support/imports';
+import { chooseImportFile } from '../support/imports';
 
 import { captureScrolledTo } from './scrolled';
 
@@ -13,8 +14,8 @@ Print Room,13 Lincoln's Inn Fields,WC2A 3BP,,1837
 
 test.beforeEach(async ({ app, editor, page }) => {
   test.slow();
-  await app.launch({ session: editor.session });
-  await openImport(page);
+  await openEditorArea(app, page, editor);
+  await getCard(page, 'Import').click();
 });
 
 test('captures a venue import from start to summary', async ({ app, page }) => {

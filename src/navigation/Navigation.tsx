@@ -10,7 +10,6 @@ import { accountRoutes } from './accountRoutes';
 import { createLinkingOptions } from './deepLinks';
 import { discoveryRoutes } from './discoveryRoutes';
 import { editorRoutes } from './editorRoutes';
-import { importRoutes } from './importRoutes';
 import { Stack } from './navigators';
 import { useLaunchGate } from './useLaunchGate';
 
@@ -39,7 +38,6 @@ export function Navigation({ onReady }: { onReady?: () => void }) {
         {discoveryRoutes}
         {accountRoutes}
         {editorRoutes}
-        {importRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

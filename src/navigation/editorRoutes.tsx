@@ -1,9 +1,13 @@
+import type { ImportReport, ImportSubject } from '../api/imports';
 import type { Event, EventStatus, Schemas, VenueSummary } from '../api/types';
 import { EventFormScreen } from '../screens/editor/events/EventFormScreen';
 import { EventListScreen } from '../screens/editor/events/EventListScreen';
 import { EventPreviewScreen } from '../screens/editor/events/EventPreviewScreen';
 import { FeedbackInboxScreen } from '../screens/editor/feedback/FeedbackInboxScreen';
 import { EditorHomeScreen } from '../screens/editor/home/EditorHomeScreen';
+import { ImportProblemsScreen } from '../screens/editor/import/ImportProblemsScreen';
+import { ImportScreen } from '../screens/editor/import/ImportScreen';
+import { ImportUploadScreen } from '../screens/editor/import/ImportUploadScreen';
 import { NewsFormScreen } from '../screens/editor/news/NewsFormScreen';
 import { NewsListScreen } from '../screens/editor/news/NewsListScreen';
 import { EditorSession } from '../screens/editor/shared/EditorSession';
@@ -23,6 +27,9 @@ export type EditorParamList = {
   EditorNews: undefined;
   EditorNewsItem: { newsItemId?: string } | undefined;
   EditorFeedback: undefined;
+  Import: undefined;
+  ImportUpload: { uploadId: string; subject: ImportSubject; fileName: string };
+  ImportProblems: Pick<ImportReport, 'problems' | 'problemCount'>;
 };
 
 export const editorRoutes = (
@@ -36,5 +43,8 @@ export const editorRoutes = (
     <Stack.Screen name="EditorNews" component={NewsListScreen} />
     <Stack.Screen name="EditorNewsItem" component={NewsFormScreen} />
     <Stack.Screen name="EditorFeedback" component={FeedbackInboxScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="ImportUpload" component={ImportUploadScreen} />
+    <Stack.Screen name="ImportProblems" component={ImportProblemsScreen} />
   </Stack.Group>
 );

@@ -4,7 +4,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParamList } from './accountRoutes';
 import type { DiscoveryParamList } from './discoveryRoutes';
 import type { EditorParamList } from './editorRoutes';
-import type { ImportParamList } from './importRoutes';
 
 export type TabParamList = {
   Map: undefined;
@@ -16,8 +15,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
   DiscoveryParamList &
-  EditorParamList &
-  ImportParamList;
+  EditorParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -80,10 +80,9 @@ export const editor = {
       fieldsMessage: 'You both changed: {{fields}}. Save again to keep yours.',
     },
     earlierCreate: {
-      title: 'Your latest changes aren’t saved yet',
-      message: 'Your earlier save went through after all. Save again to update it.',
-      fieldsMessage:
-        'Your earlier save went through after all, and “{{fields}}” can’t be changed now. Save again to update the rest.',
+      title: 'Your earlier save went through',
+      message: 'Save again to add your latest changes.',
+      fieldsMessage: '“{{fields}}” can’t be changed now. Save again to add your other changes.',
     },
     useTheirs: 'Use theirs instead',
   },

@@ -163,7 +163,7 @@ describe('after a create whose outcome is unknown', () => {
     const { pressButton, readUpdateBody } = await renderFailedCreate(created);
     fireEvent.changeText(screen.getByLabelText('Title'), 'Typed since');
     await pressButton('Save draft');
-    await screen.findByText('Your latest changes aren’t saved yet');
+    await screen.findByText('Your earlier save went through');
 
     await pressButton('Save changes');
 

@@ -2,17 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEventActions } from '../../../api/editorEvents';
-import { getErrorMessage, hasStatus } from '../../../api/errors';
+import { hasStatus } from '../../../api/errors';
 import { Button } from '../../../components/controls/Button';
-import { showToast } from '../../../components/feedback/toast';
+import { showErrorToast, showToast } from '../../../components/feedback/toast';
 import { ActionBar } from '../../../components/layout/ActionBar';
 
 import { DraftActionDialog, type DraftAction } from './DraftActionDialog';
 import type { DraftSelection } from './useDraftSelection';
-
-function showErrorToast(error: unknown) {
-  showToast({ tone: 'error', message: getErrorMessage(error) });
-}
 
 /** Extends, publishes or deletes the selection. A failure keeps it. */
 export function SelectionActions({ selection }: { selection: DraftSelection }) {

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUpdateFeedback } from '../../../api/editorFeedback';
-import { getErrorMessage } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
-import { showToast } from '../../../components/feedback/toast';
+import { showErrorToast, showToast } from '../../../components/feedback/toast';
 import { Card } from '../../../components/layout/Card';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { Text } from '../../../components/primitives/Text';
@@ -34,7 +33,7 @@ export function FeedbackCard({ feedback }: { feedback: Schemas['Feedback'] }) {
     try {
       await updateFeedback({ id, handled: isHandled });
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showErrorToast(error);
       return;
     }
     if (isHandled) {

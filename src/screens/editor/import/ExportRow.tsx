@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errors';
 import { useExportDownload } from '../../../api/exports';
 import type { ImportSubject } from '../../../api/imports';
 import { usePendingPress } from '../../../components/controls/usePendingPress';
-import { showToast } from '../../../components/feedback/toast';
+import { showErrorToast } from '../../../components/feedback/toast';
 import { Icon } from '../../../components/primitives/Icon';
 import { Row } from '../../../components/rows/Row';
 import { useLondonNow } from '../../../components/useLondonNow';
@@ -25,7 +24,7 @@ export function ExportRow({ subject, disabled }: { subject: ImportSubject; disab
       const name = `hereabouts-${subject}-${date}.csv`;
       await share.shareFile({ name, mimeType: 'text/csv', bytes: await downloadExport(subject) });
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   });
 

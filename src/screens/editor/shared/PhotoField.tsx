@@ -77,14 +77,12 @@ export function PhotoField<Values extends { photo: Photo | null }>({
             <WrappingRow>
               <Button
                 variant="secondary"
-                icon="image-outline"
                 label={t('editor.photo.replace')}
                 aria-label={t('editor.photo.replaceLabel')}
                 onPress={choosePhoto}
               />
               <Button
                 variant="secondary"
-                icon="trash-outline"
                 label={t('editor.photo.remove')}
                 aria-label={t('editor.photo.removeLabel')}
                 disabled={upload.isPending}
