@@ -99,7 +99,7 @@ test('Import in each state', async ({ app, editor, page }) => {
   await getCard(page, 'Import').click();
   await capturePreview('longest', 'First rows');
   await chooseImportFile(page, 'headings.csv', Buffer.from('Name,Postcode\n'));
-  await getButton(page, 'Nothing to import').waitFor();
+  await getButton(page, 'Choose another file').waitFor();
   await app.captureScreen('import-preview-empty');
   await getButton(page, 'Back').click();
 

@@ -23,7 +23,7 @@ export const imports = {
   },
   export: {
     title: 'Export',
-    message: 'Get a spreadsheet that you can edit and import again.',
+    message: 'A spreadsheet to edit and import again.',
     venues: { title: 'Export venues', hint: 'With their hours and access' },
     events: { title: 'Export events', hint: 'Drafts and past dates too' },
   },
@@ -46,7 +46,7 @@ export const imports = {
     unreadableTitle: 'This file can’t be imported',
     expired: 'This upload is more than a day old. Choose the file again.',
     chooseAnother: 'Choose another file',
-    noRows: 'There are no rows below the headings. Choose another file.',
+    noRows: 'It has no venues or events in it.',
   },
   encoding: {
     title: 'Where was this file saved?',

@@ -42,7 +42,6 @@ export function CountsCard({ fileName, report }: { fileName: string; report: Imp
         ))}
       </View>
       <TagList tags={additions} />
-      {rowCount === 0 && <Text color="textSecondary">{t('imports.preview.noRows')}</Text>}
     </Card>
   );
 }

@@ -51,7 +51,7 @@ export function ImportPreview({
   const report = preview.data;
   const header = <AppBar title={t('imports.preview.title')} />;
 
-  if (!report) {
+  if (!report || (report.rows.length === 0 && report.problemCount === 0)) {
     return (
       <Screen header={header}>
         <PreviewFallback preview={preview} onChange={settingsProps.onChange} />

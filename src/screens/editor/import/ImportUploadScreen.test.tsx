@@ -124,6 +124,12 @@ describe('the preview', () => {
     expect(screen.getByRole('button', { name: 'Choose another file' })).toBeOnTheScreen();
   });
 
+  test('offers another file when there are no rows', async () => {
+    await renderUpload({ [PREVIEW]: buildReport({ created: 0 }, { rows: [] }) });
+
+    expect(await screen.findByRole('button', { name: 'Choose another file' })).toBeOnTheScreen();
+  });
+
   test('cannot be applied when nothing would change', async () => {
     await renderUpload({ [PREVIEW]: buildReport({ created: 0, unchanged: 2 }) });
 

@@ -17,22 +17,22 @@ interface PreviewFallbackProps extends Pick<SettingsProps, 'onChange'> {
   preview: QueryState<unknown>;
 }
 
-/** What the preview shows while it has no report. */
+/** What the preview shows while it has no report, or a report without rows. */
 export function PreviewFallback({ preview, onChange }: PreviewFallbackProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { error } = preview;
+  const { data, error } = preview;
 
   function renderState() {
     if (error instanceof ApiError && error.code === 'encoding_required') {
       return <EncodingQuestion message={error.detail} onChange={onChange} />;
     }
-    if (isFileError(error)) {
+    if (data || isFileError(error)) {
       return (
         <EmptyState
           icon="document-outline"
           title={t('imports.preview.unreadableTitle')}
-          message={getImportErrorMessage(error)}
+          message={data ? t('imports.preview.noRows') : getImportErrorMessage(error)}
           action={{ label: t('imports.preview.chooseAnother'), onPress: () => navigation.goBack() }}
         />
       );
