@@ -10,13 +10,12 @@ import { radii, spacing, useTheme } from '../../../styles/theme';
 import { joinDetails } from '../../../utils/text';
 import { RowText } from '../shared/RowText';
 
-import { OUTCOME_TONES, OUTCOMES, type Outcome } from './outcomes';
+import { countRows, OUTCOME_TONES, OUTCOMES, type Outcome } from './outcomes';
 
 /** The file, and the number of its rows with each outcome. */
 export function CountsCard({ fileName, report }: { fileName: string; report: ImportReport }) {
   const { t } = useTranslation();
   const { counts, format } = report;
-  const rowCount = OUTCOMES.reduce((sum, outcome) => sum + counts[outcome], 0);
   const additions = (['createdVenues', 'siteListings'] as const)
     .filter((name) => counts[name] > 0)
     .map((name) => ({
@@ -32,7 +31,7 @@ export function CountsCard({ fileName, report }: { fileName: string; report: Imp
           title={fileName}
           details={joinDetails([
             format.toUpperCase(),
-            t('imports.preview.rowCount', { count: rowCount }),
+            t('imports.preview.rowCount', { count: countRows(report) }),
           ])}
         />
       </View>

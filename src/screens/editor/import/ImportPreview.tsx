@@ -18,6 +18,7 @@ import { PreviewFallback } from './PreviewFallback';
 import { ProblemsSection } from './ProblemsSection';
 import { RowsSection } from './RowsSection';
 import { getImportErrorMessage } from './errorMessage';
+import { countRows } from './outcomes';
 import { toImportOptions, type SettingsProps } from './settings';
 
 interface ImportPreviewProps extends SettingsProps {
@@ -51,7 +52,7 @@ export function ImportPreview({
   const report = preview.data;
   const header = <AppBar title={t('imports.preview.title')} />;
 
-  if (!report || (report.rows.length === 0 && report.problemCount === 0)) {
+  if (!report || (countRows(report) === 0 && report.problemCount === 0)) {
     return (
       <Screen header={header}>
         <PreviewFallback preview={preview} onChange={settingsProps.onChange} />

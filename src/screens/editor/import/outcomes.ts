@@ -12,3 +12,7 @@ export const OUTCOME_TONES: Record<Outcome, ToneName> = {
   duplicate: 'warning',
   refused: 'error',
 };
+
+export function countRows({ counts }: Schemas['ImportReport']): number {
+  return OUTCOMES.reduce((sum, outcome) => sum + counts[outcome], 0);
+}
