@@ -31,6 +31,7 @@ test('the event list, form and preview are accessible', async ({ app, page }) =>
   await getCard(page, 'Events').click();
   await page.getByRole('checkbox').click();
   await app.expectAccessible();
+  await page.getByRole('checkbox').click();
   await getCard(page, 'Patterns').click();
   await addPhoto(page, 'A length of silk');
   await app.expectAccessible();
