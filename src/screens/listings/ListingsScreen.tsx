@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   getSectionPage,
@@ -81,7 +80,7 @@ export function ListingsScreen() {
       <ScrollPage
         key={JSON.stringify(criteria)}
         onRefresh={query.refetch}
-        contentContainerStyle={styles.page}
+        contentContainerStyle={{ paddingTop: 0 }}
       >
         {query.data ? (
           <SectionPreviews listings={query.data} />
@@ -92,5 +91,3 @@ export function ListingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ page: { paddingTop: spacing.xs } });
