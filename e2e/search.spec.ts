@@ -18,6 +18,22 @@ test('searching a postcode centres the map on its coordinates', async ({ app, pa
     .toBeLessThan(10);
 });
 
+test('searching a postcode uncovers the map under an expanded Venue list', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await page.getByRole('button', { name: 'Expand the list' }).click();
+  await expect(page.getByRole('button', { name: 'Collapse the list' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('searchbox').fill('se10');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: 'Expand the list' })).toBeInViewport();
+});
+
 test('searching an invalid postcode shows "Postcode not found"', async ({ app, page }) => {
   await app.launch();
 

@@ -44,6 +44,8 @@ export function NearbySheet({ query, layout, onChangeDate }: NearbySheetProps) {
 
   return (
     <VenueSheet
+      // A postcode search opens a new, collapsed sheet, so that the map shows the postcode.
+      key={postcode}
       title={count > 0 ? countLabel : t('map.list.title')}
       subtitle={joinDetails([
         postcode ? t('map.list.withinOf', { radius, postcode }) : t('map.list.within', { radius }),

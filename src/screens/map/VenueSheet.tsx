@@ -130,7 +130,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inputBorder,
   },
-  header: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   headerContent: {
     flex: 1,
     flexDirection: 'row',
@@ -144,5 +149,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
-  list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
 }));
