@@ -40,6 +40,9 @@ func ExpandSeries(template model.Event, repeat Repeat) ([]model.Event, error) {
 		occurrence.StartDate, occurrence.EndDate = startDate, startDate.AddDays(template.CountDays()-1)
 		occurrences[index] = occurrence
 	}
+	if lastDate := occurrences[len(occurrences)-1].EndDate; lastDate.After(model.MaxStoredDate) {
+		return nil, model.NewFieldError("repeat.until", "must let the series end by %s", model.MaxStoredDate)
+	}
 	occurrences[0].ID = template.ID
 	return occurrences, nil
 }

@@ -88,6 +88,7 @@ func TestExpandSeriesRefusesAnImpossibleSeries(t *testing.T) {
 		"367 dates":       {newTemplate(friday, 1), editing.Repeat{Weekdays: everyWeekday, Until: friday.AddDays(366)}, "at most 366"},
 		"no date":         {newTemplate(friday, 1), editing.Repeat{Weekdays: fridays, Until: friday.AddDays(-1)}, "repeat.until"},
 		"overlapping run": {newTemplate(friday, 8), editing.Repeat{Weekdays: fridays, Until: friday.AddDays(7)}, "endDate"},
+		"after 2199":      {newTemplate(model.MaxStoredDate, 1), editing.Repeat{Weekdays: fridays, Until: model.MaxStoredDate.AddDays(7)}, "end by"},
 		"site":            {site, editing.Repeat{Weekdays: fridays, Until: friday}, "always on"},
 	} {
 		_, err := editing.ExpandSeries(testCase.template, testCase.repeat)

@@ -12,7 +12,7 @@ const secondsPerDay = 24 * 60 * 60
 // The range of the dates that a record may have.
 var (
 	minStoredDate = NewDate(1900, time.January, 1)
-	maxStoredDate = NewDate(2199, time.December, 31)
+	MaxStoredDate = NewDate(2199, time.December, 31)
 )
 
 // Date is a calendar date without a time zone. Dates are comparable with ==.

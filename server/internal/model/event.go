@@ -102,7 +102,7 @@ func NewEvent() Event {
 // GetRunDates returns the dates on which the event is on while published: every date for a site.
 func (event *Event) GetRunDates() DateRange {
 	if event.Kind == KindSite {
-		return DateRange{First: minStoredDate, Last: maxStoredDate}
+		return DateRange{First: minStoredDate, Last: MaxStoredDate}
 	}
 	return DateRange{First: event.StartDate, Last: event.EndDate}
 }

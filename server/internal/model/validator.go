@@ -39,8 +39,8 @@ func (v *validator) checkOptionalURL(field, text string) {
 }
 
 func (v *validator) checkDateRange(field string, date Date) {
-	isInRange := !date.Before(minStoredDate) && !date.After(maxStoredDate)
-	v.check(isInRange, field, "must be from %s to %s", minStoredDate, maxStoredDate)
+	isInRange := !date.Before(minStoredDate) && !date.After(MaxStoredDate)
+	v.check(isInRange, field, "must be from %s to %s", minStoredDate, MaxStoredDate)
 }
 
 func checkOneOf[T comparable](v *validator, field string, value T, allowedValues []T) {
