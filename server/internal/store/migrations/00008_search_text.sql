@@ -13,3 +13,8 @@ RETURN regexp_replace(
 -- An update recomputes the generated columns. The result can differ only for text outside ASCII.
 UPDATE venues SET name = name WHERE name || other_names::text ~ '[^[:ascii:]]';
 UPDATE events SET title = title WHERE title ~ '[^[:ascii:]]';
+
+-- Every search reads a GIN index's whole list of pending entries, which takes 10 ms after an import of
+-- a few thousand rows. An automatic ANALYZE merges the list, so run one after any 500 changed rows.
+ALTER TABLE venues SET (autovacuum_analyze_threshold = 500, autovacuum_analyze_scale_factor = 0);
+ALTER TABLE events SET (autovacuum_analyze_threshold = 500, autovacuum_analyze_scale_factor = 0);
