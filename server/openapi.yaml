@@ -571,7 +571,7 @@ paths:
   /editor/photos:
     post:
       operationId: uploadPhoto
-      summary: Store a JPEG, PNG or WebP of up to 20 MB and 50 megapixels
+      summary: Store a JPEG, PNG or WebP of up to 20 MB, 50 megapixels and 65,535 pixels a side
       x-max-body-bytes: 20971520
       x-timeout-seconds: 120
       requestBody:
