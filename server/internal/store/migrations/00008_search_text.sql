@@ -1,5 +1,8 @@
 -- +goose Up
 
+-- Take the lock that store.EditCatalog takes first, or the updates could deadlock with a running replica's edit.
+SELECT FROM catalog_version FOR UPDATE;
+
 -- Gives the words of model.SplitName, with "the" kept, each after one space. The inner translate
 -- handles the characters that normalize or unaccent would turn into a space or a letter. The two
 -- ranges are symbols that [:punct:] omits in the C locale.
