@@ -111,3 +111,10 @@ func TestConcurrentRetriesOnTwoReplicasGetOneAnswer(t *testing.T) {
 		}
 	})
 }
+
+func TestCreateRefusesTheNilUUID(t *testing.T) {
+	t.Parallel()
+	runCreateCases(t, func(_ *testing.T, h *apitest.Harness, create createCase) {
+		h.Editor().Post(create.path, mergeObjects(create.body, apitest.Object{"id": uuid.Nil})).RequireFieldError("id")
+	})
+}

@@ -123,6 +123,7 @@ func (event *Event) CountDays() int { return event.StartDate.DaysUntil(event.End
 // Validate checks every field that needs no other record.
 func (event *Event) Validate() error {
 	var v validator
+	v.checkID(event.ID)
 	v.checkText("externalId", event.ExternalID, maxExternalIDLength)
 	v.checkRequiredText("title", event.Title, 150)
 	checkOneOf(&v, "kind", event.Kind, EventKinds)

@@ -51,6 +51,7 @@ func (item *NewsItem) EndAt(now time.Time) {
 // Validate checks every field.
 func (item *NewsItem) Validate() error {
 	var v validator
+	v.checkID(item.ID)
 	v.checkRequiredText("title", item.Title, 100)
 	v.checkText("body", item.Body, maxDescriptionLength)
 	v.checkDateRange("activeFrom", ToLondonDate(item.ActiveFrom))

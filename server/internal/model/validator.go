@@ -7,6 +7,8 @@ import (
 	"strings"
 	"unicode"
 	"unicode/utf8"
+
+	"github.com/google/uuid"
 )
 
 const maxURLLength = 2000
@@ -21,6 +23,9 @@ func (v *validator) check(isValid bool, field, format string, args ...any) {
 		v.fieldErrors = append(v.fieldErrors, FieldError{Field: field, Message: fmt.Sprintf(format, args...)})
 	}
 }
+
+// checkID refuses uuid.Nil, which means "no record" to the importer and to GORM.
+func (v *validator) checkID(id uuid.UUID) { v.check(id != uuid.Nil, "id", "must not be the nil UUID") }
 
 // checkText refuses text that is too long or that PostgreSQL cannot store.
 func (v *validator) checkText(field, text string, maxLength int) {

@@ -87,6 +87,7 @@ func NewVenue() Venue {
 // Validate checks every field except the position and postcode, which need the postcode table.
 func (venue *Venue) Validate() error {
 	var v validator
+	v.checkID(venue.ID)
 	v.checkText("externalId", venue.ExternalID, maxExternalIDLength)
 	v.checkRequiredText("name", venue.Name, maxVenueNameLength)
 	v.check(len(venue.OtherNames) <= maxOtherNameCount, "otherNames", "must be at most %d names", maxOtherNameCount)
