@@ -230,6 +230,16 @@ func TestARefusedRecipientIsAFieldErrorForKnownAndUnknownAddresses(t *testing.T)
 	assert.Equal(t, known.RequireProblem(http.StatusBadRequest), unknown.RequireProblem(http.StatusBadRequest))
 }
 
+func TestTheReplyThatRefusesARecipientIsLogged(t *testing.T) {
+	t.Parallel()
+	h := apitest.New(t)
+	h.Mail.SetFault(smtpfake.Fault{Stage: smtpfake.StageRecipient, ReplyCode: 550})
+
+	postCodeRequest(h.Guest(), signInEmail).RequireFieldError("email")
+
+	assert.Regexp(t, "550.*Injected fault", h.Logs.String())
+}
+
 func TestARefusalToRelayIsAMailOutage(t *testing.T) {
 	t.Parallel()
 	h := apitest.New(t)

@@ -41,7 +41,7 @@ func New(config Config, database *store.Store, now func() time.Time, logger *slo
 	}
 	app := &App{
 		Store:      database,
-		Auth:       &auth.Service{Store: database, Mailer: mailer, Secret: []byte(config.JWTSecret), Now: now},
+		Auth:       &auth.Service{Store: database, Mailer: mailer, Secret: []byte(config.JWTSecret), Now: now, Logger: logger},
 		Dispatcher: reminder.NewDispatcher(database, mailer, logger),
 		catalog:    catalog.NewCache(database),
 		imports:    importer.NewUploads(database, now),

@@ -6,6 +6,7 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"errors"
+	"log/slog"
 	"time"
 
 	"hereabouts/server/internal/mail"
@@ -18,6 +19,7 @@ type Service struct {
 	Mailer *mail.Mailer
 	Secret []byte // Signs session tokens and keys every HMAC.
 	Now    func() time.Time
+	Logger *slog.Logger
 }
 
 // computeHMAC returns the keyed hash of value. purpose keeps the hashes of different uses distinct.

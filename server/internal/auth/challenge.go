@@ -109,6 +109,8 @@ func (s *Service) sendSignInEmail(ctx context.Context, email, code, linkToken st
 	case err == nil:
 		return nil
 	case mail.IsUndeliverableAddress(err):
+		// Without an enhanced status, a refusal to relay looks the same, and only the reply's text tells them apart.
+		s.Logger.WarnContext(ctx, "sign-in address refused", "error", err)
 		return model.NewFieldError("email", "cannot receive email")
 	case mail.IsRefusal(err):
 		return fmt.Errorf("%w: %w", model.NewError(model.CodeMailUnavailable, "the mail provider refused the message"), err)
