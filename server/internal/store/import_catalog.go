@@ -58,7 +58,8 @@ func (s *Store) VisitVenueKeys(ctx context.Context, visit func(VenueKeys)) error
 // ListVenuesByID returns the venues, archived or not, by name.
 func (s *Store) ListVenuesByID(ctx context.Context, ids []uuid.UUID) ([]model.Venue, error) {
 	venues := make([]model.Venue, 0, len(ids))
-	err := s.db.WithContext(ctx).Where("id = ANY(?)", toArrayParameter(ids)).Order("name, id").Find(&venues).Error
+	err := s.db.WithContext(ctx).Scopes(useCustomPlan).
+		Where("id = ANY(?)", toArrayParameter(ids)).Order("name, id").Find(&venues).Error
 	return venues, translateError(err)
 }
 
@@ -69,7 +70,7 @@ func (s *Store) LookUpEvents(ctx context.Context, lookup EventLookup) (events []
 		venueIDs[index], startDates[index] = start.VenueID, start.Date.UTCMidnight()
 	}
 	// Each branch reads one index. U+10FFFF sorts after every other character.
-	err = s.db.WithContext(ctx).Where(`id IN (
+	err = s.db.WithContext(ctx).Scopes(useCustomPlan).Where(`id IN (
 		SELECT unnest(?::uuid[])
 		UNION ALL
 		SELECT id FROM events WHERE external_id <> '' AND external_id COLLATE "C" = ANY(?::text[])
@@ -92,7 +93,7 @@ func (s *Store) ListUnlistedVenues(ctx context.Context, ids []uuid.UUID, today m
 		ID      uuid.UUID
 		HasSite bool
 	}
-	err := s.db.WithContext(ctx).Table("venues").
+	err := s.db.WithContext(ctx).Scopes(useCustomPlan).Table("venues").
 		Select("id, EXISTS (SELECT FROM events WHERE venue_id = venues.id AND kind = 'site') AS has_site").
 		Where("id = ANY(?)", toArrayParameter(ids)).Where(isUnlistedVenue, today).Find(&rows).Error
 	hasSiteByID := make(map[uuid.UUID]bool, len(rows))
