@@ -39,7 +39,7 @@ func (s *Store) ReadCatalog(
 
 		events := selectUnendedEvents(tx, minEndDate)
 		if !changes.IsFull {
-			events = events.Scopes(useCustomPlan).Where("venue_id = ANY(?)", toArrayParameter(changes.VenueIDs))
+			events = events.Where("venue_id = ANY(?)", toArrayParameter(changes.VenueIDs))
 		}
 		return streamEvents(events, visitEvent)
 	}, options))
@@ -57,7 +57,7 @@ func readCatalogChanges(tx *gorm.DB, sinceVersion int64) (changes CatalogChanges
 		if err != nil {
 			return changes, err
 		}
-		venues = venues.Scopes(useCustomPlan).Where("id = ANY(?)", toArrayParameter(changes.VenueIDs))
+		venues = venues.Where("id = ANY(?)", toArrayParameter(changes.VenueIDs))
 	}
 	err = venues.Find(&changes.Venues).Error
 	return changes, err

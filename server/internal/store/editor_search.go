@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"hereabouts/server/internal/model"
@@ -24,5 +25,12 @@ func filterByWordPrefixes(query *gorm.DB, text string) *gorm.DB {
 		// to_search_text adds the leading space and removes every wildcard.
 		query = query.Where("search_text LIKE '%' || rtrim(to_search_text(?)) || '%'", term)
 	}
+	return query
+}
+
+// useCustomPlan is a scope that has PostgreSQL plan the query for its own parameter values, where a
+// prepared statement could reuse a plan with the wrong index. pgx reads the mode from the first argument.
+func useCustomPlan(query *gorm.DB) *gorm.DB {
+	query.Statement.Vars = []any{pgx.QueryExecModeCacheDescribe}
 	return query
 }

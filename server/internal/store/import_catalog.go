@@ -58,8 +58,7 @@ func (s *Store) VisitVenueKeys(ctx context.Context, visit func(VenueKeys)) error
 // ListVenuesByID returns the venues, archived or not, by name.
 func (s *Store) ListVenuesByID(ctx context.Context, ids []uuid.UUID) ([]model.Venue, error) {
 	venues := make([]model.Venue, 0, len(ids))
-	err := s.db.WithContext(ctx).Scopes(useCustomPlan).
-		Where("id = ANY(?)", toArrayParameter(ids)).Order("name, id").Find(&venues).Error
+	err := s.db.WithContext(ctx).Where("id = ANY(?)", toArrayParameter(ids)).Order("name, id").Find(&venues).Error
 	return venues, translateError(err)
 }
 
@@ -70,7 +69,7 @@ func (s *Store) LookUpEvents(ctx context.Context, lookup EventLookup) (events []
 		venueIDs[index], startDates[index] = start.VenueID, start.Date.UTCMidnight()
 	}
 	// Each branch reads one index. U+10FFFF sorts after every other character.
-	err = s.db.WithContext(ctx).Scopes(useCustomPlan).Where(`id IN (
+	err = s.db.WithContext(ctx).Where(`id IN (
 		SELECT unnest(?::uuid[])
 		UNION ALL
 		SELECT id FROM events WHERE external_id <> '' AND external_id COLLATE "C" = ANY(?::text[])
@@ -87,15 +86,20 @@ func (s *Store) LookUpEvents(ctx context.Context, lookup EventLookup) (events []
 	return events, translateError(err)
 }
 
-// ListUnlistedVenues returns, for each of the venues that has nothing listed, whether it has a site event.
+// ListUnlistedVenues returns, for each of the venues that has nothing listed, archived or not, whether
+// it has a site event.
 func (s *Store) ListUnlistedVenues(ctx context.Context, ids []uuid.UUID, today model.Date) (map[uuid.UUID]bool, error) {
 	var rows []struct {
 		ID      uuid.UUID
 		HasSite bool
 	}
-	err := s.db.WithContext(ctx).Scopes(useCustomPlan).Table("venues").
-		Select("id, EXISTS (SELECT FROM events WHERE venue_id = venues.id AND kind = 'site') AS has_site").
-		Where("id = ANY(?)", toArrayParameter(ids)).Where(isUnlistedVenue, today).Find(&rows).Error
+	// Each subquery is one index lookup. For a join, as in isUnlistedVenue, the planner can choose a
+	// quadratic loop while its statistics are from before a large import.
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT id, EXISTS (SELECT FROM events WHERE venue_id = venue.id AND kind = 'site') AS has_site
+		FROM unnest(?::uuid[]) AS venue (id)
+		WHERE (SELECT last_starts_at FROM venue_listings WHERE venue_id = venue.id) < ?::date`,
+		toArrayParameter(ids), today).Scan(&rows).Error
 	hasSiteByID := make(map[uuid.UUID]bool, len(rows))
 	for _, row := range rows {
 		hasSiteByID[row.ID] = row.HasSite
