@@ -4,20 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Event } from '../../api/types';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles/theme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { PullToRefresh } from '../feedback/PullToRefresh';
 import { ListingImage, type ListingPicture } from '../listings/ListingImage';
+import { SeriesRow } from '../listings/SeriesRow';
 import { BrandGradient } from '../primitives/BrandGradient';
 import { Text } from '../primitives/Text';
 
 import { BackButton, MAX_TITLE_SCALE } from './AppBar';
-import { usePageStyle } from './usePageStyle';
 
 /** Keeps the title and the first facts in view on a short phone. */
 const MAX_COVER_FRACTION = 0.32;
 /** Keeps the bar's `inputRange` ascending in a split-screen window; `interpolate` throws otherwise. */
 const MIN_COVER_HEIGHT = 120;
+
+interface EventSection {
+  key: string;
+  header: ReactNode;
+  data: Event[];
+}
 
 interface DetailScreenProps {
   /** Shown in the app bar once the cover has scrolled away. */
@@ -31,6 +38,10 @@ interface DetailScreenProps {
   updatedAt?: number;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
+  /** A venue's events, virtualised below `children`. */
+  sections?: EventSection[];
+  /** The content below `sections`. */
+  listFooter?: ReactNode;
 }
 
 /** The frame of a venue or event: a cover, a rounded panel over it, and a bar that fades in. */
@@ -42,12 +53,13 @@ export function DetailScreen({
   updatedAt,
   onRefresh,
   children,
+  sections = [],
+  listFooter,
 }: DetailScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
-  const pageStyle = usePageStyle();
+  const { top, bottom } = useSafeAreaInsets();
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const maxCoverHeight = useWindowDimensions().height * MAX_COVER_FRACTION;
   const coverHeight = Math.max(MIN_COVER_HEIGHT, Math.min(sizes.cover, maxCoverHeight));
@@ -78,7 +90,7 @@ export function DetailScreen({
         </Animated.View>
         {actions}
       </View>
-      <Animated.ScrollView
+      <Animated.SectionList<Event, EventSection>
         style={styles.fill}
         scrollEventThrottle={16}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
@@ -87,20 +99,35 @@ export function DetailScreen({
         refreshControl={
           onRefresh && <PullToRefresh onRefresh={onRefresh} progressViewOffset={top} />
         }
-      >
-        <ListingImage picture={picture} size="cover" style={{ height: coverHeight + top }} />
-        <View style={styles.panel}>
-          <OfflineBanner updatedAt={updatedAt} />
-          <View style={pageStyle}>
-            {children}
+        ListHeaderComponent={
+          <>
+            <ListingImage picture={picture} size="cover" style={{ height: coverHeight + top }} />
+            <View style={styles.panel}>
+              <OfflineBanner updatedAt={updatedAt} />
+              <View style={[styles.block, styles.firstBlock]}>{children}</View>
+            </View>
+          </>
+        }
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        keyExtractor={({ id }) => id}
+        renderSectionHeader={({ section }) => <View style={styles.block}>{section.header}</View>}
+        renderItem={({ item }) => (
+          <View style={styles.block}>
+            <SeriesRow event={item} showVenue={false} />
+          </View>
+        )}
+        ListFooterComponent={
+          <View style={[styles.block, { paddingBottom: spacing.md + bottom }]}>
+            {listFooter}
             {credit ? (
               <Text variant="meta" color="textSecondary">
                 {t('catalog.photoCredit', { credit })}
               </Text>
             ) : null}
           </View>
-        </View>
-      </Animated.ScrollView>
+        }
+      />
       {footer}
     </View>
   );
@@ -122,6 +149,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+  block: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  firstBlock: { paddingTop: spacing.lg },
   panel: {
     overflow: 'hidden',
     marginTop: -radii.sheet,

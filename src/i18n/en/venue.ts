@@ -11,7 +11,6 @@ export const venue = {
   offlineWeekOnly: 'Only the next 7 days are on your phone. Reconnect to see more.',
   seeUpcoming: 'See what’s coming up',
   seeNearby: 'See what’s on nearby',
-  showMore: 'Show more',
   archived: 'This venue is no longer listed on Hereabouts.',
   openingHours: 'Opening hours',
   todayHours: 'Today: {{times}}',

@@ -32,6 +32,14 @@ it('lists current and upcoming events on separate tabs', async () => {
   expect(screen.queryByText('Silk')).toBeNull();
 });
 
+it('mounts only the first rows of hundreds of events', async () => {
+  await openVenue({
+    currentEvents: Array.from({ length: 300 }, () => buildEvent({ title: 'Talk' })),
+  });
+
+  expect(screen.getAllByText('Talk').length).toBeLessThanOrEqual(10);
+});
+
 it('shows a series as one row that expands to its other dates', async () => {
   const seriesId = createId();
   const occurrences = ['2027-01-15', '2027-01-22', '2027-01-29'].map((date) =>

@@ -8,10 +8,8 @@ import { useLondonNow } from '../../components/useLondonNow';
 import { formatDay } from '../../utils/dates';
 import { getHoursStatus } from '../../utils/openingHours';
 
-import { EventList } from './EventList';
-
-/** What is on at the venue on a search `date` other than today. */
-export function SearchDateEvents({ venue, date }: { venue: VenueDetail; date: string }) {
+/** The heading of the venue's events on a search `date` other than today. */
+export function SearchDateHeader({ venue, date }: { venue: VenueDetail; date: string }) {
   const { t } = useTranslation();
   const now = useLondonNow();
   const hoursStatus = getHoursStatus(venue.searchDateHours, now);
@@ -19,11 +17,9 @@ export function SearchDateEvents({ venue, date }: { venue: VenueDetail; date: st
     <>
       <SectionHeader title={t('venue.onDate', { date: formatDay(date, now.date) })} />
       <TagList tags={hoursStatus ? [hoursStatus] : []} />
-      <EventList events={venue.searchDateEvents} />
       {venue.searchDateEvents.length === 0 && (
         <Text color="textSecondary">{t('venue.nothingOnDate')}</Text>
       )}
-      <SectionHeader title={t('venue.allListings')} />
     </>
   );
 }

@@ -14,15 +14,11 @@ import { useSearchStore } from '../../stores/searchState';
 import { collapseSeries } from '../../utils/series';
 import { joinDetails } from '../../utils/text';
 
-import { EventList } from './EventList';
-
-interface VenueEventTabsProps {
-  venue: VenueDetail;
-  query: ReturnType<typeof useVenue>;
-}
-
-/** The "On now" and "Coming up" tabs, which are always relative to today. */
-export function VenueEventTabs({ venue, query }: VenueEventTabsProps) {
+/**
+ * The "On now" and "Coming up" tabs, which are always relative to today. Returns the tab bar, the
+ * selected tab's events, and the notice that follows them when they are incomplete or absent.
+ */
+export function useEventTabs(venue: VenueDetail, query: ReturnType<typeof useVenue>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const searchAround = useSearchStore((state) => state.searchAround);
@@ -50,23 +46,27 @@ export function VenueEventTabs({ venue, query }: VenueEventTabsProps) {
       ? { label: t('venue.seeUpcoming'), onPress: () => setTab('comingUp') }
       : { label: t('venue.seeNearby'), onPress: searchNearby };
 
-  return (
-    <>
-      <SegmentedTabs tabs={tabs} value={tab} onChange={setTab} />
-      <EventList key={tab} events={eventsByTab[tab]} />
-      {!isComplete[tab] && isOnline && (
+  function renderNotice() {
+    if (!isComplete[tab]) {
+      return isOnline ? (
         <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
-      )}
-      {!isComplete[tab] && !isOnline && (
+      ) : (
         <Notice icon="cloud-offline-outline" message={t('venue.offlineWeekOnly')} />
-      )}
-      {isComplete[tab] && eventsByTab[tab].length === 0 && (
-        <EmptyState
-          icon="calendar-outline"
-          message={t(tab === 'onNow' ? 'venue.nothingNow' : 'venue.nothingUpcoming')}
-          action={emptyAction}
-        />
-      )}
-    </>
-  );
+      );
+    }
+    if (eventsByTab[tab].length > 0) return null;
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        message={t(tab === 'onNow' ? 'venue.nothingNow' : 'venue.nothingUpcoming')}
+        action={emptyAction}
+      />
+    );
+  }
+
+  return {
+    tabBar: <SegmentedTabs tabs={tabs} value={tab} onChange={setTab} />,
+    events: eventsByTab[tab],
+    notice: renderNotice(),
+  };
 }
