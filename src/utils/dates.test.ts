@@ -56,23 +56,23 @@ it('measures the days that were added, across clock changes', () => {
 });
 
 it('shows the year of a day only outside the current year', () => {
-  expect(formatDay('2027-03-15', '2027-01-10')).toBe('Mon 15 Mar');
-  expect(formatDay('2028-01-03', '2027-01-10')).toBe('Mon 3 Jan 2028');
+  expect(formatDay('2027-03-15', '2027-01-10')).toBe('Mon 15\u00A0Mar');
+  expect(formatDay('2028-01-03', '2027-01-10')).toBe('Mon 3\u00A0Jan 2028');
 });
 
 it.each([
   ['2027-01-10', 'Today'],
   ['2027-01-11', 'Tomorrow'],
-  ['2027-01-12', 'Tue 12 Jan'],
+  ['2027-01-12', 'Tue 12\u00A0Jan'],
 ])('names %s "%s" on 10 January', (date, expected) => {
   expect(formatRelativeDay(date, '2027-01-10')).toBe(expected);
 });
 
 it.each([
-  ['2027-05-14', '2027-05-14', 'Fri 14 May 2027'],
-  ['2027-05-14', '2027-05-16', '14–16 May 2027'],
-  ['2027-05-14', '2027-06-02', '14 May – 2 Jun 2027'],
-  ['2026-10-03', '2027-01-17', '3 Oct 2026 – 17 Jan 2027'],
+  ['2027-05-14', '2027-05-14', 'Fri 14\u00A0May 2027'],
+  ['2027-05-14', '2027-05-16', '14–16\u00A0May 2027'],
+  ['2027-05-14', '2027-06-02', '14\u00A0May – 2\u00A0Jun 2027'],
+  ['2026-10-03', '2027-01-17', '3\u00A0Oct 2026 – 17\u00A0Jan 2027'],
 ])('formats %s to %s as "%s"', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);
 });

@@ -8,6 +8,8 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+/** A no-break space keeps the day on the same line as its month. */
+const DAY_MONTH_FORMAT = 'D\u00A0MMM';
 export const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -71,17 +73,17 @@ function formatWithYear(date: string, format: string, today?: string): string {
 
 /** Formats as "Sun 10 Jan", with the year when it differs from that of `today`. */
 export function formatDay(date: string, today?: string): string {
-  return formatWithYear(date, 'ddd D MMM', today);
+  return formatWithYear(date, `ddd ${DAY_MONTH_FORMAT}`, today);
 }
 
 /** Formats as "10 Jan", with the year when it differs from that of `today`. */
 export function formatShortDate(date: string, today?: string): string {
-  return formatWithYear(date, 'D MMM', today);
+  return formatWithYear(date, DAY_MONTH_FORMAT, today);
 }
 
 /** Formats as "Sun 10 Jan 2027". */
 export function formatFullDate(date: string): string {
-  return dayjs.utc(date).format('ddd D MMM YYYY');
+  return dayjs.utc(date).format(`ddd ${DAY_MONTH_FORMAT} YYYY`);
 }
 
 /** Formats as "Today", "Tomorrow" or "Tue 12 Jan". */
@@ -97,7 +99,9 @@ export function formatRelativeDay(date: string, today: string): string {
 export function formatDateRange(startDate: string, endDate: string, today?: string): string {
   if (startDate === endDate) return formatFullDate(startDate);
   const start = dayjs.utc(startDate);
-  const end = today ? formatShortDate(endDate, today) : dayjs.utc(endDate).format('D MMM YYYY');
+  const end = today
+    ? formatShortDate(endDate, today)
+    : dayjs.utc(endDate).format(`${DAY_MONTH_FORMAT} YYYY`);
   if (startDate.slice(0, 7) === endDate.slice(0, 7)) return `${start.format('D')}–${end}`;
   return `${formatShortDate(startDate, endDate)} – ${end}`;
 }

@@ -54,14 +54,17 @@ describe('getEventStatusLabel', () => {
 it.each([
   [{ kind: 'site' as const }, 'Always on'],
   [{ ...oneDay, startTime: '19:30' }, 'Today, 19:30'],
-  [{ endDate: '2027-06-20' }, 'Until 20 Jun'],
-  [{ endDate: '2027-06-20', startTime: '10:00' }, 'Until 20 Jun'],
-  [{ endDate: '2027-06-20', startTime: '18:00' }, '18:00 · Until 20 Jun'],
-  [{ endDate: '2027-06-20', startTime: '14:30', kind: 'event' as const }, '14:30 · Until 20 Jun'],
-  [{ endDate: '2028-02-01' }, 'Until 1 Feb 2028'],
-  [{ startDate: '2027-07-01', endDate: '2027-08-30' }, '1 Jul – 30 Aug'],
-  [{ startDate: '2027-07-01', endDate: '2027-07-05' }, '1–5 Jul'],
-  [{ endDate: '2027-03-14' }, 'Ended 14 Mar'],
+  [{ endDate: '2027-06-20' }, 'Until 20\u00A0Jun'],
+  [{ endDate: '2027-06-20', startTime: '10:00' }, 'Until 20\u00A0Jun'],
+  [{ endDate: '2027-06-20', startTime: '18:00' }, '18:00 · Until 20\u00A0Jun'],
+  [
+    { endDate: '2027-06-20', startTime: '14:30', kind: 'event' as const },
+    '14:30 · Until 20\u00A0Jun',
+  ],
+  [{ endDate: '2028-02-01' }, 'Until 1\u00A0Feb 2028'],
+  [{ startDate: '2027-07-01', endDate: '2027-08-30' }, '1\u00A0Jul – 30\u00A0Aug'],
+  [{ startDate: '2027-07-01', endDate: '2027-07-05' }, '1–5\u00A0Jul'],
+  [{ endDate: '2027-03-14' }, 'Ended 14\u00A0Mar'],
 ])('formats the schedule %j as "%s"', (fields, expected) => {
   expect(formatEventSchedule(buildEvent(fields), '2027-06-12')).toBe(expected);
 });

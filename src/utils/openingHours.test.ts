@@ -45,7 +45,7 @@ describe('getHoursStatus', () => {
 
   it('names the date of a one-off closure', () => {
     const hours = buildHours({ date: '2027-12-25', periods: [], isException: true });
-    expect(getLabelAt('12:00', hours)).toBe('Closed on 25 Dec');
+    expect(getLabelAt('12:00', hours)).toBe('Closed on 25\u00A0Dec');
   });
 
   it('gives the whole day’s hours for a later date', () => {
@@ -135,8 +135,8 @@ describe('timetable', () => {
       { date: '2027-05-31', ...DAYTIME },
     ];
     expect(listHoursExceptions({ weekly: [], exceptions }, MONDAY)).toEqual([
-      { days: '31 May', times: '10:00–17:45' },
-      { days: '25 Dec', times: 'Closed' },
+      { days: '31\u00A0May', times: '10:00–17:45' },
+      { days: '25\u00A0Dec', times: 'Closed' },
     ]);
   });
 });

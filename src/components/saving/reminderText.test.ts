@@ -7,7 +7,7 @@ const context = { today: TODAY, emailRemindersOn: true, isOnline: true };
 test('gives the next email in London time, across a clock change', () => {
   const item = buildSavedEvent({ reminder: 'end', nextEmailAt: '2027-04-10T07:00:00Z' });
 
-  expect(describeReminders(item, context)).toBe('Next email: Sat 10 Apr, 08:00');
+  expect(describeReminders(item, context)).toBe('Next email: Sat 10\u00A0Apr, 08:00');
 });
 
 test('says that a chosen reminder was skipped, after the next email', () => {

@@ -12,6 +12,7 @@ import { IconTile } from '../../../components/primitives/IconTile';
 import { useLondonNow } from '../../../components/useLondonNow';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatShortDate, getLondonDateTime } from '../../../utils/dates';
+import { preventLineBreaks } from '../../../utils/text';
 import { RowText } from '../shared/RowText';
 
 const STATE_TILES = {
@@ -23,7 +24,7 @@ const STATE_TILES = {
 /** Uses no-break spaces, so that a line wraps only between the window's start and end. */
 function formatInstant(instant: string, today: string): string {
   const { date, time } = getLondonDateTime(instant);
-  return `${formatShortDate(date, today)}, ${time}`.replaceAll(' ', '\u00a0');
+  return preventLineBreaks(`${formatShortDate(date, today)}, ${time}`);
 }
 
 export function NewsListScreen({ navigation }: ScreenProps<'EditorNews'>) {
