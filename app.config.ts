@@ -37,8 +37,9 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6CC5DF' },
     // The query cache holds the positions that were searched.
     allowBackup: false,
-    // Photos and files come from the system's pickers, which need no storage permission.
+    // The system's pickers need no storage permission, and its haptics no VIBRATE.
     blockedPermissions: [
+      'android.permission.VIBRATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,14 +1,19 @@
-import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { haptics } from './haptics';
 
+const mockPlayHaptic = jest.fn((_type: string) => Promise.reject(new Error('no vibration motor')));
+
 jest.mock('expo-haptics', () => ({
-  ImpactFeedbackStyle: { Light: 'light' },
-  impactAsync: jest.fn(() => Promise.reject(new Error('no vibration motor'))),
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: (style: string) => mockPlayHaptic(style),
+  performAndroidHapticsAsync: (type: string) => mockPlayHaptic(type),
 }));
 
-test('requests a light impact, and tolerates a device that cannot play it', () => {
+test('requests the platform’s light haptic, even on a device that cannot play it', () => {
   haptics.playLightImpact();
 
-  expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
+  expect(mockPlayHaptic.mock.calls).toEqual([
+    [Platform.OS === 'android' ? 'context-click' : 'light'],
+  ]);
 });
