@@ -49,7 +49,7 @@ export function WeekdayField<Values extends FieldValues>({
     <Field label={label} error={fieldState.error?.message}>
       <View role="group" aria-label={label} style={[styles.row, styles.week]}>
         {DAY_GROUPS.map((days) => (
-          <View key={days.join()} style={[styles.row, { flexGrow: days.length }]}>
+          <View key={days.join()} style={styles.row}>
             {days.map(renderToggle)}
           </View>
         ))}
@@ -62,7 +62,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   // Cancels the outer targets' padding, so that the toggles align with the other fields.
   week: { marginHorizontal: -TARGET_PADDING },
-  target: { flexGrow: 1, minWidth: sizes.touchTarget, padding: TARGET_PADDING },
+  // With `flexGrow`, Yoga would measure each group as a whole line and leave a blank one below.
+  target: { minWidth: sizes.touchTarget, padding: TARGET_PADDING },
   day: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
