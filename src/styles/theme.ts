@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -152,18 +151,9 @@ export const darkTheme: Theme = {
   },
 };
 
-function subscribeToAppearance(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-function getSystemTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
-}
-
 /** Returns the theme for the system's colour scheme. */
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getSystemTheme);
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
 /** Builds a style sheet once per theme and returns a hook that selects the current one. */
