@@ -67,6 +67,20 @@ test('keeps Wider area beside the title on a small phone', async ({ app, editor,
   expect(chipBox?.x).toBeGreaterThanOrEqual((titleBox?.x ?? NaN) + (titleBox?.width ?? NaN));
 });
 
+test('searches at the tapped point straight after launch on a small phone', async ({
+  app,
+  editor,
+  page,
+}) => {
+  await editor.createEvent((await editor.createVenue(getPositionNorth(400))).id);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+
+  await app.tapMap(TAPPED_POINT);
+
+  await expect(page.getByText('400 m from the pin')).toBeVisible();
+});
+
 test('shows both actions of the empty state on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.launch();

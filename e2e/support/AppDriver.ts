@@ -2,13 +2,23 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import type { DeviceLog, DeviceSettings } from '../../dev/fakeDevice';
-import { projectPosition, type Camera } from '../../dev/map/projection';
+import { projectPosition, type Camera, type Offset } from '../../dev/map/projection';
 import { SECURE_KEY_PREFIX } from '../../dev/previewWindow';
 import type { Session } from '../../src/api/types';
 import { SESSION_KEY } from '../../src/stores/session';
 import type { Coordinates } from '../../src/utils/distance';
 
 import { captureVariants, SETTLE_TIME_MS } from './screenshots';
+
+/** Taps at an offset from the map's origin unless `camera` is outdated, and reports whether it did. */
+function dispatchTap(map: Element, { x, y, camera }: Offset & { camera: string }): boolean {
+  if (map.getAttribute('data-camera') !== camera) return false;
+  const origin = map.firstElementChild?.getBoundingClientRect() ?? { x: 0, y: 0 };
+  const init = { bubbles: true, clientX: origin.x + x, clientY: origin.y + y };
+  map.dispatchEvent(new PointerEvent('pointerdown', init));
+  map.dispatchEvent(new PointerEvent('pointerup', init));
+  return true;
+}
 
 /** Operates the preview's stand-in device and map. Tests find everything else through `page`. */
 export class AppDriver {
@@ -65,13 +75,14 @@ export class AppDriver {
 
   /** Taps the map at exactly `position`, even where it is out of view or under a marker. */
   async tapMap(position: Coordinates) {
-    const offset = projectPosition(await this.getMapCamera(), position);
-    await this.getMap().evaluate((map, { x, y }) => {
-      const origin = map.firstElementChild?.getBoundingClientRect() ?? { x: 0, y: 0 };
-      const init = { bubbles: true, clientX: origin.x + x, clientY: origin.y + y };
-      map.dispatchEvent(new PointerEvent('pointerdown', init));
-      map.dispatchEvent(new PointerEvent('pointerup', init));
-    }, offset);
+    // A layout can refit the camera between the two calls, and the offset then points elsewhere.
+    await expect
+      .poll(async () => {
+        const camera = await this.getMapCamera();
+        const tap = { ...projectPosition(camera, position), camera: JSON.stringify(camera) };
+        return this.getMap().evaluate(dispatchTap, tap);
+      })
+      .toBe(true);
   }
 
   /** Confirms the open date or time picker with `YYYY-MM-DD` or `HH:MM`. */
