@@ -38,3 +38,13 @@ test('opens a linked event from a cold start, with the Map behind it', async ({
 
   await expect(page.getByRole('region', { name: 'Map of London' })).toBeVisible();
 });
+
+test('the crash screen scrolls to its button in a short window', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 240 });
+  await app.launchAndCrash();
+
+  await page.getByText('Something went wrong').hover();
+  await page.mouse.wheel(0, 1000);
+
+  await expect(page.getByRole('button', { name: 'Start again' })).toBeInViewport({ ratio: 1 });
+});

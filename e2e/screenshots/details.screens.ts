@@ -37,6 +37,11 @@ test('captures an archived venue', async ({ app, editor }) => {
   await app.captureScreen('venue-archived');
 });
 
+test('captures the crash screen', async ({ app }) => {
+  await app.launchAndCrash();
+  await app.captureScreen('crash');
+});
+
 test('captures Event detail', async ({ app, page, editor, server }) => {
   const { event } = await createMuseum(editor);
   await app.launch({ link: `events/${event.id}`, session: await server.signIn() });

@@ -49,6 +49,17 @@ export class AppDriver {
     await this.page.goto(`${this.previewUrl}/${link}`);
   }
 
+  /** Opens a venue whose response has no fields, which fails to render. */
+  async launchAndCrash() {
+    // The preview reports a crash as an uncaught error, which would fail the test.
+    await this.page.addInitScript(() =>
+      addEventListener('error', (event) => event.preventDefault()),
+    );
+    await this.page.route(`${this.apiBaseUrl}/venues/*`, (route) => route.fulfill({ json: {} }));
+    await this.launch({ link: `venues/${crypto.randomUUID()}` });
+    await this.page.getByRole('button', { name: 'Start again' }).waitFor();
+  }
+
   /** Changes connectivity, location or calendar access, before or after launch. */
   async setDevice(changes: Partial<DeviceSettings>) {
     Object.assign(this.deviceSettings, changes);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../components/feedback/EmptyState';
+import { ScrollPage } from '../components/layout/ScrollPage';
 import { createThemedStyles } from '../styles/theme';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
@@ -36,13 +37,15 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <SafeAreaView style={styles.screen}>
-      <EmptyState
-        icon="construct-outline"
-        title={t('errors.crash.title')}
-        message={t('errors.crash.message')}
-        action={{ label: t('errors.crash.restart'), onPress: onRestart }}
-      />
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <ScrollPage>
+        <EmptyState
+          icon="construct-outline"
+          title={t('errors.crash.title')}
+          message={t('errors.crash.message')}
+          action={{ label: t('errors.crash.restart'), onPress: onRestart }}
+        />
+      </ScrollPage>
     </SafeAreaView>
   );
 }
