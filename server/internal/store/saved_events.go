@@ -47,9 +47,14 @@ func (s *Store) ListSavedEventsOfUser(ctx context.Context, userID uuid.UUID) (sa
 	return saves, translateError(err)
 }
 
-// ListSavedEventsByID returns the saves that still exist, with User and Event set.
+// ListSavedEventsByID returns the saves that still exist. Their User, Event and Venue have only the
+// fields that a schedule depends on.
 func (s *Store) ListSavedEventsByID(ctx context.Context, ids []uuid.UUID) (saves []model.SavedEvent, err error) {
-	err = s.joinEvents(ctx).InnerJoins("User").Where("saved_events.id = ANY(?)", toArrayParameter(ids)).Find(&saves).Error
+	err = s.db.WithContext(ctx).
+		InnerJoins("User", s.db.Select("email_reminders_on", "ending_soon_emails_on")).
+		InnerJoins("Event", s.db.Select("kind", "status", "start_date", "end_date")).
+		InnerJoins("Event.Venue", s.db.Select("archived")).
+		Where("saved_events.id = ANY(?)", toArrayParameter(ids)).Find(&saves).Error
 	return saves, translateError(err)
 }
 
