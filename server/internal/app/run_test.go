@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -41,8 +42,10 @@ func sendAndStall(t *testing.T, handler http.Handler, text string, stallDuration
 	synctest.Test(t, func(t *testing.T) {
 		listener := make(pipeListener)
 		ctx, stop := context.WithCancel(t.Context())
+		var serving sync.WaitGroup
+		defer serving.Wait() // The shutdown may poll, and the clock stops when this function returns.
 		defer stop()
-		go func() { assert.NoError(t, app.Serve(ctx, listener, handler, slog.New(slog.DiscardHandler))) }()
+		serving.Go(func() { assert.NoError(t, app.Serve(ctx, listener, handler, slog.New(slog.DiscardHandler))) })
 		client, server := net.Pipe()
 		defer client.Close()
 		listener <- server
