@@ -71,12 +71,3 @@ func toEventFields(event *model.Event, today model.Date) EventFields {
 		UpdatedAt:      event.UpdatedAt.UTC(),
 	}
 }
-
-// toEvents converts events whose Venue is set. The result is never nil.
-func toEvents(events []model.Event, today model.Date) []Event {
-	converted := make([]Event, len(events))
-	for index := range events {
-		converted[index] = toEvent(&events[index], today)
-	}
-	return converted
-}

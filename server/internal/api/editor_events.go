@@ -18,7 +18,8 @@ func (s *Server) ListEditorEvents(ctx context.Context, request ListEditorEventsR
 	if err != nil {
 		return nil, err
 	}
-	return ListEditorEvents200JSONResponse{Items: toEvents(page.Items, today), NextCursor: page.NextCursor}, nil
+	items := convertEach(page.Items, func(event model.Event) Event { return toEvent(&event, today) })
+	return ListEditorEvents200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // GetEditorEvent returns an event of any status.

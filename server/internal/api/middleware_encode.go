@@ -32,7 +32,7 @@ var (
 type bufferedWriter struct {
 	gin.ResponseWriter
 	buffer     *bytes.Buffer // nil until the first write.
-	cachedBody *cachedJSON   // Replaces body when it is set.
+	cachedBody *cachedJSON   // Replaces buffer when it is set.
 }
 
 func (w *bufferedWriter) Write(data []byte) (int, error)       { return w.getBody().Write(data) }
