@@ -1098,14 +1098,21 @@ components:
     OfflineListings:
       type: object
       description: Long descriptions are shortened.
-      required: [venues, events, days, coverage]
+      required: [dates, coverage, shards]
       properties:
-        venues: { type: array, description: Every venue that is not archived., items: { $ref: '#/components/schemas/Venue' } }
-        events: { type: array, description: Every event that is on during the days., items: { $ref: '#/components/schemas/EventFields' } }
-        days: { type: array, items: { $ref: '#/components/schemas/OfflineDay' } }
+        dates: { type: array, items: { $ref: '#/components/schemas/Date' } }
         coverage: { type: array, description: Boxes whose union approximates Greater London., items: { $ref: '#/components/schemas/Box' } }
+        shards: { type: array, description: Each venue that is not archived is in one., items: { $ref: '#/components/schemas/OfflineShard' } }
+    OfflineShard:
+      type: object
+      required: [venues, events, days]
+      properties:
+        venues: { type: array, items: { $ref: '#/components/schemas/Venue' } }
+        events: { type: array, description: The venues' events that are on during the dates., items: { $ref: '#/components/schemas/EventFields' } }
+        days: { type: array, description: 'One for each of the dates, in order.', items: { $ref: '#/components/schemas/OfflineDay' } }
     OfflineDay:
       type: object
+      description: Indexes refer to the shard's events and venues.
       required: [date, eventIndexes, hoursGroups]
       properties:
         date: { $ref: '#/components/schemas/Date' }

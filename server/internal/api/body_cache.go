@@ -33,19 +33,15 @@ type pinListKey struct {
 	now      catalog.Moment // Zero unless the pins depend on it.
 }
 
-type offlineCopy struct {
-	revision int
-	today    model.Date
-	body     *cachedJSON
-}
-
 func newBodyCache() *bodyCache {
 	const noExpiry = 0
-	return &bodyCache{
+	cache := &bodyCache{
 		pinLists:          expirable.NewLRU[pinListKey, *cachedJSON](maxPinListCount, nil, noExpiry),
 		pinListBuilds:     semaphore.NewWeighted(maxConcurrentPinListBuilds),
 		offlineCopyBuilds: semaphore.NewWeighted(1),
 	}
+	cache.offlineCopy.Store(&offlineCopy{})
+	return cache
 }
 
 // getOrBuildBody returns the body that lookUp finds, or else waits for a permit from builds and calls build.

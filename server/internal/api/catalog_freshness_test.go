@@ -83,9 +83,7 @@ func newHarnessWithUnversionedEdit(t *testing.T) *catalogHarness {
 	h := newCatalogHarness(t)
 	h.createListedVenue("Loaded yesterday")
 	h.listNearbyNames("")
-	h.editWithSQL(`ALTER TABLE venues DISABLE TRIGGER record_update;
-		UPDATE venues SET name = 'Loaded today';
-		ALTER TABLE venues ENABLE TRIGGER record_update`)
+	h.renameVenuesWithoutTriggers("Loaded today")
 	h.Clock.Advance(24 * time.Hour)
 	return h
 }

@@ -67,6 +67,14 @@ func (h *catalogHarness) editWithSQL(statement string, arguments ...any) {
 	time.Sleep(store.CatalogVersionLease)
 }
 
+// renameVenuesWithoutTriggers leaves the catalogue's version unchanged, so no cache learns of it.
+func (h *catalogHarness) renameVenuesWithoutTriggers(name string) {
+	h.t.Helper()
+	h.Exec(h.t, "ALTER TABLE venues DISABLE TRIGGER record_update")
+	h.Exec(h.t, "UPDATE venues SET name = $1", name)
+	h.Exec(h.t, "ALTER TABLE venues ENABLE TRIGGER record_update")
+}
+
 func (h *catalogHarness) getDate(dayOffset int) model.Date { return h.Clock.Today().AddDays(dayOffset) }
 
 // getNearby searches around point. query continues the query string.

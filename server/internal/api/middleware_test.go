@@ -3,9 +3,7 @@ package api
 import (
 	"bytes"
 	"context"
-	"encoding/json"
 	"errors"
-	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -14,11 +12,11 @@ import (
 	"testing"
 
 	"github.com/gin-gonic/gin"
-	"github.com/klauspost/compress/gzip"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"hereabouts/server/internal/deflate"
 	"hereabouts/server/internal/model"
 )
 
@@ -124,8 +122,7 @@ func TestRequestsBeyondTheConcurrencyLimitGet503UntilOneEnds(t *testing.T) {
 }
 
 func TestACachedBodyIsDecompressedForAClientWithoutGzip(t *testing.T) {
-	body, err := buildCachedJSON(gzip.DefaultCompression, func(writer io.Writer) error { return json.NewEncoder(writer).Encode(strings.Repeat("a", 5000)) })
-	require.NoError(t, err)
+	body := newCachedJSON(deflate.Default.CompressText(`"` + strings.Repeat("a", 5000) + `"`))
 	router, _ := newStubRouter(&operation{isPublicRead: true}, func(c *gin.Context) { require.NoError(t, body.visit(c.Writer)) })
 
 	response := getStubResponse(t.Context(), router)

@@ -5,7 +5,7 @@ import (
 	"io"
 	"net/http"
 
-	"github.com/klauspost/compress/gzip"
+	"hereabouts/server/internal/deflate"
 )
 
 func (body *cachedJSON) VisitListPinsResponse(writer http.ResponseWriter) error {
@@ -27,12 +27,14 @@ func (s *Server) ListPins(ctx context.Context, request ListPinsRequestObject) (L
 	}
 	lookUp := func() (*cachedJSON, bool) { return s.bodies.pinLists.Get(key) }
 	return getOrBuildBody(ctx, s.bodies.pinListBuilds, lookUp, func() (*cachedJSON, error) {
-		body, err := buildCachedJSON(gzip.BestSpeed, func(writer io.Writer) error {
+		fragment, err := deflate.Fast.Compress(func(writer io.Writer) error {
 			return writePinList(writer, snapshot.ListPins(query))
 		})
-		if err == nil {
-			s.bodies.pinLists.Add(key, body)
+		if err != nil {
+			return nil, err
 		}
-		return body, err
+		body := newCachedJSON(fragment)
+		s.bodies.pinLists.Add(key, body)
+		return body, nil
 	})
 }

@@ -1,10 +1,6 @@
 package catalog
 
-import (
-	"github.com/google/uuid"
-
-	"hereabouts/server/internal/model"
-)
+import "hereabouts/server/internal/model"
 
 // Snapshot is an immutable index of the venues that are not archived and of their published events
 // that had not ended when it was loaded. Successive snapshots share the venues that did not change.
@@ -23,15 +19,4 @@ type Snapshot struct {
 // includes the previous day's events, for a request that arrived just before midnight.
 func (snapshot *Snapshot) isUsableOn(today model.Date) bool {
 	return snapshot.version != 0 && !snapshot.loadDate.After(today.AddDays(1))
-}
-
-// ListIDs returns the IDs of every venue, and of every event that is on during any of dates.
-func (snapshot *Snapshot) ListIDs(dates model.DateRange) (venueIDs, eventIDs []uuid.UUID) {
-	for venue := range snapshot.iterateVenues(nil) {
-		venueIDs = append(venueIDs, venue.ID)
-		for event := range venue.iterateEvents(dates) {
-			eventIDs = append(eventIDs, event.ID)
-		}
-	}
-	return venueIDs, eventIDs
 }

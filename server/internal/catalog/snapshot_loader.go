@@ -6,6 +6,7 @@ import (
 	"context"
 	"maps"
 	"slices"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,8 +17,12 @@ import (
 
 const loadTimeout = 2 * time.Minute
 
+// loadCount numbers the loads of this process.
+var loadCount atomic.Int64
+
 // snapshotLoader builds a snapshot from the previous one and the venues that have changed since.
 type snapshotLoader struct {
+	serial       int64
 	snapshot     Snapshot
 	keptEntries  []positionEntry
 	loadedVenues map[uuid.UUID]*Venue
@@ -28,7 +33,7 @@ type snapshotLoader struct {
 func loadSnapshot(ctx context.Context, db *store.Store, previous *Snapshot, today model.Date) (*Snapshot, error) {
 	ctx, cancel := context.WithTimeout(ctx, loadTimeout)
 	defer cancel()
-	loader := snapshotLoader{snapshot: Snapshot{Revision: previous.Revision + 1, loadDate: today}}
+	loader := snapshotLoader{serial: loadCount.Add(1), snapshot: Snapshot{Revision: previous.Revision + 1, loadDate: today}}
 	var sinceVersion int64
 	if previous.isUsableOn(today) {
 		sinceVersion, loader.snapshot.loadDate = previous.version, previous.loadDate
@@ -114,7 +119,7 @@ func (loader *snapshotLoader) compactVenue(loaded *Venue) *Venue {
 	for _, name := range append([]string{venue.Name}, venue.OtherNames...) {
 		venue.names = append(venue.names, loader.snapshot.vocabulary.indexName(name))
 	}
-	venue.encoded = encodeVenue(&venue.Venue)
+	venue.encoded, venue.loadSerial = encodeVenue(&venue.Venue), loader.serial
 	return venue
 }
 

@@ -16,6 +16,7 @@ type Venue struct {
 	hours      model.OpeningHours // What OpeningHours points to, stored here to save a cache miss.
 	titleWords []wordID           // The words of every event's title.
 	names      []indexedName
+	loadSerial int64 // Of the load that read the venue.
 	model.Venue
 }
 

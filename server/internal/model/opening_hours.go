@@ -1,6 +1,9 @@
 package model
 
-import "slices"
+import (
+	"reflect"
+	"slices"
+)
 
 const (
 	maxWeeklyPeriodCount   = 21
@@ -88,6 +91,12 @@ func (hours *OpeningHours) listPeriods(date Date) (periods []OpeningPeriod, isEx
 	}
 	slices.SortFunc(periods, func(a, b OpeningPeriod) int { return a.Opens.Compare(b.Opens) })
 	return periods, isException
+}
+
+// Equal reports whether day and other have the same date and hours.
+func (day *DayHours) Equal(other *DayHours) bool {
+	return day.Date == other.Date && day.IsException == other.IsException &&
+		slices.Equal(day.Periods, other.Periods) && reflect.DeepEqual(day.OvernightUntil, other.OvernightUntil)
 }
 
 // IsOpenAtAnyTime reports whether a period opens on the day. Unknown (nil) hours are never open.

@@ -3,15 +3,12 @@ package store
 import (
 	"context"
 	"database/sql"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"hereabouts/server/internal/model"
 )
-
-const visitBatchSize = 1000
 
 // CatalogChanges is what changed between two versions of the catalogue.
 type CatalogChanges struct {
@@ -105,32 +102,9 @@ func (s *Store) ListPublishedEventsByID(ctx context.Context, ids []uuid.UUID) ([
 	return events, translateError(err)
 }
 
-// VisitPublishedEvents reads those of the events that are published, one batch at a time.
-func (s *Store) VisitPublishedEvents(ctx context.Context, ids []uuid.UUID, visit func(*model.Event)) error {
-	for batchIDs := range slices.Chunk(ids, visitBatchSize) {
-		events, err := s.ListPublishedEventsByID(ctx, batchIDs)
-		if err != nil {
-			return err
-		}
-		for index := range events {
-			visit(&events[index])
-		}
-	}
-	return nil
-}
-
-// VisitActiveVenues reads those of the venues that are not archived, one batch at a time.
-func (s *Store) VisitActiveVenues(ctx context.Context, ids []uuid.UUID, visit func(*model.Venue)) error {
-	for batchIDs := range slices.Chunk(ids, visitBatchSize) {
-		venues := make([]model.Venue, 0, len(batchIDs))
-		err := s.db.WithContext(ctx).Where("id = ANY(?) AND NOT archived", toArrayParameter(batchIDs)).
-			Order("lat, id").Find(&venues).Error
-		if err != nil {
-			return translateError(err)
-		}
-		for index := range venues {
-			visit(&venues[index])
-		}
-	}
-	return nil
+// ListActiveVenuesByID returns those of the venues that are not archived, from south to north.
+func (s *Store) ListActiveVenuesByID(ctx context.Context, ids []uuid.UUID) ([]model.Venue, error) {
+	venues := make([]model.Venue, 0, len(ids))
+	err := s.db.WithContext(ctx).Where("id = ANY(?) AND NOT archived", toArrayParameter(ids)).Order("lat, id").Find(&venues).Error
+	return venues, translateError(err)
 }

@@ -17,36 +17,41 @@ export interface OfflineCopy {
   coverage: Schemas['Box'][];
 }
 
-type OfflineListings = Schemas['OfflineListings'];
-
-function indexDay({ venues, events }: OfflineListings, day: Schemas['OfflineDay']): OfflineDay {
+function indexDay(shards: Schemas['OfflineShard'][], dayIndex: number): OfflineDay {
   const eventsByVenueId = new Map<string, EventFields[]>();
-  for (const event of day.eventIndexes.flatMap((index) => events[index] ?? [])) {
-    eventsByVenueId.set(event.venueId, [...(eventsByVenueId.get(event.venueId) ?? []), event]);
-  }
   const hoursByVenueId = new Map<string, DayHours>();
-  for (const { hours, venueIndexes } of day.hoursGroups) {
-    for (const venue of venueIndexes.flatMap((index) => venues[index] ?? [])) {
-      hoursByVenueId.set(venue.id, hours);
+  for (const { venues, events, days } of shards) {
+    const { eventIndexes = [], hoursGroups = [] } = days[dayIndex] ?? {};
+    for (const event of eventIndexes.flatMap((index) => events[index] ?? [])) {
+      eventsByVenueId.set(event.venueId, [...(eventsByVenueId.get(event.venueId) ?? []), event]);
+    }
+    for (const { hours, venueIndexes } of hoursGroups) {
+      for (const venue of venueIndexes.flatMap((index) => venues[index] ?? [])) {
+        hoursByVenueId.set(venue.id, hours);
+      }
     }
   }
   return { eventsByVenueId, hoursByVenueId };
 }
 
 /** Each day is indexed on its first use, since this runs at launch and most days are never read. */
-export function indexListings(listings: OfflineListings): OfflineCopy {
+export function indexListings({
+  dates,
+  coverage,
+  shards,
+}: Schemas['OfflineListings']): OfflineCopy {
   const indexedDays = new Map<string, OfflineDay>();
 
   function getDay(date: string) {
-    const day = listings.days.find((candidate) => candidate.date === date);
-    if (day && !indexedDays.has(date)) indexedDays.set(date, indexDay(listings, day));
+    const dayIndex = dates.indexOf(date);
+    if (dayIndex >= 0 && !indexedDays.has(date)) indexedDays.set(date, indexDay(shards, dayIndex));
     return indexedDays.get(date);
   }
 
   return {
-    venuesById: new Map(listings.venues.map((venue) => [venue.id, venue])),
-    eventsById: new Map(listings.events.map((event) => [event.id, event])),
+    venuesById: new Map(shards.flatMap(({ venues }) => venues).map((venue) => [venue.id, venue])),
+    eventsById: new Map(shards.flatMap(({ events }) => events).map((event) => [event.id, event])),
     getDay,
-    coverage: listings.coverage,
+    coverage,
   };
 }
