@@ -90,3 +90,23 @@ func TestExceptionWithOneTimeIsInvalid(t *testing.T) {
 
 	assert.ErrorContains(t, venue.Validate(), "openingHours must give both times or neither")
 }
+
+func TestDayHoursAreEqualOnlyWhenEveryFieldIs(t *testing.T) {
+	t.Parallel()
+	newDay := func() *model.DayHours {
+		periods := []model.OpeningPeriod{{Opens: newHour(10), Closes: newHour(18)}}
+		return &model.DayHours{Date: friday, Periods: periods, OvernightUntil: new(newHour(2))}
+	}
+	assert.True(t, newDay().Equal(newDay()))
+
+	for field, change := range map[string]func(*model.DayHours){
+		"Date":           func(day *model.DayHours) { day.Date = saturday },
+		"Periods":        func(day *model.DayHours) { day.Periods[0].Closes = newHour(17) },
+		"IsException":    func(day *model.DayHours) { day.IsException = true },
+		"OvernightUntil": func(day *model.DayHours) { day.OvernightUntil = nil },
+	} {
+		changed := newDay()
+		change(changed)
+		assert.False(t, newDay().Equal(changed), field)
+	}
+}
