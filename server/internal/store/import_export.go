@@ -5,12 +5,16 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"hereabouts/server/internal/model"
 )
 
-const exportBatchSize = 1000
+const (
+	exportBatchSize   = 500
+	exportReaderCount = 3
+)
 
 // VisitAllVenues streams every venue, archived or not, by name.
 func (s *Store) VisitAllVenues(ctx context.Context, visit func(*model.Venue) error) error {
@@ -31,16 +35,16 @@ func (s *Store) VisitAllEvents(ctx context.Context, visit func(*model.Event) err
 	})
 }
 
-// visitInBatches lists the ids of query's rows, and then reads columns for one batch of them at a time.
+// visitInBatches lists the ids of query's rows, and then reads columns for a few batches of them at a time.
 // PostgreSQL then sorts no descriptions, and the time that visit takes does not count towards statement_timeout.
 func visitInBatches[Row any](query *gorm.DB, columns string, visit func(*Row) error) error {
 	var ids []uuid.UUID
 	if err := query.Pluck("id", &ids).Error; err != nil {
 		return translateError(err)
 	}
-	for batchIDs := range slices.Chunk(ids, exportBatchSize) {
-		rows := make([]Row, 0, len(batchIDs))
-		if err := query.Select(columns).Where("id = ANY(?)", toArrayParameter(batchIDs)).Find(&rows).Error; err != nil {
+	for roundIDs := range slices.Chunk(ids, exportBatchSize*exportReaderCount) {
+		rows, err := readBatches[Row](query, columns, roundIDs)
+		if err != nil {
 			return translateError(err)
 		}
 		for index := range rows {
@@ -50,4 +54,19 @@ func visitInBatches[Row any](query *gorm.DB, columns string, visit func(*Row) er
 		}
 	}
 	return nil
+}
+
+// readBatches reads the batches of ids concurrently, and returns their rows in order.
+func readBatches[Row any](query *gorm.DB, columns string, ids []uuid.UUID) ([]Row, error) {
+	idBatches := slices.Collect(slices.Chunk(ids, exportBatchSize))
+	rowBatches := make([][]Row, len(idBatches))
+	var readers errgroup.Group
+	for index, batchIDs := range idBatches {
+		readers.Go(func() error {
+			rowBatches[index] = make([]Row, 0, len(batchIDs))
+			return query.Select(columns).Where("id = ANY(?)", toArrayParameter(batchIDs)).Find(&rowBatches[index]).Error
+		})
+	}
+	err := readers.Wait()
+	return slices.Concat(rowBatches...), err
 }
