@@ -4,7 +4,7 @@ COPY go.mod go.sum ./
 RUN go mod download
 COPY cmd cmd
 COPY internal internal
-RUN CGO_ENABLED=0 go build -trimpath -ldflags="-s -w" -o /hereabouts ./cmd/hereabouts
+RUN CGO_ENABLED=0 go build -tags nomsgpack -trimpath -ldflags="-s -w" -o /hereabouts ./cmd/hereabouts
 
 # The base image supplies CA certificates, an unprivileged user and /tmp.
 FROM gcr.io/distroless/static-debian12:nonroot

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -37,12 +38,20 @@ func (app *App) listJobs() []job {
 		{"purge unused photos", everyHour, func(ctx context.Context) error {
 			return editing.PurgeUnusedPhotos(ctx, app.Store, app.now())
 		}},
+		{"release unused memory", everyMinute, releaseUnusedMemory},
 	}
 }
 
 func (app *App) deliverReminders(ctx context.Context) error {
 	_, err := app.Dispatcher.DeliverDue(ctx, app.now)
 	return err
+}
+
+// releaseUnusedMemory returns what a burst of requests, a photo or an import left behind. A replica
+// that then idles allocates too little to start a collection, and would hold it for several minutes.
+func releaseUnusedMemory(context.Context) error {
+	debug.FreeOSMemory()
+	return nil
 }
 
 // RunJobsOnce runs every periodic job now, one after another.
