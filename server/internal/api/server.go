@@ -4,6 +4,7 @@ package api
 import (
 	"log/slog"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -78,6 +79,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		limitBody,
 		validateRequest,
 		limitConcurrency(maxConcurrentRequests),
+		queuePublicReads(operations, runningReadsPerCore*runtime.GOMAXPROCS(0)),
 		compressStream(),
 	)
 	handlers := NewStrictHandlerWithOptions(server, []StrictMiddlewareFunc{detachFromPool}, StrictGinServerOptions{
