@@ -65,11 +65,11 @@ export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: V
   }, [center, radiusMeters]);
 
   function openCluster(cluster: Cluster) {
-    const expansionRegion = getExpansionRegion(index, cluster, region, width);
+    const expansionRegion = getExpansionRegion(cluster, region, width);
     if (expansionRegion) {
       mapRef.current?.animateToRegion(expansionRegion);
     } else {
-      onSharedPositionPress(listClusterPins(index, cluster));
+      onSharedPositionPress(listClusterPins(cluster));
     }
   }
 

@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 
 import { buildPin } from '../../../test/factories';
+import { getDistanceMeters } from '../../utils/distance';
 import { CENTRAL_LONDON, getRegionAround } from '../../utils/mapRegion';
 
-import { createPinIndex, getExpansionRegion, listMapItems, MAX_MARKER_COUNT } from './pinClusters';
+import {
+  createPinIndex,
+  getExpansionRegion,
+  listClusterPins,
+  listMapItems,
+  MAX_MARKER_COUNT,
+} from './pinClusters';
 import type { Cluster } from './pinClusters';
 
 const WIDTH = 390;
@@ -39,14 +46,30 @@ describe('with 30,000 venues', () => {
     const venueCounts = items.map((item) => ('venueCount' in item ? item.venueCount : 1));
     expect(venueCounts.reduce((total, count) => total + count)).toBe(30_000);
   });
+
+  test('the markers of a few streets account for every venue in them', () => {
+    const region = getRegionAround(CENTRAL_LONDON, 400);
+
+    const pins = listMapItems(index, region, WIDTH).flatMap((item) =>
+      'clusterId' in item ? listClusterPins(item) : item,
+    );
+
+    const expectedPins = index.pins.filter((pin) => getDistanceMeters(region, pin) <= 400);
+    expect(expectedPins).not.toEqual([]);
+    expect(pins).toEqual(expect.arrayContaining(expectedPins));
+  });
 });
 
-test('a cluster splits in its expansion region', () => {
-  const index = createPinIndex([buildPin({ lon: -0.1722 }), buildPin({ lon: -0.1712 })]);
+test.each([
+  [20, -0.1719],
+  [70, -0.1712],
+  [350, -0.1672],
+])('venues %d m apart split in their cluster’s expansion region', (_meters, lon) => {
+  const index = createPinIndex([buildPin({ lon: -0.1722 }), buildPin({ lon })]);
   const region = getRegionAround(buildPin(), 3000);
   const [cluster] = listMapItems(index, region, WIDTH);
 
-  const expansionRegion = getExpansionRegion(index, cluster as Cluster, region, WIDTH);
+  const expansionRegion = getExpansionRegion(cluster as Cluster, region, WIDTH);
 
   expect(listMapItems(index, expansionRegion ?? region, WIDTH)).toHaveLength(2);
 });

@@ -12,27 +12,63 @@ const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 36;
 /** Venues that are still clustered at this zoom level, within about 14 m, are shown as a list. */
 const MAX_ZOOM = 18;
+/**
+ * All of London is clustered in advance up to this zoom level, which covers the launch and a search
+ * circle. Beyond it only the pins in view are clustered.
+ */
+const MAX_OVERVIEW_ZOOM = 13;
 /** Lands inside the target zoom level, whatever rounding the native map applies. */
 const ZOOM_OVERSHOOT = 0.3;
 
+/** The pins' clusters at each zoom level up to `maxZoom`. Each level costs more than the last. */
+interface ClusterTree {
+  clusters: Supercluster<Pin>;
+  maxZoom: number;
+}
+
 export interface Cluster extends Coordinates {
+  tree: ClusterTree;
   clusterId: number;
   venueCount: number;
 }
 
 type MapItem = Pin | Cluster;
 
-type PinIndex = Supercluster<Pin>;
+type Feature = ReturnType<Supercluster<Pin>['getChildren']>[number];
 
-export function createPinIndex(pins: Pin[]): PinIndex {
-  const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS_POINTS, maxZoom: MAX_ZOOM };
-  return new Supercluster<Pin>(options).load(
+type Bounds = [west: number, south: number, east: number, north: number];
+
+const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
+
+interface PinIndex {
+  pins: Pin[];
+  overviewTree: ClusterTree;
+}
+
+function createClusterTree(pins: Pin[], maxZoom: number): ClusterTree {
+  const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS_POINTS, maxZoom };
+  const clusters = new Supercluster<Pin>(options).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: pin,
       geometry: { type: 'Point', coordinates: [pin.lon, pin.lat] },
     })),
   );
+  return { clusters, maxZoom };
+}
+
+export function createPinIndex(pins: Pin[]): PinIndex {
+  return { pins, overviewTree: createClusterTree(pins, MAX_OVERVIEW_ZOOM + 1) };
+}
+
+/** Returns a tree that covers `bounds` at `zoom`, and at the next level for splitting clusters. */
+function getClusterTree({ pins, overviewTree }: PinIndex, bounds: Bounds, zoom: number) {
+  if (zoom <= MAX_OVERVIEW_ZOOM) return overviewTree;
+  const [west, south, east, north] = bounds;
+  const pinsInBounds = pins.filter(
+    ({ lat, lon }) => south <= lat && lat <= north && west <= lon && lon <= east,
+  );
+  return createClusterTree(pinsInBounds, Math.min(zoom + 1, MAX_ZOOM));
 }
 
 /** Returns the span of longitude that a map `width` points wide shows at zoom level 0. */
@@ -40,10 +76,10 @@ function getWorldLonDelta(width: number): number {
   return (360 * width) / TILE_SIZE;
 }
 
-function toMapItem({ properties, geometry }: ReturnType<PinIndex['getChildren']>[0]): MapItem {
+function toMapItem(tree: ClusterTree, { properties, geometry }: Feature): MapItem {
   if (!('cluster' in properties)) return properties;
   const [lon = 0, lat = 0] = geometry.coordinates;
-  return { clusterId: properties.cluster_id, venueCount: properties.point_count, lat, lon };
+  return { tree, clusterId: properties.cluster_id, venueCount: properties.point_count, lat, lon };
 }
 
 /**
@@ -58,39 +94,50 @@ export function listMapItems(
 ): MapItem[] {
   const { lat, lon, latDelta, lonDelta } = region;
   // The margin covers the map under the controls, and the start of a pan.
-  const bounds: [number, number, number, number] = [
+  const bounds: Bounds = [
     lon - lonDelta * 0.75,
     lat - latDelta,
     lon + lonDelta * 0.75,
     lat + latDelta,
   ];
   let zoom = Math.min(Math.floor(Math.log2(getWorldLonDelta(width) / lonDelta)), MAX_ZOOM);
-  let features = index.getClusters(bounds, zoom);
+  const tree = getClusterTree(index, bounds, zoom);
+  let features = tree.clusters.getClusters(bounds, zoom);
   while (features.length > MAX_MARKER_COUNT && zoom > 0) {
     zoom -= 1;
-    features = index.getClusters(bounds, zoom);
+    features = tree.clusters.getClusters(bounds, zoom);
   }
-  const items = features.map(toMapItem);
+  const items = features.map((feature) => toMapItem(tree, feature));
   if (!detailCircle || zoom === MAX_ZOOM) return items;
 
   const detailedItems = items.flatMap((item) =>
     'clusterId' in item &&
     getDistanceMeters(detailCircle.center, item) <= detailCircle.radiusMeters &&
-    index.getClusterExpansionZoom(item.clusterId) === zoom + 1
-      ? index.getChildren(item.clusterId).map(toMapItem)
+    tree.clusters.getClusterExpansionZoom(item.clusterId) === zoom + 1
+      ? tree.clusters.getChildren(item.clusterId).map((feature) => toMapItem(tree, feature))
       : item,
   );
   return detailedItems.length <= MAX_MARKER_COUNT ? detailedItems : items;
 }
 
+/** Returns the zoom level at which `cluster` splits, which exceeds `MAX_ZOOM` when none does. */
+function getExpansionZoom(cluster: Cluster): number {
+  let zoom = cluster.tree.clusters.getClusterExpansionZoom(cluster.clusterId);
+  if (zoom <= cluster.tree.maxZoom) return zoom;
+  const { clusters } = createClusterTree(listClusterPins(cluster), MAX_ZOOM);
+  while (zoom <= MAX_ZOOM && clusters.getClusters(WORLD_BOUNDS, zoom).length === 1) {
+    zoom += 1;
+  }
+  return zoom;
+}
+
 /** Returns the region in which `cluster` splits, or undefined when no zoom level splits it. */
 export function getExpansionRegion(
-  index: PinIndex,
-  { clusterId, lat, lon }: Cluster,
+  cluster: Cluster,
   visibleRegion: MapRegion,
   width: number,
 ): MapRegion | undefined {
-  const zoom = index.getClusterExpansionZoom(clusterId);
+  const zoom = getExpansionZoom(cluster);
   if (zoom > MAX_ZOOM) {
     return undefined;
   }
@@ -100,9 +147,9 @@ export function getExpansionRegion(
     visibleRegion.lonDelta / 2,
   );
   const latDelta = (lonDelta * visibleRegion.latDelta) / visibleRegion.lonDelta;
-  return { lat, lon, latDelta, lonDelta };
+  return { lat: cluster.lat, lon: cluster.lon, latDelta, lonDelta };
 }
 
-export function listClusterPins(index: PinIndex, { clusterId }: Cluster): Pin[] {
-  return index.getLeaves(clusterId, Infinity).map(({ properties }) => properties);
+export function listClusterPins({ tree, clusterId }: Cluster): Pin[] {
+  return tree.clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties);
 }
