@@ -65,6 +65,16 @@ test('stores no editor query and no query that opts out', async () => {
   expect(keys).toEqual(['pins']);
 });
 
+test('writes nothing in the frame of a change', async () => {
+  const items = new Map<string, string>();
+
+  await runLaunch(items, async (client) => {
+    client.setQueryData(['pins'], []);
+    await jest.advanceTimersByTimeAsync(16);
+    expect(items.size).toBe(0);
+  });
+});
+
 test('evicts the oldest data first', async () => {
   const data = 'x'.repeat(MAX_CACHE_BYTES * 0.4);
 

@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState, Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import debounce from 'lodash.debounce';
 
 import type { KeyValueStorage } from '../services/types';
 
@@ -17,6 +18,8 @@ export const MAX_CACHE_BYTES = 1_500_000;
 const CACHE_VERSION = '1';
 /** Covers the fields of a stored query other than its key and data. */
 const QUERY_OVERHEAD_BYTES = 600;
+/** A tap changes the cache, and serialising it in that frame would delay the tap's result. */
+const WRITE_DELAY_MS = 1000;
 
 /** Query data is immutable, so each response is measured once. */
 const dataSizes = new WeakMap<object, number>();
@@ -74,16 +77,26 @@ function shouldStoreQuery({ queryKey, meta, state }: Query): boolean {
 
 /** Restores the stored cache and stores each later change. An unreadable cache is discarded. */
 export function persistQueries(queryClient: QueryClient, storage: KeyValueStorage) {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+  });
+  const scheduleWrite = debounce(persister.persistClient, WRITE_DELAY_MS, {
+    maxWait: WRITE_DELAY_MS,
+  });
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      key: QUERY_CACHE_KEY,
-      serialize: serializeCache,
-    }),
+    persister: { ...persister, persistClient: scheduleWrite },
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   });
-  return { unsubscribe, restored: restoration.catch(() => undefined) };
+  return {
+    restored: restoration.catch(() => undefined),
+    unsubscribe() {
+      unsubscribe();
+      scheduleWrite.cancel();
+    },
+  };
 }
