@@ -45,7 +45,8 @@ export function invalidateCopiesOf(queryClient: QueryClient, id: string) {
       findInData(state.data, id, 'id') !== undefined,
   });
   const { copy } = useOfflineCopyStore.getState();
-  if (copy?.eventsById.has(id) || copy?.venuesById.has(id)) {
+  const hasId = (record: { id: string }) => record.id === id;
+  if (copy?.events.some(hasId) || copy?.venues.some(hasId)) {
     useOfflineCopyStore.setState({ isOutdated: true });
   }
 }

@@ -93,6 +93,6 @@ describe.each([
   it('leaves the offline copy', async () => {
     await withdrawEvent();
 
-    await waitFor(() => expect(useOfflineCopyStore.getState().copy?.eventsById.size).toBe(0));
+    await waitFor(() => expect(useOfflineCopyStore.getState().copy?.events).toEqual([]));
   });
 });

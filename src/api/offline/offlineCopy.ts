@@ -8,26 +8,36 @@ export interface OfflineDay {
   hoursByVenueId: Map<string, DayHours>;
 }
 
-/** The listings for today and the next 7 days, indexed for look-ups. */
+/**
+ * The listings for today and the next 7 days. Records have no index by id: a screen reads only a
+ * few, and building one would delay the launch.
+ */
 export interface OfflineCopy {
-  venuesById: Map<string, Venue>;
-  eventsById: Map<string, EventFields>;
+  venues: Venue[];
+  events: EventFields[];
   /** Returns undefined for a date that the copy lacks. */
   getDay(date: string): OfflineDay | undefined;
   coverage: Schemas['Box'][];
 }
 
-function indexDay(shards: Schemas['OfflineShard'][], dayIndex: number): OfflineDay {
+type OfflineListings = Schemas['OfflineListings'];
+
+function indexDay({ shards }: OfflineListings, dayIndex: number): OfflineDay {
   const eventsByVenueId = new Map<string, EventFields[]>();
   const hoursByVenueId = new Map<string, DayHours>();
   for (const { venues, events, days } of shards) {
     const { eventIndexes = [], hoursGroups = [] } = days[dayIndex] ?? {};
-    for (const event of eventIndexes.flatMap((index) => events[index] ?? [])) {
-      eventsByVenueId.set(event.venueId, [...(eventsByVenueId.get(event.venueId) ?? []), event]);
+    for (const index of eventIndexes) {
+      const event = events[index];
+      if (!event) continue;
+      const venueEvents = eventsByVenueId.get(event.venueId);
+      if (venueEvents) venueEvents.push(event);
+      else eventsByVenueId.set(event.venueId, [event]);
     }
     for (const { hours, venueIndexes } of hoursGroups) {
-      for (const venue of venueIndexes.flatMap((index) => venues[index] ?? [])) {
-        hoursByVenueId.set(venue.id, hours);
+      for (const index of venueIndexes) {
+        const venue = venues[index];
+        if (venue) hoursByVenueId.set(venue.id, hours);
       }
     }
   }
@@ -35,23 +45,21 @@ function indexDay(shards: Schemas['OfflineShard'][], dayIndex: number): OfflineD
 }
 
 /** Each day is indexed on its first use, since this runs at launch and most days are never read. */
-export function indexListings({
-  dates,
-  coverage,
-  shards,
-}: Schemas['OfflineListings']): OfflineCopy {
+export function indexListings(listings: OfflineListings): OfflineCopy {
   const indexedDays = new Map<string, OfflineDay>();
 
   function getDay(date: string) {
-    const dayIndex = dates.indexOf(date);
-    if (dayIndex >= 0 && !indexedDays.has(date)) indexedDays.set(date, indexDay(shards, dayIndex));
+    const dayIndex = listings.dates.indexOf(date);
+    if (dayIndex >= 0 && !indexedDays.has(date)) {
+      indexedDays.set(date, indexDay(listings, dayIndex));
+    }
     return indexedDays.get(date);
   }
 
   return {
-    venuesById: new Map(shards.flatMap(({ venues }) => venues).map((venue) => [venue.id, venue])),
-    eventsById: new Map(shards.flatMap(({ events }) => events).map((event) => [event.id, event])),
+    venues: listings.shards.flatMap((shard) => shard.venues),
+    events: listings.shards.flatMap((shard) => shard.events),
     getDay,
-    coverage,
+    coverage: listings.coverage,
   };
 }

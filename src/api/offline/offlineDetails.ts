@@ -2,14 +2,19 @@ import type { Event, Venue, VenueDetail } from '../types';
 
 import type { EventFields, OfflineCopy } from './offlineCopy';
 
+/** Returns `venue` with its hours on `date`. */
+export function attachHours(copy: OfflineCopy, venue: Venue, date: string): Venue {
+  return { ...venue, hours: copy.getDay(date)?.hoursByVenueId.get(venue.id) };
+}
+
 /** Returns a venue with its hours on `today`. */
 export function getOfflineVenue(copy: OfflineCopy, id: string, today: string): Venue | undefined {
-  const venue = copy.venuesById.get(id);
-  return venue && { ...venue, hours: copy.getDay(today)?.hoursByVenueId.get(id) };
+  const venue = copy.venues.find((candidate) => candidate.id === id);
+  return venue && attachHours(copy, venue, today);
 }
 
 export function getOfflineEvent(copy: OfflineCopy, id: string, today: string): Event | undefined {
-  const event = copy.eventsById.get(id);
+  const event = copy.events.find((candidate) => candidate.id === id);
   const venue = event && getOfflineVenue(copy, event.venueId, today);
   return event && venue && { ...event, venue };
 }
@@ -41,7 +46,7 @@ export function getOfflineVenueDetail(
 
   const toSortedEvents = (events: EventFields[] = []): Event[] =>
     events.map((event) => ({ ...event, venue })).sort(compareEvents);
-  const upcomingEvents = [...copy.eventsById.values()].filter(
+  const upcomingEvents = copy.events.filter(
     ({ venueId, kind, startDate }) => venueId === id && kind !== 'site' && startDate > today,
   );
   return {

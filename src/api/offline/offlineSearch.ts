@@ -1,7 +1,7 @@
 import type { SearchResults, Venue } from '../types';
 
 import type { OfflineCopy } from './offlineCopy';
-import { getOfflineVenue } from './offlineDetails';
+import { attachHours } from './offlineDetails';
 import { splitName } from './splitName';
 
 const MAX_RESULT_COUNT = 20;
@@ -34,11 +34,11 @@ export function searchOfflineVenues(
 ): SearchResults | undefined {
   const queryWords = splitName(text);
   if (queryWords.length === 0) return undefined;
-  const venues = [...copy.venuesById.values()]
-    .map((venue) => ({ id: venue.id, matchLength: getMatchLength(venue, queryWords) }))
+  const venues = copy.venues
+    .map((venue) => ({ venue, matchLength: getMatchLength(venue, queryWords) }))
     .filter(({ matchLength }) => Number.isFinite(matchLength))
     .sort((a, b) => a.matchLength - b.matchLength)
     .slice(0, MAX_RESULT_COUNT)
-    .flatMap(({ id }) => getOfflineVenue(copy, id, today) ?? []);
+    .map(({ venue }) => attachHours(copy, venue, today));
   return venues.length > 0 ? { venues, events: [] } : undefined;
 }

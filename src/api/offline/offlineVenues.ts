@@ -49,9 +49,7 @@ export function listOfflinePins(
   criteria: OfflineCriteria,
 ): MatchedVenue[] | undefined {
   const day = copy.getDay(criteria.date);
-  return (
-    day && [...copy.venuesById.values()].flatMap((venue) => matchVenue(venue, day, criteria) ?? [])
-  );
+  return day && copy.venues.flatMap((venue) => matchVenue(venue, day, criteria) ?? []);
 }
 
 /** Returns what `GET /venues` would, or undefined when the copy lacks the date. */
@@ -66,7 +64,7 @@ export function listOfflineNearbyVenues(
   const radiusMeters = radiusKm * 1000;
   // Latitude alone excludes most of London, without the cost of a distance.
   const maxLatOffset = radiusMeters / METERS_PER_LATITUDE_DEGREE;
-  const venues = [...copy.venuesById.values()]
+  const venues = copy.venues
     .filter(({ lat }) => Math.abs(lat - center.lat) <= maxLatOffset)
     .flatMap((venue) => matchVenue(venue, day, criteria) ?? [])
     .map((venue) => ({ ...venue, distanceMeters: getDistanceMeters(center, venue) }))
