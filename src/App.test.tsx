@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../dev/fakeDevice';
 import { TestMapView } from '../test/TestViews';
@@ -8,6 +8,7 @@ import { createProblem, neverRespond } from '../test/fakeServer';
 import { renderApp } from '../test/renderApp';
 
 import { App } from './App';
+import { OFFLINE_COPY_KEY } from './api/offline/offlineCopySync';
 import type { MapViewProps } from './services/mapTypes';
 
 const ACTIVE_NEWS = { 'GET /news/active': { items: [buildNewsItem()] } };
@@ -47,6 +48,26 @@ describe('the launch gate', () => {
       key === 'query-cache' ? neverRespond() : storage.getItem(key);
 
     await renderApp({ services: { storage: { ...storage, getItem } } });
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+
+  test('requests the news before the stored state has loaded', async () => {
+    const secureStorage = { ...createMemoryStorage(), getItem: neverRespond };
+    const { server, services } = createTestEnvironment({
+      routes: ACTIVE_NEWS,
+      services: { secureStorage },
+    });
+
+    render(<App services={services} />);
+
+    await waitFor(() => expect(server.getRequests('GET /news/active')).toHaveLength(1));
+  });
+
+  test('does not wait for an offline copy that never loads', async () => {
+    const getItem = async (key: string) => (key === OFFLINE_COPY_KEY ? neverRespond() : null);
+
+    await renderApp({ services: { fileStorage: { ...createMemoryStorage(), getItem } } });
 
     expect(screen.getByTestId('map')).toBeOnTheScreen();
   });

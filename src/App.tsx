@@ -11,6 +11,7 @@ import { removeStoredSavedEvents } from './api/savedEventStorage';
 import { AppProviders } from './bootstrap/AppProviders';
 import { ErrorBoundary } from './bootstrap/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
+import { useLaunchGate } from './navigation/useLaunchGate';
 import type { Services } from './services/types';
 import { fontAssets } from './styles/fontAssets';
 
@@ -24,6 +25,8 @@ export function App({ services, onReady }: AppProps) {
   const [queryClient, setQueryClient] = useState(createQueryClient);
   // A font that fails to load falls back to the system's.
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const destination = useLaunchGate(services, queryClient);
+  const canNavigate = (areFontsLoaded || fontError !== null) && destination !== 'pending';
 
   function handleError(error: unknown) {
     services.crashReporter.reportError(error);
@@ -42,7 +45,7 @@ export function App({ services, onReady }: AppProps) {
       <StatusBar style="auto" />
       <ErrorBoundary onError={handleError} onRestart={discardCache}>
         <AppProviders services={services} queryClient={queryClient}>
-          {(areFontsLoaded || fontError) && <Navigation onReady={onReady} />}
+          {canNavigate && <Navigation shouldOpenNews={destination === 'news'} onReady={onReady} />}
         </AppProviders>
       </ErrorBoundary>
     </SafeAreaProvider>

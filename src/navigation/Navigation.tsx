@@ -11,26 +11,26 @@ import { createLinkingOptions } from './deepLinks';
 import { discoveryRoutes } from './discoveryRoutes';
 import { editorRoutes } from './editorRoutes';
 import { Stack } from './navigators';
-import { useLaunchGate } from './useLaunchGate';
 
 /** The Map mounts under the News panel, so it is loaded by the time the panel closes. */
 const NEWS_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'News' }] };
 
-export function Navigation({ onReady }: { onReady?: () => void }) {
+interface NavigationProps {
+  shouldOpenNews: boolean;
+  onReady?: () => void;
+}
+
+export function Navigation({ shouldOpenNews, onReady }: NavigationProps) {
   const theme = useTheme();
   const { linking } = useServices();
   const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
   const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
-  const destination = useLaunchGate();
 
-  if (destination === 'pending') {
-    return null;
-  }
   return (
     <NavigationContainer
       theme={navigationTheme}
       linking={linkingOptions}
-      initialState={destination === 'news' ? NEWS_STATE : undefined}
+      initialState={shouldOpenNews ? NEWS_STATE : undefined}
       onReady={onReady}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,24 +1,22 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useApi } from '../api/ApiContext';
-import type { ApiClient } from '../api/client';
+import { createApiClient } from '../api/client';
 import { getActiveNewsOptions } from '../api/news';
-import { useServices } from '../services/ServicesContext';
-import type { LinkingService } from '../services/types';
+import type { Services } from '../services/types';
 import { withTimeout } from '../utils/withTimeout';
 
 import { isDeepLink } from './deepLinks';
 
 const NEWS_TIMEOUT_MS = 3000;
 
-async function shouldOpenNews(api: ApiClient, queryClient: QueryClient, linking: LinkingService) {
-  if (isDeepLink(await linking.getInitialUrl())) {
+async function shouldOpenNews(services: Services, queryClient: QueryClient) {
+  if (isDeepLink(await services.linking.getInitialUrl())) {
     return false;
   }
   // Cached news may have ended, so only a fresh response opens the panel.
   const items = await queryClient.fetchQuery({
-    ...getActiveNewsOptions(api),
+    ...getActiveNewsOptions(createApiClient(services)),
     staleTime: 0,
     retry: false,
     networkMode: 'always',
@@ -26,19 +24,19 @@ async function shouldOpenNews(api: ApiClient, queryClient: QueryClient, linking:
   return items.length > 0;
 }
 
-/** Decides whether a cold launch opens News. A slow or failed request leaves it closed. */
-export function useLaunchGate(): 'pending' | 'news' | 'default' {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const { linking } = useServices();
+/**
+ * Decides whether a cold launch opens News. A slow or failed request leaves it closed. It needs no
+ * provider, so that the request is in flight while the fonts and the stored state load.
+ */
+export function useLaunchGate(services: Services, queryClient: QueryClient) {
   const [destination, setDestination] = useState<'pending' | 'news' | 'default'>('pending');
 
   useEffect(() => {
-    withTimeout(shouldOpenNews(api, queryClient, linking), NEWS_TIMEOUT_MS).then(
+    withTimeout(shouldOpenNews(services, queryClient), NEWS_TIMEOUT_MS).then(
       (hasNews) => setDestination(hasNews ? 'news' : 'default'),
       () => setDestination('default'),
     );
-  }, [api, queryClient, linking]);
+  }, [services, queryClient]);
 
   return destination;
 }
