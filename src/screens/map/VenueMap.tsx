@@ -16,6 +16,7 @@ import {
   getExpansionRegion,
   listClusterPins,
   listMapItems,
+  splitClusters,
   type Cluster,
 } from './pinClusters';
 
@@ -53,9 +54,10 @@ export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: V
   );
   // The wider area holds too many venues to draw apart.
   const detailCircle = radiusMeters === DEFAULT_RADIUS_KM * 1000 ? circle : undefined;
+  const regionItems = useMemo(() => listMapItems(index, region, width), [index, region, width]);
   const items = useMemo(
-    () => listMapItems(index, region, width, detailCircle),
-    [index, region, width, detailCircle],
+    () => splitClusters(regionItems, detailCircle),
+    [regionItems, detailCircle],
   );
 
   useEffect(() => {

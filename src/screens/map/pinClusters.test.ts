@@ -10,6 +10,7 @@ import {
   listClusterPins,
   listMapItems,
   MAX_MARKER_COUNT,
+  splitClusters,
 } from './pinClusters';
 import type { Cluster } from './pinClusters';
 
@@ -32,8 +33,8 @@ describe('with 30,000 venues', () => {
       width,
       (center, radius, mapWidth) => {
         const circle = { center, radiusMeters: radius };
-        const items = listMapItems(index, getRegionAround(center, radius), mapWidth, circle);
-        expect(items.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
+        const items = listMapItems(index, getRegionAround(center, radius), mapWidth);
+        expect(splitClusters(items, circle).length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
       },
     );
 
@@ -80,7 +81,7 @@ test('venues 290 m apart are drawn apart only inside the search circle', () => {
   const circle = { center: buildPin(), radiusMeters: 1000 };
 
   expect(listMapItems(index, region, WIDTH)).toHaveLength(1);
-  expect(listMapItems(index, region, WIDTH, circle)).toHaveLength(2);
+  expect(splitClusters(listMapItems(index, region, WIDTH), circle)).toHaveLength(2);
 });
 
 test('venues at one point stay one cluster at any zoom', () => {

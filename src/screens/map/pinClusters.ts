@@ -28,6 +28,8 @@ interface ClusterTree {
 
 export interface Cluster extends Coordinates {
   tree: ClusterTree;
+  /** The level of `tree` that this cluster was read from. */
+  zoom: number;
   clusterId: number;
   venueCount: number;
 }
@@ -76,22 +78,21 @@ function getWorldLonDelta(width: number): number {
   return (360 * width) / TILE_SIZE;
 }
 
-function toMapItem(tree: ClusterTree, { properties, geometry }: Feature): MapItem {
+function toMapItem(tree: ClusterTree, zoom: number, { properties, geometry }: Feature): MapItem {
   if (!('cluster' in properties)) return properties;
   const [lon = 0, lat = 0] = geometry.coordinates;
-  return { tree, clusterId: properties.cluster_id, venueCount: properties.point_count, lat, lon };
+  return {
+    tree,
+    zoom,
+    clusterId: properties.cluster_id,
+    venueCount: properties.point_count,
+    lat,
+    lon,
+  };
 }
 
-/**
- * Returns at most `MAX_MARKER_COUNT` pins and clusters that cover `region` and a margin. Clusters
- * inside `detailCircle` are split one zoom level early.
- */
-export function listMapItems(
-  index: PinIndex,
-  region: MapRegion,
-  width: number,
-  detailCircle?: MapViewProps['circle'],
-): MapItem[] {
+/** Returns at most `MAX_MARKER_COUNT` pins and clusters that cover `region` and a margin. */
+export function listMapItems(index: PinIndex, region: MapRegion, width: number): MapItem[] {
   const { lat, lon, latDelta, lonDelta } = region;
   // The margin covers the map under the controls, and the start of a pan.
   const bounds: Bounds = [
@@ -107,16 +108,23 @@ export function listMapItems(
     zoom -= 1;
     features = tree.clusters.getClusters(bounds, zoom);
   }
-  const items = features.map((feature) => toMapItem(tree, feature));
-  if (!detailCircle || zoom === MAX_ZOOM) return items;
+  return features.map((feature) => toMapItem(tree, zoom, feature));
+}
 
-  const detailedItems = items.flatMap((item) =>
-    'clusterId' in item &&
-    getDistanceMeters(detailCircle.center, item) <= detailCircle.radiusMeters &&
-    tree.clusters.getClusterExpansionZoom(item.clusterId) === zoom + 1
-      ? tree.clusters.getChildren(item.clusterId).map((feature) => toMapItem(tree, feature))
-      : item,
-  );
+/** Splits the clusters inside `circle` one zoom level early, unless that exceeds the marker limit. */
+export function splitClusters(items: MapItem[], circle: MapViewProps['circle']): MapItem[] {
+  if (!circle) return items;
+  const detailedItems = items.flatMap((item) => {
+    if (!('clusterId' in item)) return item;
+    const { tree, zoom, clusterId } = item;
+    const shouldSplit =
+      zoom < MAX_ZOOM &&
+      getDistanceMeters(circle.center, item) <= circle.radiusMeters &&
+      tree.clusters.getClusterExpansionZoom(clusterId) === zoom + 1;
+    return shouldSplit
+      ? tree.clusters.getChildren(clusterId).map((feature) => toMapItem(tree, zoom + 1, feature))
+      : item;
+  });
   return detailedItems.length <= MAX_MARKER_COUNT ? detailedItems : items;
 }
 
