@@ -24,6 +24,12 @@ test.each([
   expect(searchOfflineVenues(copy, text, TODAY)?.venues[0]?.name).toBe(name);
 });
 
+test('lists a venue once when two of its names match', () => {
+  const names = searchOfflineVenues(copy, 'v and', TODAY)?.venues.map(({ name }) => name);
+
+  expect(names).toEqual(['Victoria and Albert Museum']);
+});
+
 test.each(['%', 'SW7 2DD'])('has no answer for %s', (text) => {
   expect(searchOfflineVenues(copy, text, TODAY)).toBeUndefined();
 });

@@ -6,25 +6,30 @@ import { splitName } from './splitName';
 
 const MAX_RESULT_COUNT = 20;
 
-/** A copy's venues never change, so each one's names are split once. */
-const wordsByVenue = new WeakMap<Venue, string[][]>();
-
-function listNameWords(venue: Venue): string[][] {
-  const words = wordsByVenue.get(venue) ?? [venue.name, ...venue.otherNames].map(splitName);
-  wordsByVenue.set(venue, words);
-  return words;
+interface SearchableName {
+  venue: Venue;
+  /** The name's words, each after a space, so that `includes` can test the start of a word. */
+  words: string;
 }
 
-/** Returns the length of the shortest name with a word that starts with each of `queryWords`. */
-function getMatchLength(venue: Venue, queryWords: string[]): number {
-  const matchingNames = listNameWords(venue).filter((nameWords) =>
-    queryWords.every((queryWord) => nameWords.some((word) => word.startsWith(queryWord))),
-  );
-  return Math.min(...matchingNames.map((nameWords) => nameWords.join(' ').length));
+/** A copy's venues never change, so their names are split once. */
+const namesByCopy = new WeakMap<OfflineCopy, SearchableName[]>();
+
+function listNames(copy: OfflineCopy): SearchableName[] {
+  const names =
+    namesByCopy.get(copy) ??
+    copy.venues.flatMap((venue) =>
+      [venue.name, ...venue.otherNames].map((name) => ({
+        venue,
+        words: ` ${splitName(name).join(' ')}`,
+      })),
+    );
+  namesByCopy.set(copy, names);
+  return names;
 }
 
 /**
- * Finds venues by name, closest match first. Without a match it returns undefined, since the
+ * Finds venues by name, shortest match first. Without a match it returns undefined, since the
  * server may still find a postcode, an event or a misspelt name.
  */
 export function searchOfflineVenues(
@@ -34,11 +39,13 @@ export function searchOfflineVenues(
 ): SearchResults | undefined {
   const queryWords = splitName(text);
   if (queryWords.length === 0) return undefined;
-  const venues = copy.venues
-    .map((venue) => ({ venue, matchLength: getMatchLength(venue, queryWords) }))
-    .filter(({ matchLength }) => Number.isFinite(matchLength))
-    .sort((a, b) => a.matchLength - b.matchLength)
+  const prefixes = queryWords.map((word) => ` ${word}`);
+  const matchingVenues = listNames(copy)
+    .filter(({ words }) => prefixes.every((prefix) => words.includes(prefix)))
+    .sort((a, b) => a.words.length - b.words.length)
+    .map(({ venue }) => venue);
+  const venues = [...new Set(matchingVenues)]
     .slice(0, MAX_RESULT_COUNT)
-    .map(({ venue }) => attachHours(copy, venue, today));
+    .map((venue) => attachHours(copy, venue, today));
   return venues.length > 0 ? { venues, events: [] } : undefined;
 }
