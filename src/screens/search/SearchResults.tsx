@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
 
 import { usePostcode, type useCatalogSearch } from '../../api/search';
-import type { Postcode } from '../../api/types';
+import type { Event, Postcode, VenueSummary } from '../../api/types';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryFallback } from '../../components/feedback/QueryView';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { usePageStyle } from '../../components/layout/usePageStyle';
 import { SeriesRow } from '../../components/listings/SeriesRow';
 import { VenueRow } from '../../components/listings/VenueRow';
 import { Row } from '../../components/rows/Row';
@@ -31,12 +33,17 @@ export function SearchResults({
 }: SearchResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const pageStyle = usePageStyle();
   const code = parsePostcodeOrDistrict(text);
   const postcodeQuery = usePostcode(code);
   const postcode = postcodeQuery.data;
   const { venues = [], events = [] } = catalogQuery.data ?? {};
+  const sections = [
+    { key: 'venues' as const, data: venues },
+    { key: 'events' as const, data: events },
+  ].filter(({ data }) => data.length > 0);
 
-  if (!postcode && venues.length === 0 && events.length === 0) {
+  function renderFallback() {
     if (code && postcode === undefined) {
       return <QueryFallback query={postcodeQuery} skeleton={skeleton} />;
     }
@@ -57,25 +64,34 @@ export function SearchResults({
   }
 
   return (
-    <>
-      {postcode && (
-        <RowGroup>
-          <Row
-            icon="map-outline"
-            title={postcode.postcode}
-            subtitle={t('search.showOnMap')}
-            onPress={() => onOpenPostcode(postcode)}
-          />
-        </RowGroup>
-      )}
-      {venues.length > 0 && <SectionHeader title={t('search.venues')} />}
-      {venues.map((venue) => (
-        <VenueRow key={venue.id} venue={venue} onOpen={onOpenListing} />
-      ))}
-      {events.length > 0 && <SectionHeader title={t('search.events')} />}
-      {events.map((event) => (
-        <SeriesRow key={event.id} event={event} onOpen={onOpenListing} />
-      ))}
-    </>
+    <SectionList<VenueSummary | Event, { key: 'venues' | 'events' }>
+      sections={sections}
+      keyExtractor={({ id }) => id}
+      renderSectionHeader={({ section }) => <SectionHeader title={t(`search.${section.key}`)} />}
+      renderItem={({ item }) =>
+        'venue' in item ? (
+          <SeriesRow event={item} onOpen={onOpenListing} />
+        ) : (
+          <VenueRow venue={item} onOpen={onOpenListing} />
+        )
+      }
+      ListHeaderComponent={
+        postcode && (
+          <RowGroup>
+            <Row
+              icon="map-outline"
+              title={postcode.postcode}
+              subtitle={t('search.showOnMap')}
+              onPress={() => onOpenPostcode(postcode)}
+            />
+          </RowGroup>
+        )
+      }
+      ListEmptyComponent={postcode ? null : renderFallback()}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={pageStyle}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
   );
 }

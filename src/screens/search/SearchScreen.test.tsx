@@ -30,6 +30,13 @@ it('lists matching venues and events', async () => {
   expect(screen.getByText('Patterns of the Silk Road')).toBeOnTheScreen();
 });
 
+it('mounts only the first rows of a long result', async () => {
+  const venues = Array.from({ length: 20 }, () => buildVenue());
+  await enterSearch('V&A', { routes: { 'GET /search': { venues, events: [] } } });
+
+  expect((await screen.findAllByText(venue.name)).length).toBeLessThan(venues.length);
+});
+
 it('centres the map on a postcode when the keyboard’s Search key is pressed', async () => {
   const routes = { 'GET /postcodes/{code}': postcode };
   const { user, server, navigations } = await enterSearch('sw7', { routes });

@@ -73,18 +73,18 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         </AppBar>
       }
     >
-      <ScrollPage keyboardDismissMode="on-drag">
-        {text === '' || debouncedText === '' ? (
+      {text === '' || debouncedText === '' ? (
+        <ScrollPage keyboardDismissMode="on-drag">
           <RecentSearches onSelect={setInput} />
-        ) : (
-          <SearchResults
-            text={debouncedText}
-            catalogQuery={catalogQuery}
-            onOpenListing={openListing}
-            onOpenPostcode={openPostcode}
-          />
-        )}
-      </ScrollPage>
+        </ScrollPage>
+      ) : (
+        <SearchResults
+          text={debouncedText}
+          catalogQuery={catalogQuery}
+          onOpenListing={openListing}
+          onOpenPostcode={openPostcode}
+        />
+      )}
     </Screen>
   );
 }
