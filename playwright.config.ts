@@ -11,6 +11,9 @@ function findChromium(): string {
   );
 }
 
+const launchOptions = { executablePath: findChromium() };
+const benchmark = { testMatch: '**/*.benchmark.ts', timeout: 600_000 };
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -25,12 +28,18 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
     screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screens.ts', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmark', testMatch: '**/*.benchmark.ts', timeout: 600_000 },
+    { name: 'benchmark', ...benchmark },
+    // A phone runs Hermes, which has no JIT.
+    {
+      name: 'benchmark-jitless',
+      ...benchmark,
+      use: { launchOptions: { ...launchOptions, args: ['--js-flags=--jitless'] } },
+    },
   ],
 });
