@@ -26,6 +26,17 @@ describe('pins', () => {
     expect(navigations).toMatchObject([{ name: 'Venue', params: { venueId: pin.id } }]);
   });
 
+  test('a tap on the map reuses the markers', async () => {
+    await renderPins([buildPin()]);
+    await screen.findByTestId('map-marker');
+    const [marker] = getMapProps().markers ?? [];
+
+    tapMap(CENTRAL_LONDON);
+    await screen.findByText(/^Nothing on here/);
+
+    expect(getMapProps().markers).toContain(marker);
+  });
+
   test('a cluster zooms the map in', async () => {
     const { user } = await renderPins([buildPin({ lon: -0.1722 }), buildPin({ lon: -0.1712 })]);
     const { lonDelta } = getMapProps().region;

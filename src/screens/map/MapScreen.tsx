@@ -33,7 +33,7 @@ export function MapScreen() {
   const pinsQuery = usePins();
   const nearbyQuery = useNearbyVenues(center, radiusKm);
   const nearMe = useNearMe();
-  const sharedPosition = useSharedPosition(pinsQuery.data, center);
+  const sharedPosition = useSharedPosition(pinsQuery.data);
   const [region, setRegion] = useState(INITIAL_REGION);
   const [isPickingDate, setIsPickingDate] = useState(false);
   const [contentHeight, onContentLayout] = useLayoutHeight();

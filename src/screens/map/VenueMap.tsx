@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Pin } from '../../api/types';
 import { Icon } from '../../components/primitives/Icon';
 import { useServices } from '../../services/ServicesContext';
-import type { MapHandle, MapMarker, MapPadding } from '../../services/mapTypes';
+import type { MapHandle, MapPadding } from '../../services/mapTypes';
 import { DEFAULT_RADIUS_KM, useSearchStore } from '../../stores/searchState';
 import { CENTRAL_LONDON, getRegionAround, type MapRegion } from '../../utils/mapRegion';
 
-import { ClusterMarkerView, VenueMarkerView } from './MarkerViews';
 import {
   createPinIndex,
   getExpansionRegion,
@@ -19,6 +17,7 @@ import {
   splitClusters,
   type Cluster,
 } from './pinClusters';
+import { usePinMarkers } from './usePinMarkers';
 
 export const INITIAL_REGION = getRegionAround(CENTRAL_LONDON, 3600);
 
@@ -39,7 +38,6 @@ interface VenueMapProps {
 /** The map with its clustered pins. It follows the search centre, and a tap moves that centre. */
 export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: VenueMapProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { MapView } = useServices();
   const { width } = useWindowDimensions();
   const center = useSearchStore((state) => state.center);
@@ -66,38 +64,19 @@ export function VenueMap({ pins, region, onSharedPositionPress, ...mapProps }: V
     }
   }, [center, radiusMeters]);
 
-  function openCluster(cluster: Cluster) {
-    const expansionRegion = getExpansionRegion(cluster, region, width);
-    if (expansionRegion) {
-      mapRef.current?.animateToRegion(expansionRegion);
-    } else {
-      onSharedPositionPress(listClusterPins(cluster));
-    }
-  }
-
-  function createClusterMarker(cluster: Cluster): MapMarker {
-    return {
-      key: `${cluster.lat},${cluster.lon}:${cluster.venueCount}`,
-      position: cluster,
-      accessibilityLabel: t('map.markers.cluster', { count: cluster.venueCount }),
-      content: <ClusterMarkerView venueCount={cluster.venueCount} />,
-      onPress: () => openCluster(cluster),
-    };
-  }
-
-  function createVenueMarker(pin: Pin): MapMarker {
-    return {
-      key: `${pin.id}:${pin.category}:${pin.eventCount}`,
-      position: pin,
-      accessibilityLabel: t('map.markers.venue', { name: pin.name, count: pin.eventCount }),
-      content: <VenueMarkerView pin={pin} />,
-      onPress: () => navigation.navigate('Venue', { venueId: pin.id }),
-    };
-  }
-
-  const markers = items.map((item) =>
-    'clusterId' in item ? createClusterMarker(item) : createVenueMarker(item),
+  const openCluster = useCallback(
+    (cluster: Cluster) => {
+      const expansionRegion = getExpansionRegion(cluster, region, width);
+      if (expansionRegion) {
+        mapRef.current?.animateToRegion(expansionRegion);
+      } else {
+        onSharedPositionPress(listClusterPins(cluster));
+      }
+    },
+    [region, width, onSharedPositionPress],
   );
+
+  const markers = [...usePinMarkers(items, openCluster)];
   // The map draws the user's own position as its location dot.
   if (center && origin !== 'user') {
     markers.unshift({

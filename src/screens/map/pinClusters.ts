@@ -34,7 +34,7 @@ export interface Cluster extends Coordinates {
   venueCount: number;
 }
 
-type MapItem = Pin | Cluster;
+export type MapItem = Pin | Cluster;
 
 type Feature = ReturnType<Supercluster<Pin>['getChildren']>[number];
 
@@ -111,7 +111,10 @@ export function listMapItems(index: PinIndex, region: MapRegion, width: number):
   return features.map((feature) => toMapItem(tree, zoom, feature));
 }
 
-/** Splits the clusters inside `circle` one zoom level early, unless that exceeds the marker limit. */
+/**
+ * Splits the clusters inside `circle` one zoom level early. Returns `items` itself when none splits,
+ * or when the result would exceed the marker limit.
+ */
 export function splitClusters(items: MapItem[], circle: MapViewProps['circle']): MapItem[] {
   if (!circle) return items;
   const detailedItems = items.flatMap((item) => {
@@ -125,7 +128,8 @@ export function splitClusters(items: MapItem[], circle: MapViewProps['circle']):
       ? tree.clusters.getChildren(clusterId).map((feature) => toMapItem(tree, zoom + 1, feature))
       : item;
   });
-  return detailedItems.length <= MAX_MARKER_COUNT ? detailedItems : items;
+  const hasSplit = detailedItems.length > items.length;
+  return hasSplit && detailedItems.length <= MAX_MARKER_COUNT ? detailedItems : items;
 }
 
 /** Returns the zoom level at which `cluster` splits, which exceeds `MAX_ZOOM` when none does. */

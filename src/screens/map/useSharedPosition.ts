@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Pin } from '../../api/types';
+import { useSearchStore } from '../../stores/searchState';
 import type { Coordinates } from '../../utils/distance';
 
 interface Selection {
@@ -10,7 +11,8 @@ interface Selection {
 }
 
 /** Tracks the venues of a pressed cluster that cannot split, as the pins change under it. */
-export function useSharedPosition(allPins: Pin[] | undefined, center: Coordinates | null) {
+export function useSharedPosition(allPins: Pin[] | undefined) {
+  const center = useSearchStore((state) => state.center);
   const [selection, setSelection] = useState<Selection>();
   if (selection && selection.center !== center) {
     setSelection(undefined);
@@ -22,8 +24,10 @@ export function useSharedPosition(allPins: Pin[] | undefined, center: Coordinate
 
   return {
     pins,
-    selectPins: (selectedPins: Pin[]) =>
-      setSelection({ venueIds: new Set(selectedPins.map(({ id }) => id)), center }),
+    selectPins: useCallback((selectedPins: Pin[]) => {
+      const venueIds = new Set(selectedPins.map(({ id }) => id));
+      setSelection({ venueIds, center: useSearchStore.getState().center });
+    }, []),
     clearSelection: useCallback(() => setSelection(undefined), []),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Marker } from 'react-native-maps';
 
 import type { MapMarker } from '../mapTypes';
@@ -7,7 +7,7 @@ import type { MapMarker } from '../mapTypes';
 const DRAW_DURATION_MS = 500;
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
-export function MapMarkerView({ marker }: { marker: MapMarker }) {
+export const MapMarkerView = memo(function MapMarkerView({ marker }: { marker: MapMarker }) {
   const [isDrawn, setIsDrawn] = useState(false);
   const [height, setHeight] = useState(0);
   const { position, anchor = 'center', onPress } = marker;
@@ -35,4 +35,4 @@ export function MapMarkerView({ marker }: { marker: MapMarker }) {
       {marker.content}
     </Marker>
   );
-}
+});
