@@ -22,7 +22,8 @@ const londonPosition = fc.record({
 
 describe('with 30,000 venues', () => {
   const positions = fc.sample(londonPosition, { seed: 1, numRuns: 30_000, unbiased: true });
-  const index = createPinIndex(positions.map((position) => buildPin(position)));
+  const allPins = positions.map((position) => buildPin(position));
+  const index = createPinIndex(allPins);
 
   test('no region has more markers than the limit, on a phone or a tablet', () => {
     const radiusMeters = fc.integer({ min: 20, max: 60_000 });
@@ -55,10 +56,25 @@ describe('with 30,000 venues', () => {
       'clusterId' in item ? listClusterPins(item) : item,
     );
 
-    const expectedPins = index.pins.filter((pin) => getDistanceMeters(region, pin) <= 400);
+    const expectedPins = allPins.filter((pin) => getDistanceMeters(region, pin) <= 400);
     expect(expectedPins).not.toEqual([]);
     expect(pins).toEqual(expect.arrayContaining(expectedPins));
   });
+});
+
+test('a pan along a street does not regroup the venues in view', () => {
+  const street = Array.from({ length: 200 }, (_, pinIndex) =>
+    buildPin({ ...CENTRAL_LONDON, lon: CENTRAL_LONDON.lon + (pinIndex - 100) * 0.0003 }),
+  );
+  const index = createPinIndex(street);
+  const region = getRegionAround(CENTRAL_LONDON, 400);
+  const listVisibleLons = (panDegrees: number) =>
+    listMapItems(index, { ...region, lon: region.lon + panDegrees }, WIDTH)
+      .filter((item) => getDistanceMeters(region, item) <= 300)
+      .map(({ lon }) => lon);
+
+  expect(listVisibleLons(0)).not.toEqual([]);
+  expect(listVisibleLons(0.0003)).toEqual(listVisibleLons(0));
 });
 
 test.each([

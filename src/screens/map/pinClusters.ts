@@ -12,10 +12,7 @@ const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 36;
 /** Venues that are still clustered at this zoom level, within about 14 m, are shown as a list. */
 const MAX_ZOOM = 18;
-/**
- * All of London is clustered in advance up to this zoom level, which covers the launch and a search
- * circle. Beyond it only the pins in view are clustered.
- */
+/** Covers the launch and a search circle. The levels beyond it are clustered on first use. */
 const MAX_OVERVIEW_ZOOM = 13;
 /** Lands inside the target zoom level, whatever rounding the native map applies. */
 const ZOOM_OVERSHOOT = 0.3;
@@ -43,8 +40,7 @@ type Bounds = [west: number, south: number, east: number, north: number];
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 interface PinIndex {
-  pins: Pin[];
-  overviewTree: ClusterTree;
+  getTree(zoom: number): ClusterTree;
 }
 
 function createClusterTree(pins: Pin[], maxZoom: number): ClusterTree {
@@ -60,17 +56,13 @@ function createClusterTree(pins: Pin[], maxZoom: number): ClusterTree {
 }
 
 export function createPinIndex(pins: Pin[]): PinIndex {
-  return { pins, overviewTree: createClusterTree(pins, MAX_OVERVIEW_ZOOM + 1) };
-}
-
-/** Returns a tree that covers `bounds` at `zoom`, and at the next level for splitting clusters. */
-function getClusterTree({ pins, overviewTree }: PinIndex, bounds: Bounds, zoom: number) {
-  if (zoom <= MAX_OVERVIEW_ZOOM) return overviewTree;
-  const [west, south, east, north] = bounds;
-  const pinsInBounds = pins.filter(
-    ({ lat, lon }) => south <= lat && lat <= north && west <= lon && lon <= east,
-  );
-  return createClusterTree(pinsInBounds, Math.min(zoom + 1, MAX_ZOOM));
+  // The extra level is for splitClusters.
+  const overviewTree = createClusterTree(pins, MAX_OVERVIEW_ZOOM + 1);
+  let streetTree: ClusterTree | undefined;
+  return {
+    getTree: (zoom) =>
+      zoom <= MAX_OVERVIEW_ZOOM ? overviewTree : (streetTree ??= createClusterTree(pins, MAX_ZOOM)),
+  };
 }
 
 /** Returns the span of longitude that a map `width` points wide shows at zoom level 0. */
@@ -102,7 +94,7 @@ export function listMapItems(index: PinIndex, region: MapRegion, width: number):
     lat + latDelta,
   ];
   let zoom = Math.min(Math.floor(Math.log2(getWorldLonDelta(width) / lonDelta)), MAX_ZOOM);
-  const tree = getClusterTree(index, bounds, zoom);
+  const tree = index.getTree(zoom);
   let features = tree.clusters.getClusters(bounds, zoom);
   while (features.length > MAX_MARKER_COUNT && zoom > 0) {
     zoom -= 1;
