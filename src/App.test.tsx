@@ -107,14 +107,14 @@ describe('a deep link', () => {
 describe('a render error', () => {
   const error = new Error('render failed');
 
-  async function launchBrokenApp() {
+  async function launchBrokenApp(routes = {}) {
     jest.spyOn(console, 'error').mockImplementation();
     let shouldFail = true;
     function MapView(props: MapViewProps) {
       if (shouldFail) throw error;
       return <TestMapView {...props} />;
     }
-    const app = await renderApp({ services: { MapView } });
+    const app = await renderApp({ routes, services: { MapView } });
     shouldFail = false;
     return app;
   }
@@ -131,6 +131,18 @@ describe('a render error', () => {
     await user.press(screen.getByRole('button', { name: 'Start again' }));
 
     expect(await screen.findByTestId('map')).toBeOnTheScreen();
+  });
+
+  test('is followed by a new request for the news, not by the previous news', async () => {
+    const getNews = jest.fn(neverRespond as () => unknown);
+    getNews.mockReturnValueOnce({ items: [buildNewsItem()] });
+    const { user } = await launchBrokenApp({ 'GET /news/active': getNews });
+
+    await user.press(screen.getByRole('button', { name: 'Start again' }));
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(await screen.findByTestId('map')).toBeOnTheScreen();
+    expect(queryContinueButton()).toBeNull();
   });
 });
 

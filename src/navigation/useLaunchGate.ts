@@ -29,14 +29,15 @@ async function shouldOpenNews(services: Services, queryClient: QueryClient) {
  * provider, so that the request is in flight while the fonts and the stored state load.
  */
 export function useLaunchGate(services: Services, queryClient: QueryClient) {
-  const [destination, setDestination] = useState<'pending' | 'news' | 'default'>('pending');
+  const [result, setResult] = useState<{ queryClient: QueryClient; hasNews?: boolean }>();
 
   useEffect(() => {
-    withTimeout(shouldOpenNews(services, queryClient), NEWS_TIMEOUT_MS).then(
-      (hasNews) => setDestination(hasNews ? 'news' : 'default'),
-      () => setDestination('default'),
-    );
+    void withTimeout(shouldOpenNews(services, queryClient), NEWS_TIMEOUT_MS)
+      .catch(() => false)
+      .then((hasNews) => setResult({ queryClient, hasNews }));
   }, [services, queryClient]);
 
-  return destination;
+  // A restart after a crash has a new client, and waits for a request of its own.
+  if (result?.queryClient !== queryClient) return 'pending';
+  return result.hasNews ? 'news' : 'default';
 }
