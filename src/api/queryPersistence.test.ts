@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 import { createMemoryStorage } from '../../dev/fakeDevice';
@@ -72,6 +72,21 @@ test('writes nothing in the frame of a change', async () => {
     client.setQueryData(['pins'], []);
     await jest.advanceTimersByTimeAsync(16);
     expect(items.size).toBe(0);
+  });
+});
+
+test('writes at once when the app goes to the background', async () => {
+  const items = new Map<string, string>();
+
+  await runLaunch(items, async (client) => {
+    client.setQueryData(['pins'], []);
+    await jest.advanceTimersByTimeAsync(1100);
+    client.setQueryData(['events'], []);
+    await jest.advanceTimersByTimeAsync(16);
+    focusManager.setFocused(false);
+    await jest.advanceTimersByTimeAsync(16);
+    focusManager.setFocused(undefined);
+    expect(items.get(QUERY_CACHE_KEY)).toContain('events');
   });
 });
 

@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager } from '@tanstack/react-query';
 import type { DehydratedState, Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
@@ -81,6 +82,7 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStorag
     storage,
     key: QUERY_CACHE_KEY,
     serialize: serializeCache,
+    throttleTime: 0, // Its own delay could be neither flushed nor cancelled.
   });
   const scheduleWrite = debounce(persister.persistClient, WRITE_DELAY_MS, {
     maxWait: WRITE_DELAY_MS,
@@ -92,10 +94,15 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStorag
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   });
+  // The system may end a backgrounded app before the delay has passed.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused) void scheduleWrite.flush();
+  });
   return {
     restored: restoration.catch(() => undefined),
     unsubscribe() {
       unsubscribe();
+      unsubscribeFromFocus();
       scheduleWrite.cancel();
     },
   };
