@@ -12,7 +12,7 @@ import { useOfflineCopyStore } from './offlineCopyStore';
  * Names the body in file storage, since it exceeds AsyncStorage's limits, and its ETag and age in
  * AsyncStorage. Change the version when `OfflineListings` changes shape.
  */
-export const OFFLINE_COPY_KEY = 'offline-listings-v1';
+export const OFFLINE_COPY_KEY = 'offline-listings-v2';
 /** Any edit changes the copy, so a shorter interval would cost mobile data. */
 const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
 
