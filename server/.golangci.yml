@@ -62,9 +62,13 @@ linters:
         store-and-mail:
           files: ['**/internal/store/**', '**/internal/mail/**', '!$test']
           list-mode: lax
-          allow: [hereabouts/server/internal/geo, hereabouts/server/internal/model, hereabouts/server/internal/view]
+          allow:
+            - hereabouts/server/internal/geo
+            - hereabouts/server/internal/model
+            - hereabouts/server/internal/parallel
+            - hereabouts/server/internal/view
           deny:
-            - { pkg: hereabouts/server, desc: 'store and mail import only model, geo and view' }
+            - { pkg: hereabouts/server, desc: 'store and mail import only model, geo, view and parallel' }
         leaves:
           files: ['**/internal/model/**', '**/internal/geo/**', '**/internal/view/**', '!$test']
           list-mode: lax

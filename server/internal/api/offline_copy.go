@@ -5,12 +5,11 @@ import (
 	"encoding/json"
 	"strings"
 
-	"golang.org/x/sync/errgroup"
-
 	"hereabouts/server/internal/catalog"
 	"hereabouts/server/internal/deflate"
 	"hereabouts/server/internal/geo"
 	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/parallel"
 )
 
 const (
@@ -46,19 +45,16 @@ func (s *Server) buildOfflineCopy(
 		}
 	}
 	built = &offlineCopy{revision: snapshot.Revision, today: today, prefix: previous.prefix}
-	builds, ctx := errgroup.WithContext(ctx)
-	builds.SetLimit(maxConcurrentShardBuilds)
-	for index, shard := range snapshot.ListShards(offlineShardCount) {
+	shards := snapshot.ListShards(offlineShardCount)
+	err = parallel.ForEach(shards, maxConcurrentShardBuilds, func(index int, shard catalog.Shard) (err error) {
 		if previous.shards[index].version == shard.Version {
 			built.shards[index] = previous.shards[index]
 		} else if !shard.IsEmpty() {
-			builds.Go(func() (err error) {
-				built.shards[index], err = s.compressShard(ctx, shard, today)
-				return err
-			})
+			built.shards[index], err = s.compressShard(ctx, shard, today)
 		}
-	}
-	if err := builds.Wait(); err != nil {
+		return err
+	})
+	if err != nil {
 		return nil, err
 	}
 	built.body = newCachedJSON(built.listFragments()...)

@@ -43,7 +43,7 @@ func newCompressor(level int) *Compressor {
 	}}}
 }
 
-// Compress returns what write writes. Only write can fail, since the output is in memory.
+// Compress returns a fragment of what write writes. Only write can fail, since the output is in memory.
 func (c *Compressor) Compress(write func(io.Writer) error) (Fragment, error) {
 	var blocks bytes.Buffer
 	flateWriter := c.writers.Get().(*flate.Writer)
@@ -58,12 +58,12 @@ func (c *Compressor) Compress(write func(io.Writer) error) (Fragment, error) {
 	return Fragment{blocks: bytes.Clone(blocks.Bytes()), checksum: writer.checksum, size: writer.size}, err
 }
 
-// CompressJSON returns the JSON encoding of value.
+// CompressJSON returns a fragment of the JSON encoding of value.
 func (c *Compressor) CompressJSON(value any) (Fragment, error) {
 	return c.Compress(func(writer io.Writer) error { return json.NewEncoder(writer).Encode(value) })
 }
 
-// CompressText returns text.
+// CompressText returns a fragment of text.
 func (c *Compressor) CompressText(text string) Fragment {
 	fragment, _ := c.Compress(func(writer io.Writer) error {
 		_, err := io.WriteString(writer, text)

@@ -5,10 +5,10 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"hereabouts/server/internal/model"
+	"hereabouts/server/internal/parallel"
 )
 
 const (
@@ -60,13 +60,9 @@ func visitInBatches[Row any](query *gorm.DB, columns string, visit func(*Row) er
 func readBatches[Row any](query *gorm.DB, columns string, ids []uuid.UUID) ([]Row, error) {
 	idBatches := slices.Collect(slices.Chunk(ids, exportBatchSize))
 	rowBatches := make([][]Row, len(idBatches))
-	var readers errgroup.Group
-	for index, batchIDs := range idBatches {
-		readers.Go(func() error {
-			rowBatches[index] = make([]Row, 0, len(batchIDs))
-			return query.Select(columns).Where("id = ANY(?)", toArrayParameter(batchIDs)).Find(&rowBatches[index]).Error
-		})
-	}
-	err := readers.Wait()
+	err := parallel.ForEach(idBatches, exportReaderCount, func(index int, batchIDs []uuid.UUID) error {
+		rowBatches[index] = make([]Row, 0, len(batchIDs))
+		return query.Select(columns).Where("id = ANY(?)", toArrayParameter(batchIDs)).Find(&rowBatches[index]).Error
+	})
 	return slices.Concat(rowBatches...), err
 }
