@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"image"
 	"image/color"
+	"runtime/debug"
 	"slices"
 
 	"github.com/kovidgoyal/imaging"
@@ -41,6 +42,7 @@ func Render(ctx context.Context, data []byte) (model.PhotoSizes, error) {
 		return model.PhotoSizes{}, ctx.Err()
 	}
 
+	debug.FreeOSMemory() // The pixels need large blocks, so they cannot reuse the gaps that requests leave.
 	cover, err := decodeCover(data)
 	if err != nil {
 		return model.PhotoSizes{}, err
