@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
 	"testing"
@@ -8,7 +9,9 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"hereabouts/server/internal/api"
+	"hereabouts/server/internal/model"
 	"hereabouts/server/test/apitest"
+	"hereabouts/server/test/fixtures"
 )
 
 func TestEditorVenuesAreSortedIgnoringCaseAccentsAndThe(t *testing.T) {
@@ -121,12 +124,31 @@ func TestEditorEventsAreFilteredAndOrderedByLastDay(t *testing.T) {
 		"period=current":               {"Lunch talk", "Late Fauré", "Long run", "Site"},
 		"period=past":                  {"May", "April", "January"},
 		"status=draft":                 {"Late Fauré"},
+		"q=a&period=past":              {"April"},
 		"q=faure":                      {"Late Fauré"},
 		"q=l&status=published":         {"Lunch talk"},
 		"venueId=" + venue.ID.String(): {"Lunch talk"},
 	} {
 		assert.Equal(t, expectedTitles, listEditorField(editor, "/editor/events?"+query, "title"), query)
 	}
+}
+
+func TestEditorEventSearchPagesThroughMatchesThatAreFarApart(t *testing.T) {
+	t.Parallel()
+	h := newCatalogHarness(t)
+	venue := h.createVenue("Gallery")
+	events := make([]model.Event, 2500)
+	for index := range events {
+		events[index] = fixtures.NewEvent(venue, "Talk", h.getDate(index), h.getDate(index))
+	}
+	var expectedTitles []any
+	for _, index := range []int{0, 1, 2, 3, 2400, 2499} {
+		events[index].Title = fmt.Sprint("Opera ", index)
+		expectedTitles = append(expectedTitles, events[index].Title)
+	}
+	fixtures.CreateCatalog(t, h.Store, nil, events)
+
+	assert.Equal(t, expectedTitles, listEditorField(h.Editor(), "/editor/events?q=opera", "title"))
 }
 
 func TestEditorEventListHasTheWholeEvent(t *testing.T) {

@@ -6,9 +6,13 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"hereabouts/server/internal/model"
 )
+
+// searchScanRowCount is how many rows of the list a search reads in order.
+const searchScanRowCount = 2000
 
 // EventFilter selects events for the editor's list. Its zero value selects all.
 type EventFilter struct {
@@ -34,9 +38,9 @@ type eventSortKey struct {
 func (s *Store) ListEditorEvents(ctx context.Context, filter EventFilter, request PageRequest) (Page[model.Event], error) {
 	db := s.db.WithContext(ctx)
 	rows, err := findPage(request, func(after *eventSortKey) *gorm.DB {
-		pageIDs := filter.selectIDs(db, after).Limit(request.Limit + 1)
 		// An array is cheaper to plan than IN, which PostgreSQL treats as a join.
-		return db.Table("events").Scopes(useCustomPlan).Where("id = ANY(ARRAY(?))", pageIDs).Order(filter.getOrder())
+		pageIDs := filter.selectIDArray(db, after, request.Limit+1)
+		return db.Table("events").Scopes(useCustomPlan).Where("id = ANY(?)", pageIDs).Order(filter.getOrder())
 	}, func(row sortedEvent) eventSortKey { return eventSortKey{row.LastStartsAt, row.ID} })
 	if err != nil {
 		return Page[model.Event]{}, err
@@ -71,6 +75,28 @@ func (s *Store) ListEventIDs(ctx context.Context, filter EventFilter, limit int)
 	ids := []uuid.UUID{}
 	err := filter.selectIDs(s.db.WithContext(ctx), nil).Scopes(useCustomPlan).Limit(limit).Find(&ids).Error
 	return ids, translateError(err)
+}
+
+// selectIDArray returns an array of the first limit IDs of selectIDs.
+//
+// A common word is found fastest by reading the list in order, and a rare one by the trigram index.
+// PostgreSQL's estimate confuses the two often enough to read the whole list for a rare word. So a
+// search tries the start of the list, and uses the trigram index unless that fills the page.
+func (filter EventFilter) selectIDArray(db *gorm.DB, after *eventSortKey, limit int) clause.Expr {
+	if filter.Text == "" {
+		return gorm.Expr("ARRAY(?)", filter.selectIDs(db, after).Limit(limit))
+	}
+	const columns = "id, last_starts_at, search_text"
+	selectPage := func(source *gorm.DB) *gorm.DB {
+		return db.Table("(?) AS source", source).Select("id").Order(filter.getOrder()).Limit(limit)
+	}
+	withoutText := filter
+	withoutText.Text = ""
+	listStart := withoutText.selectIDs(db, after).Select(columns).Limit(searchScanRowCount)
+	// OFFSET 0 makes PostgreSQL plan the subquery for all of its rows.
+	allMatches := db.Raw("? OFFSET 0", filter.selectIDs(db, after).Select(columns))
+	return gorm.Expr("coalesce((SELECT array_agg(id) FROM (?) AS page HAVING count(*) = ?), ARRAY(?))",
+		filterByWordPrefixes(selectPage(listStart), filter.Text), limit, selectPage(allMatches))
 }
 
 // selectIDs returns the query for the IDs that follow after, in order. An index alone can answer it.
